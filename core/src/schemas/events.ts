@@ -1,0 +1,38 @@
+import type { ErrorResponse } from './errors';
+import type { PlanReceipt, PlanUpdate } from './plans';
+
+export interface PlanCounters {
+  planId: string;
+  version: number;
+  stateVersion: number;
+}
+
+/** Payloads of the events that the server sends to a plan's members. */
+export interface PlanEvents {
+  'plan:updated': PlanUpdate;
+  /** Members, status, alerts or the set of uploaded photos changed. */
+  'plan:state': { planId: string; stateVersion: number };
+  /** `deliveredVersions` is keyed by user ID. Receipts do not increment `stateVersion`. */
+  'plan:receipts': { planId: string; deliveredVersions: Record<string, number> };
+  'trip:started': { planId: string };
+  'trip:ended': { planId: string };
+}
+
+/** Payloads of the events that the server sends to one user's devices. */
+export interface UserEvents {
+  'invitation:updated': { invitationId: string };
+}
+
+export interface ServerEvents extends PlanEvents, UserEvents {
+  'sync:state': { plans: PlanCounters[] };
+  'plan:removed': { planId: string };
+}
+
+/** Payloads of the events that a device sends. Each accepts an acknowledgement callback. */
+export interface ClientEvents {
+  /** Requests a new `sync:state`. */
+  'sync:request': Record<string, never>;
+  'plan:received': PlanReceipt;
+}
+
+export type EventAcknowledgement = { ok: true } | ErrorResponse;

@@ -1,0 +1,45 @@
+import * as z from 'zod';
+
+import { normalizeTypedCode, publicUserSchema } from './accounts';
+import { idSchema, textSchema, timestampSchema } from './common';
+import { grantableRoleSchema, roleSchema } from './plans';
+
+export const invitationStateSchema = z.enum(['pending', 'accepted', 'declined', 'revoked', 'expired']);
+export type InvitationState = z.infer<typeof invitationStateSchema>;
+
+export const invitationSchema = z.object({
+  id: idSchema,
+  planId: idSchema,
+  fromId: idSchema,
+  /** Null for a QR invitation. */
+  toId: idSchema.nullable(),
+  role: grantableRoleSchema,
+  state: invitationStateSchema,
+  expiresAt: timestampSchema,
+  title: z.string(),
+  ownerName: z.string(),
+  /** Owner only, invitations by ID only. */
+  invitee: publicUserSchema.optional(),
+  /** Owner only, QR invitations only. */
+  token: z.string().optional(),
+});
+export type Invitation = z.infer<typeof invitationSchema>;
+
+export const createInvitationSchema = z.object({
+  role: grantableRoleSchema.default('view'),
+  publicId: textSchema.max(64).overwrite(normalizeTypedCode).min(1).optional(),
+});
+export type CreateInvitationRequest = z.infer<typeof createInvitationSchema>;
+
+/** A QR token is 192 random bits in base64url. */
+export const INVITATION_TOKEN_PATTERN = /^[\w-]{32}$/;
+export const invitationTokenSchema = z.object({ token: textSchema.trim().min(1).max(512) });
+
+export const invitationPreviewSchema = z.object({
+  title: z.string(),
+  ownerName: z.string(),
+  role: grantableRoleSchema,
+  /** Present when the caller is already a member; redeeming then changes nothing. */
+  membership: z.object({ planId: idSchema, role: roleSchema }).optional(),
+});
+export type InvitationPreview = z.infer<typeof invitationPreviewSchema>;
