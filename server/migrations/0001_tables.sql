@@ -1,0 +1,134 @@
+CREATE TABLE "blocks" (
+	"blocker_id" uuid NOT NULL,
+	"blocked_id" uuid NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "blocks_blocker_id_blocked_id_pk" PRIMARY KEY("blocker_id","blocked_id")
+);
+--> statement-breakpoint
+CREATE TABLE "profiles" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"public_id" text NOT NULL,
+	"email" text NOT NULL,
+	"display_name" text NOT NULL,
+	"has_display_name" boolean DEFAULT false NOT NULL,
+	"avatar_url" text,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "profiles_public_id_unique" UNIQUE("public_id"),
+	CONSTRAINT "profiles_email_unique" UNIQUE("email")
+);
+--> statement-breakpoint
+CREATE TABLE "rate_limits" (
+	"key" varchar(255) PRIMARY KEY NOT NULL,
+	"points" integer DEFAULT 0 NOT NULL,
+	"expire" bigint
+);
+--> statement-breakpoint
+CREATE TABLE "sessions" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"user_id" uuid NOT NULL,
+	"token_hash" text NOT NULL,
+	"last_used_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "sessions_token_hash_unique" UNIQUE("token_hash")
+);
+--> statement-breakpoint
+CREATE TABLE "sign_in_codes" (
+	"email_hash" text PRIMARY KEY NOT NULL,
+	"code_hash" text NOT NULL,
+	"attempt_count" integer NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "invitations" (
+	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"from_id" uuid NOT NULL,
+	"to_id" uuid,
+	"token" text,
+	"role" text NOT NULL,
+	"state" text DEFAULT 'pending' NOT NULL,
+	"is_dropped" boolean DEFAULT false NOT NULL,
+	"expires_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "invitations_token_unique" UNIQUE("token")
+);
+--> statement-breakpoint
+CREATE TABLE "memberships" (
+	"plan_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"granted_role" text NOT NULL,
+	"joined_at" timestamp (3) with time zone NOT NULL,
+	"joined_version" integer NOT NULL,
+	"delivered_version" integer DEFAULT 0 NOT NULL,
+	"warning_accepted_at" timestamp (3) with time zone,
+	CONSTRAINT "memberships_plan_id_user_id_pk" PRIMARY KEY("plan_id","user_id"),
+	CONSTRAINT "memberships_granted_role_check" CHECK ("memberships"."granted_role" in ('edit', 'view'))
+);
+--> statement-breakpoint
+CREATE TABLE "photos" (
+	"key" uuid PRIMARY KEY NOT NULL,
+	"uploader_id" uuid NOT NULL,
+	"image" "bytea" NOT NULL,
+	"thumbnail" "bytea" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plan_resources" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"changed_at" timestamp (3) with time zone NOT NULL,
+	"was_uploaded" boolean DEFAULT false NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "plan_versions" (
+	"plan_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"save_id" uuid NOT NULL,
+	"author_id" uuid,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"title" text NOT NULL,
+	"checkpoints" json NOT NULL,
+	"diff" json NOT NULL,
+	"changes" json NOT NULL,
+	"is_pruned" boolean DEFAULT false NOT NULL,
+	CONSTRAINT "plan_versions_plan_id_version_pk" PRIMARY KEY("plan_id","version")
+);
+--> statement-breakpoint
+CREATE TABLE "plans" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"owner_id" uuid NOT NULL,
+	"version" integer NOT NULL,
+	"state_version" integer DEFAULT 1 NOT NULL,
+	"status" text DEFAULT 'draft' NOT NULL,
+	"started_at" timestamp (3) with time zone,
+	"ended_at" timestamp (3) with time zone,
+	"start_location" json
+);
+--> statement-breakpoint
+CREATE TABLE "used_plan_ids" (
+	"id" uuid PRIMARY KEY NOT NULL
+);
+--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_profiles_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_from_id_profiles_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "invitations" ADD CONSTRAINT "invitations_to_id_profiles_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "memberships" ADD CONSTRAINT "memberships_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_key_plan_resources_id_fk" FOREIGN KEY ("key") REFERENCES "public"."plan_resources"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "photos" ADD CONSTRAINT "photos_uploader_id_profiles_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_resources" ADD CONSTRAINT "plan_resources_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_versions" ADD CONSTRAINT "plan_versions_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plan_versions" ADD CONSTRAINT "plan_versions_author_id_profiles_id_fk" FOREIGN KEY ("author_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
+CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "invitations_plan_id_to_id_index" ON "invitations" USING btree ("plan_id","to_id") WHERE "invitations"."state" = 'pending';--> statement-breakpoint
+CREATE INDEX "invitations_plan_id_index" ON "invitations" USING btree ("plan_id");--> statement-breakpoint
+CREATE INDEX "invitations_to_id_index" ON "invitations" USING btree ("to_id");--> statement-breakpoint
+CREATE INDEX "invitations_from_id_index" ON "invitations" USING btree ("from_id");--> statement-breakpoint
+CREATE INDEX "memberships_user_id_index" ON "memberships" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "photos_uploader_id_index" ON "photos" USING btree ("uploader_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "plan_resources_plan_id_id_index" ON "plan_resources" USING btree ("plan_id","id");--> statement-breakpoint
+CREATE UNIQUE INDEX "plan_versions_plan_id_save_id_index" ON "plan_versions" USING btree ("plan_id","save_id");--> statement-breakpoint
+CREATE INDEX "plan_versions_author_id_index" ON "plan_versions" USING btree ("author_id");--> statement-breakpoint
+CREATE INDEX "plans_owner_id_index" ON "plans" USING btree ("owner_id");

@@ -1,0 +1,71 @@
+import { type ClientEvents, type EventAcknowledgement, planReceiptSchema } from '@waypact/core';
+
+import type { ServerContext } from '../context';
+import { ApiError } from '../errors';
+import type { UserSocket } from '../realtime/cursors';
+import { classifyError } from '../services/error-classification';
+import { defineRateLimit } from '../services/rate-limits';
+import { recordReceipt } from '../services/receipts';
+import { authenticateToken } from '../services/sessions';
+import { sendSyncState } from '../services/sync-state';
+
+type EventHandler = (context: ServerContext, socket: UserSocket, payload: unknown) => Promise<void>;
+
+export const SOCKET_EVENT_HANDLERS: Record<keyof ClientEvents, EventHandler> = {
+  'sync:request': (context, socket) => sendSyncState(context, socket),
+  'plan:received': (context, socket, payload) => recordReceipt(context, socket.data, planReceiptSchema.parse(payload)),
+};
+
+const eventLimit = defineRateLimit({
+  name: 'socket-events',
+  maxCount: ({ config }) => config.API_REQUESTS_PER_MINUTE,
+  windowSec: 60,
+  store: 'memory',
+});
+
+async function handleEvent(
+  context: ServerContext,
+  socket: UserSocket,
+  name: keyof ClientEvents,
+  payload: unknown,
+): Promise<EventAcknowledgement> {
+  try {
+    await eventLimit.consumeQuota(context, socket.data.userId);
+    if (!Object.hasOwn(SOCKET_EVENT_HANDLERS, name)) throw new ApiError('not_found', 'event name is unknown');
+    await SOCKET_EVENT_HANDLERS[name](context, socket, payload);
+    return { ok: true };
+  } catch (error) {
+    const { code, message } = classifyError(error, context.logger);
+    return { error: { code, message } };
+  }
+}
+
+export function registerSocketHandlers(context: ServerContext): void {
+  const { io } = context.realtime;
+
+  io.use((socket, next) => {
+    authenticateToken(context, socket.handshake.auth.token).then(
+      (session) => {
+        socket.data = { ...session, cursors: new Map() };
+        next();
+      },
+      (error: unknown) => {
+        const { code, message } = classifyError(error, context.logger);
+        next(Object.assign(new Error(message), { data: { code } }));
+      },
+    );
+  });
+
+  io.on('connection', (socket) => {
+    socket.onAny(async (name: keyof ClientEvents, ...parameters: unknown[]) => {
+      const acknowledgement = await handleEvent(context, socket, name, parameters[0]);
+      const callback = parameters.at(-1);
+      if (typeof callback === 'function') callback(acknowledgement);
+    });
+    sendSyncState(context, socket).catch((error: unknown) => {
+      classifyError(error, context.logger);
+      // Closing the transport, unlike `disconnect`, makes the client reconnect.
+      socket.conn.close();
+    });
+  });
+}
