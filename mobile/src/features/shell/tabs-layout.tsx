@@ -1,0 +1,39 @@
+import { useIsFocused } from 'expo-router';
+import { Tabs } from 'expo-router/js-tabs';
+import type { ReactNode } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+
+import { Column } from '@/components/stack';
+import { useBreakpoint } from '@/theme/breakpoints';
+
+import { BottomNavigation } from './navigation';
+
+/** An inactive tab stays mounted. On web it must also leave the layout, or the keyboard could focus its controls. */
+function TabScene({ children }: { children: ReactNode }): ReactNode {
+  const isHidden = !useIsFocused() && Platform.OS === 'web';
+  return (
+    <Column isFlexible style={isHidden && styles.hidden}>
+      {children}
+    </Column>
+  );
+}
+
+export function TabsLayout(): ReactNode {
+  const isWide = useBreakpoint('tablet');
+  return (
+    <Column isFlexible>
+      <SafeAreaProvider>
+        <Tabs
+          backBehavior="history"
+          tabBar={() => null}
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <TabScene>{children}</TabScene>}
+        />
+      </SafeAreaProvider>
+      {!isWide && <BottomNavigation />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({ hidden: { display: 'none' } });

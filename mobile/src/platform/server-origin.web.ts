@@ -1,0 +1,3 @@
+export function getServerOrigin(): string {
+  return window.location.origin;
+}
