@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { ServerConfig } from './config';
 import type { Database } from './db/client';
 import type { MailGateway } from './gateways/mail';
+import type { WeatherGateway } from './gateways/weather';
 import type { RealtimeHub } from './realtime/hub';
 
 export interface Clock {
@@ -13,6 +14,7 @@ export interface Clock {
 export interface ServerDependencies {
   clock: Clock;
   mail: MailGateway;
+  weather: WeatherGateway;
 }
 
 /** The first argument of every service function. */

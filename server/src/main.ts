@@ -1,5 +1,6 @@
 import { parseConfig, runEntryPoint, serverConfigSchema } from './config';
 import { createSmtpMailGateway } from './gateways/mail';
+import { createOpenMeteoGateway } from './gateways/weather';
 import { createServer } from './server';
 
 await runEntryPoint(async () => {
@@ -7,6 +8,7 @@ await runEntryPoint(async () => {
   const server = await createServer(config, {
     clock: { getTime: () => new Date() },
     mail: createSmtpMailGateway(config.SMTP_URL, config.MAIL_FROM),
+    weather: createOpenMeteoGateway(config.WEATHER_URL),
   });
   await server.listen();
   for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void server.close());

@@ -15,6 +15,8 @@ export const ERROR_STATUS_BY_CODE = {
   code_invalid: 400,
   code_expired: 400,
   mail_unavailable: 503,
+  passkey_invalid: 400,
+  passkey_limit_reached: 409,
 
   // Plans
   plan_version_conflict: 409,
@@ -45,6 +47,11 @@ export const ERROR_STATUS_BY_CODE = {
   // Group trips
   plan_not_active: 409,
   plan_empty: 409,
+
+  // Trips
+  trip_deleted: 409,
+  trip_incomplete: 409,
+  video_not_ready: 409,
 } as const;
 
 export type ErrorCode = keyof typeof ERROR_STATUS_BY_CODE;

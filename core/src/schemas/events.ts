@@ -21,6 +21,10 @@ export interface PlanEvents {
 /** Payloads of the events that the server sends to one user's devices. */
 export interface UserEvents {
   'invitation:updated': { invitationId: string };
+  /** The profile, blocks, passkeys or hidden content changed. */
+  'account:updated': Record<string, never>;
+  /** A recorded or imported trip was stored, renamed or deleted. */
+  'trips:updated': { tripId: string };
 }
 
 export interface ServerEvents extends PlanEvents, UserEvents {

@@ -7,6 +7,13 @@ import { AppProviders, createAppRuntime } from '@/app-runtime';
 import { Connection } from '@/sync/connection';
 
 import { createMemoryServices } from './memory-services';
+import { createSyncTestServices } from './registry/sync';
+import { createEditorTestServices } from './registry/editor';
+import { createPeopleTestServices } from './registry/people';
+import { createMapTestServices } from './registry/map';
+import { createTripsTestServices } from './registry/trips';
+import { createGroupTestServices } from './registry/group';
+import { createAccountTestServices } from './registry/account';
 
 export const TEST_PROFILE = {
   id: '00000000-0000-4000-8000-0000000000a1',
@@ -24,7 +31,15 @@ afterEach(() => currentRuntime?.session.store.getState().account?.close('suspend
 
 /** Device adapters beyond those of `createMemoryServices`. */
 function createComponentServices() {
-  return {};
+  return {
+    ...createSyncTestServices(),
+    ...createEditorTestServices(),
+    ...createPeopleTestServices(),
+    ...createMapTestServices(),
+    ...createTripsTestServices(),
+    ...createGroupTestServices(),
+    ...createAccountTestServices(),
+  };
 }
 
 /**

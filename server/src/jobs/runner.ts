@@ -3,13 +3,16 @@ import { Logger, parseCronItems, run } from 'graphile-worker';
 import type { ServerContext } from '../context';
 import { createPool } from '../db/client';
 import { unwrapQueryError } from '../db/errors';
-import { JOBS } from './jobs';
+import { ACCOUNT_JOBS } from './accounts';
+import { GROUP_TRIP_JOBS } from './group-trips';
+import { PLAN_JOBS } from './plans';
+import { TRIP_JOBS } from './trips';
 
 const JOB_CONCURRENCY = 2;
 
 /** Starts graphile-worker on its own pool, whose LISTEN connection then takes nothing from requests. */
 export async function startJobRunner(context: ServerContext): Promise<void> {
-  const jobs = Object.entries(JOBS);
+  const jobs = Object.entries({ ...ACCOUNT_JOBS, ...PLAN_JOBS, ...GROUP_TRIP_JOBS, ...TRIP_JOBS });
   const pgPool = createPool(context.config.DATABASE_URL, JOB_CONCURRENCY);
   const runner = await run({
     pgPool,

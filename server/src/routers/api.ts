@@ -11,24 +11,36 @@ import { classifyError } from '../services/error-classification';
 import { defineRateLimit } from '../services/rate-limits';
 import { authenticateToken } from '../services/sessions';
 import { registerAccountRoutes } from './account';
+import { registerAchievementRoutes } from './achievements';
 import { registerAuthRoutes } from './auth';
 import { registerBlockRoutes } from './blocks';
+import { registerGeoRoutes } from './geo';
+import { registerGroupTripRoutes } from './group-trips';
 import { registerHealthRoutes } from './health';
 import { registerInvitationRoutes } from './invitations';
 import { registerMemberRoutes } from './members';
+import { registerPasskeyRoutes } from './passkeys';
 import { registerPhotoRoutes } from './photos';
 import { registerPlanRoutes } from './plans';
+import { registerReportRoutes } from './reports';
+import { registerTripRoutes } from './trips';
 import type { ApiRouter } from './router';
 
 const ROUTERS: ((router: ApiRouter, context: ServerContext) => void)[] = [
   registerAccountRoutes,
+  registerAchievementRoutes,
   registerAuthRoutes,
   registerBlockRoutes,
+  registerGeoRoutes,
+  registerGroupTripRoutes,
   registerHealthRoutes,
   registerInvitationRoutes,
   registerMemberRoutes,
+  registerPasskeyRoutes,
   registerPhotoRoutes,
   registerPlanRoutes,
+  registerReportRoutes,
+  registerTripRoutes,
 ];
 
 const requestLimit = defineRateLimit({

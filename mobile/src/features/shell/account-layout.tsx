@@ -9,6 +9,7 @@ import { useProfile } from '@/api/profile';
 import { AccountContext, useSessionController } from '@/auth/hooks';
 import { Column } from '@/components/stack';
 import { ToastHost } from '@/components/toast';
+import { InviteLinkRedirect } from '@/features/invitations/invite-link-redirect';
 import { DisplayNameScreen } from '@/features/sign-in/display-name-screen';
 import { useBreakpoint } from '@/theme/breakpoints';
 
@@ -41,6 +42,7 @@ function AccountFrame(): ReactNode {
         <SafeAreaProvider>
           <Stack screenOptions={{ headerShown: false }} />
           <ToastHost />
+          <InviteLinkRedirect />
         </SafeAreaProvider>
       </Column>
     </View>

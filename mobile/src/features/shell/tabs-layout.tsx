@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/stack';
+import { RecordingBar } from '@/features/recording/recording-bar';
 import { useBreakpoint } from '@/theme/breakpoints';
 
 import { BottomNavigation } from './navigation';
@@ -31,6 +32,7 @@ export function TabsLayout(): ReactNode {
           screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         />
       </SafeAreaProvider>
+      <RecordingBar />
       {!isWide && <BottomNavigation />}
     </Column>
   );

@@ -1,0 +1,3 @@
+export * from './diff';
+export * from './progress';
+export * from './summary';

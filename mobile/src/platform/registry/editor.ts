@@ -1,0 +1,5 @@
+export type EditorServices = object;
+
+export function createEditorServices(): EditorServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type GroupServices = object;
+
+export function createGroupServices(): GroupServices {
+  return {};
+}

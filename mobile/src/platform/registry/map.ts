@@ -1,0 +1,5 @@
+export type MapServices = object;
+
+export function createMapServices(): MapServices {
+  return {};
+}

@@ -1,0 +1,5 @@
+export type PeopleServices = object;
+
+export function createPeopleServices(): PeopleServices {
+  return {};
+}

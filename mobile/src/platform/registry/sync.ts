@@ -1,0 +1,5 @@
+export type SyncServices = object;
+
+export function createSyncServices(): SyncServices {
+  return {};
+}

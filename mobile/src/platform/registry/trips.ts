@@ -1,0 +1,5 @@
+export type TripsServices = object;
+
+export function createTripsServices(): TripsServices {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { AccountModule } from '@/sync/account';
+
+export const SYNC_MODULES: AccountModule<unknown>[] = [];
