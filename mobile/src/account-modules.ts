@@ -4,7 +4,7 @@ import { PEOPLE_MODULES } from '@/registry/people';
 import { MAP_MODULES } from '@/registry/map';
 import { TRIPS_MODULES } from '@/registry/trips';
 import { GROUP_MODULES } from '@/registry/group';
-import { ACCOUNT_MODULES } from '@/registry/account';
+import { SETTINGS_MODULES } from '@/registry/account';
 import type { AccountModule } from '@/sync/account';
 
 /** Started in order when an account opens, with or without a UI. A module may use those before it. */
@@ -15,5 +15,5 @@ export const ACCOUNT_MODULES: AccountModule<unknown>[] = [
   ...MAP_MODULES,
   ...TRIPS_MODULES,
   ...GROUP_MODULES,
-  ...ACCOUNT_MODULES,
+  ...SETTINGS_MODULES,
 ];

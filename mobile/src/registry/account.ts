@@ -1,3 +1,3 @@
 import type { AccountModule } from '@/sync/account';
 
-export const ACCOUNT_MODULES: AccountModule<unknown>[] = [];
+export const SETTINGS_MODULES: AccountModule<unknown>[] = [];
