@@ -1,9 +1,4 @@
-import {
-  type PersistedClient,
-  persistQueryClientRestore,
-  persistQueryClientSave,
-} from '@tanstack/query-persist-client-core';
-import { QueryClient } from '@tanstack/react-query';
+import { dehydrate, type DehydratedState, hydrate, QueryClient } from '@tanstack/react-query';
 
 import type { KeyValueStore } from '@/platform/storage/types';
 
@@ -26,26 +21,14 @@ export async function persistQueries(
   storage: KeyValueStore,
   storageKey: string,
 ): Promise<void> {
-  const persister = {
-    persistClient: (client: PersistedClient) => storage.writeValues({ [storageKey]: client }),
-    restoreClient: () => storage.getValue<PersistedClient>(storageKey),
-    removeClient: () => storage.writeValues({ [storageKey]: undefined }),
-  };
-  await persistQueryClientRestore({
-    queryClient,
-    persister,
-    maxAge: Infinity,
-    hydrateOptions: { defaultOptions: { queries: { gcTime: Infinity } } },
-  });
+  const storedState = await storage.getValue<DehydratedState>(storageKey);
+  if (storedState) hydrate(queryClient, storedState, { defaultOptions: { queries: { gcTime: Infinity } } });
   queryClient.getQueryCache().subscribe((event) => {
     const hasChangedData = event.type === 'removed' || (event.type === 'updated' && event.action.type === 'success');
     if (!hasChangedData || !event.query.meta?.isPersisted) return;
-    void persistQueryClientSave({
-      queryClient,
-      persister,
-      dehydrateOptions: {
-        shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
-      },
+    const persistedState = dehydrate(queryClient, {
+      shouldDehydrateQuery: ({ meta, state }) => meta?.isPersisted === true && state.data !== undefined,
     });
+    void storage.writeValues({ [storageKey]: persistedState });
   });
 }
