@@ -1,5 +1,12 @@
-export type EditorServices = object;
+import { imageService } from '../images/image-service';
+import { createImageStore } from '../images/image-store';
+import type { ImageService, ImageStore } from '../images/types';
+
+export interface EditorServices {
+  images: ImageService;
+  imageStore: ImageStore;
+}
 
 export function createEditorServices(): EditorServices {
-  return {};
+  return { images: imageService, imageStore: createImageStore() };
 }

@@ -1,3 +1,5 @@
+import { createMemoryImageServices } from '../memory-images';
+
 export function createEditorTestServices() {
-  return {};
+  return createMemoryImageServices();
 }
