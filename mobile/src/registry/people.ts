@@ -1,3 +1,4 @@
 import type { AccountModule } from '@/sync/account';
+import { invitationModule } from '@/sync/invitation-module';
 
-export const PEOPLE_MODULES: AccountModule<unknown>[] = [];
+export const PEOPLE_MODULES: AccountModule<unknown>[] = [invitationModule];

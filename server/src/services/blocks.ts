@@ -53,8 +53,14 @@ export async function blockUser(context: ServerContext, blockerId: string, block
     return updatePendingInvitations(tx, 'declined', condition);
   });
   publishInvitations(context, declinedRows);
+  context.realtime.publishUserEvent([blockerId], 'account:updated', {});
 }
 
-export async function unblockUser({ db }: ServerContext, blockerId: string, blockedId: string): Promise<void> {
+export async function unblockUser(
+  { db, realtime }: ServerContext,
+  blockerId: string,
+  blockedId: string,
+): Promise<void> {
   await db.delete(blocks).where(matchBlock(blockerId, blockedId));
+  realtime.publishUserEvent([blockerId], 'account:updated', {});
 }
