@@ -48,16 +48,24 @@ export class ApiClient {
 
 export type TestUser = ApiClient & Profile & { email: string };
 
-/** Signs in through the API with the mailed code. Repeating an `email` opens another session of the same account. */
+interface SignInTarget {
+  origin: string;
+  mailServer: LocalMailServer;
+}
+
+/** Signs in through the API with the mailed code. */
+export async function openTestSession({ origin, mailServer }: SignInTarget, email: string): Promise<SignInResponse> {
+  const anonymousClient = new ApiClient(origin);
+  await anonymousClient.requestBody('POST', '/auth/code', { email });
+  return anonymousClient.requestBody('POST', '/auth/verify', { email, code: mailServer.getLastCode(email) });
+}
+
+/** Repeating an `email` opens another session of the same account. */
 export async function createTestUser(
-  { origin, mailServer }: { origin: string; mailServer: LocalMailServer },
+  server: SignInTarget,
   displayName = 'Test user',
   email = `${randomUUID()}@waypact.test`,
 ): Promise<TestUser> {
-  const anonymousClient = new ApiClient(origin);
-  await anonymousClient.requestBody('POST', '/auth/code', { email });
-  const code = mailServer.getLastCode(email);
-  const { token } = await anonymousClient.requestBody<SignInResponse>('POST', '/auth/verify', { email, code });
-  const client = new ApiClient(origin, token);
+  const client = new ApiClient(server.origin, (await openTestSession(server, email)).token);
   return Object.assign(client, await client.requestBody<Profile>('PATCH', '/account', { displayName }), { email });
 }

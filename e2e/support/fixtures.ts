@@ -1,5 +1,8 @@
 import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
+import { openTestSession } from '@waypact/dev/testing/test-users';
+
+import { storeSession } from './device-store';
 
 export { expect };
 
@@ -9,9 +12,8 @@ const EXPECTED_CONSOLE_ERROR_PATTERN =
   /^Failed to load resource: (net::|.*status of (4\d\d|503))|^WebSocket connection to .* failed/;
 
 interface DeviceOptions extends BrowserContextOptions {
-  /** Signs in through the sign-in screen. */
+  /** Starts with a new session of this user. */
   user?: { email: string };
-  /** Opened after signing in. */
   path?: string;
   /** Grants the location permission. */
   location?: { lat: number; lon: number };
@@ -70,11 +72,8 @@ export const test = baseTest.extend<{ openDevice(options?: DeviceOptions): Promi
         await context.grantPermissions(['geolocation']);
         await moveDevice(page, location);
       }
-      if (user) {
-        await page.goto('/');
-        await signIn(page, server, user.email);
-      }
-      if (path || !user) await page.goto(path ?? '/');
+      if (user) await storeSession(page, await openTestSession(server, user.email));
+      await page.goto(path ?? '/');
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
