@@ -1,3 +1,4 @@
 import type { AccountModule } from '@/sync/account';
+import { locationModule } from '@/sync/location/location-module';
 
-export const TRIPS_MODULES: AccountModule<unknown>[] = [];
+export const TRIPS_MODULES: AccountModule<unknown>[] = [locationModule];

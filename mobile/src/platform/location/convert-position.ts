@@ -1,0 +1,30 @@
+import type { LocationFix } from './types';
+
+/** The fields that expo-location and the Geolocation API have in common. */
+interface PositionCoordinates {
+  latitude: number;
+  longitude: number;
+  accuracy: number | null;
+  altitude: number | null;
+  heading: number | null;
+  speed: number | null;
+}
+
+const UNKNOWN_ACCURACY_M = 1000;
+
+/** iOS reports an unknown measurement as a negative number, and browsers as null or NaN. */
+function readMeasurement(value: number | null): number | undefined {
+  return value !== null && value >= 0 ? value : undefined;
+}
+
+export function convertPosition(coordinates: PositionCoordinates, time: number): LocationFix {
+  return {
+    lat: coordinates.latitude,
+    lon: coordinates.longitude,
+    time: Math.round(time),
+    accuracyM: readMeasurement(coordinates.accuracy) ?? UNKNOWN_ACCURACY_M,
+    ele: coordinates.altitude ?? undefined,
+    heading: readMeasurement(coordinates.heading),
+    speedMps: readMeasurement(coordinates.speed),
+  };
+}
