@@ -2,8 +2,10 @@ import * as z from 'zod';
 
 import { coordinatesSchema, timestampSchema } from './common';
 
+const { lat: latSchema, lon: lonSchema } = coordinatesSchema.shape;
+
 /** `west > east` denotes bounds that cross the antimeridian. */
-export const boundsSchema = z.object({ north: z.number(), south: z.number(), east: z.number(), west: z.number() });
+export const boundsSchema = z.object({ north: latSchema, south: latSchema, east: lonSchema, west: lonSchema });
 export type Bounds = z.infer<typeof boundsSchema>;
 
 /** `GET /region`: the imported map data. */
@@ -16,6 +18,13 @@ export const regionSchema = z.object({
   importedAt: timestampSchema,
 });
 export type Region = z.infer<typeof regionSchema>;
+
+export const tileThemeSchema = z.enum(['light', 'dark']);
+export type TileTheme = z.infer<typeof tileThemeSchema>;
+
+/** `GET /region/estimate`: the download size of the part of an offline area that lies in the region. */
+export const areaEstimateSchema = z.object({ tileCount: z.int(), sizeBytes: z.int() });
+export type AreaEstimate = z.infer<typeof areaEstimateSchema>;
 
 export const placeSchema = coordinatesSchema.extend({
   name: z.string(),
