@@ -50,6 +50,7 @@ export class Account {
   readonly queryClient = createQueryClient();
   private readonly abortController = new AbortController();
   private readonly moduleInstances = new Map<AccountModule<unknown>, unknown>();
+  private readonly openHandlers: (() => void)[] = [];
   private readonly closeHandlers: ((reason: CloseReason) => unknown)[] = [];
 
   constructor({ services, preferences, token, profile, onUnauthenticated }: AccountOptions) {
@@ -80,6 +81,7 @@ export class Account {
         else if (state.hasNetwork && !previous.hasNetwork) void this.outbox.flushQueues();
       }),
     );
+    for (const handler of this.openHandlers) handler();
     this.outbox.start();
     this.connection.open(this.services.lifecycle);
   }
@@ -100,6 +102,11 @@ export class Account {
   getModule<Instance>(module: AccountModule<Instance>): Instance {
     if (!this.moduleInstances.has(module)) throw new Error(`module ${module.name} has not been started`);
     return this.moduleInstances.get(module) as Instance;
+  }
+
+  /** Registers `handler` to run once every module has started. */
+  addOpenHandler(handler: () => void): void {
+    this.openHandlers.push(handler);
   }
 
   /** Registers `handler` to stop a module's timers, and to erase what it keeps outside `storage`. */
