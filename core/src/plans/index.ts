@@ -1,3 +1,4 @@
 export * from './diff';
 export * from './progress';
+export * from './rebase';
 export * from './summary';

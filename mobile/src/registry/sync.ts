@@ -1,3 +1,4 @@
 import type { AccountModule } from '@/sync/account';
+import { planModule } from '@/sync/plans/plan-module';
 
-export const SYNC_MODULES: AccountModule<unknown>[] = [];
+export const SYNC_MODULES: AccountModule<unknown>[] = [planModule];

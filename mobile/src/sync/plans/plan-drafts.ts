@@ -1,0 +1,100 @@
+import {
+  type ConflictResolutions,
+  hasPermission,
+  type PlanContent,
+  planContentSchema,
+  rebaseDraft,
+} from '@waypact/core';
+
+import type { Account } from '../account';
+import {
+  createEdits,
+  getDraftBase,
+  hasEqualContent,
+  isDraftStale,
+  setDraft,
+  UNCREATED_VERSION,
+  type VersionedContent,
+} from './plan-edits';
+import type { PlanSender } from './plan-sender';
+import type { PlanStore } from './plan-store';
+
+/** Each operation works offline, and resolves once its result is stored on the device. */
+export interface DraftOperations {
+  /** Returns the new plan's ID. */
+  createPlan(content: PlanContent): Promise<string>;
+  /**
+   * `editedPlan` is the plan on which a form was opened. If a version has arrived since, a new draft starts from
+   * `editedPlan`, so that it is reviewed against that version instead of replacing it unseen.
+   */
+  updateDraft(
+    planId: string,
+    computeContent: (content: PlanContent) => PlanContent,
+    editedPlan?: VersionedContent,
+  ): Promise<void>;
+  /** Queues the draft as one version. Does nothing without a draft. */
+  saveDraft(planId: string, options?: { isOverwrite?: boolean }): Promise<void>;
+  discardDraft(planId: string): Promise<void>;
+  /** Merges the draft with `latest`, the version that the user reviewed, and leaves the result unsaved. */
+  reloadDraft(planId: string, latest: VersionedContent, resolutions?: ConflictResolutions): Promise<void>;
+  /** Opens or closes the conflict dialog. */
+  setReviewRequested(planId: string, isReviewRequested: boolean): Promise<void>;
+}
+
+export function createDraftOperations(account: Account, store: PlanStore, sender: PlanSender): DraftOperations {
+  function setReviewRequested(planId: string, isReviewRequested: boolean): Promise<void> {
+    return store.updateRecord(planId, ({ edits }) => ({ edits: edits && { ...edits, isReviewRequested } }));
+  }
+
+  return {
+    setReviewRequested,
+
+    async createPlan(unparsedContent) {
+      const content = planContentSchema.parse(unparsedContent);
+      const planId = account.services.generateId();
+      const edits = createEdits(planId, { version: UNCREATED_VERSION, title: '', checkpoints: [] });
+      await sender.enqueueSave(planId, (_record, saveId) => ({ ...edits, queuedSaves: [{ saveId, content }] }));
+      return planId;
+    },
+
+    updateDraft: (planId, computeContent, editedPlan) =>
+      store.updateRecord(planId, ({ replica, edits }) => {
+        if (!edits) {
+          if (!replica) throw new Error(`planId=${planId} is not stored on this device`);
+          const { plan } = replica;
+          const isSuperseded = editedPlan && editedPlan.version < plan.version && !hasEqualContent(editedPlan, plan);
+          // A plan that awaited creation when the form opened has become version 1.
+          const base = isSuperseded ? { ...editedPlan, version: Math.max(editedPlan.version, 1) } : plan;
+          edits = createEdits(planId, base);
+        }
+        return { edits: setDraft(edits, computeContent(edits.draft ?? getDraftBase(edits))) };
+      }),
+
+    saveDraft(planId, { isOverwrite = false } = {}) {
+      const record = store.getRecord(planId);
+      const isOffline = account.connection.store.getState().status === 'offline';
+      // The 409 is certain, so the user need not wait for a connection to review the draft.
+      if (isOffline && !isOverwrite && isDraftStale(record.edits, record.replica?.plan)) {
+        return setReviewRequested(planId, true);
+      }
+      return sender.enqueueSave(planId, ({ replica, edits }, saveId) => {
+        if (!edits?.draft) return edits;
+        // A title that was drafted before a transfer of ownership would make the server refuse every save.
+        const canRename = !replica || hasPermission(replica.plan.role, 'renamePlan');
+        const content = canRename ? edits.draft : { ...edits.draft, title: getDraftBase(edits).title };
+        const queuedSaves = [...edits.queuedSaves, { saveId, content, isOverwrite }];
+        return { ...edits, queuedSaves, draft: undefined, isReviewRequested: false };
+      });
+    },
+
+    discardDraft: (planId) =>
+      store.updateRecord(planId, ({ edits }) => ({ edits: edits && setDraft(edits, undefined) })),
+
+    reloadDraft: (planId, latest, resolutions) =>
+      store.updateRecord(planId, ({ edits }) => {
+        if (!edits?.draft || edits.queuedSaves.length > 0 || edits.base.version >= latest.version) return {};
+        const { content } = rebaseDraft({ base: edits.base, draft: edits.draft, latest }, resolutions);
+        return { edits: setDraft(createEdits(planId, latest), content) };
+      }),
+  };
+}

@@ -1,0 +1,148 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
+import type { Plan, Profile } from '@waypact/core';
+import { createStore } from 'zustand/vanilla';
+
+import type { StorageWrites } from '@/platform/storage/types';
+
+import { type Account, CACHE_KEY_PREFIX } from '../account';
+import { getDraftBase, type PlanEdits, UNCREATED_VERSION } from './plan-edits';
+import type { PlanReplica } from './plan-replica';
+
+const REPLICA_KEY_PREFIX = `${CACHE_KEY_PREFIX}plans/`;
+const LIST_LOADED_KEY = `${CACHE_KEY_PREFIX}plan-list-loaded`;
+const EDITS_KEY_PREFIX = 'plan-edits/';
+const LOCK_NAME = 'plans';
+
+/** All that the device stores about one plan. */
+export interface PlanRecord {
+  replica?: PlanReplica;
+  edits?: PlanEdits;
+}
+
+export interface PlanStoreState {
+  records: Record<string, PlanRecord>;
+  /** What screens show: each replica with the user's queued saves applied, and the plans that await creation. */
+  plans: Record<string, Plan>;
+  /** False until the device has fetched the account's plans once. */
+  isListLoaded: boolean;
+}
+
+function buildUncreatedPlan(edits: PlanEdits, { id: userId, publicId, displayName, avatarUrl }: Profile): Plan {
+  const { title, checkpoints } = edits.queuedSaves.at(-1)?.content ?? edits.draft!;
+  return {
+    id: edits.planId,
+    title,
+    checkpoints,
+    ownerId: userId,
+    version: UNCREATED_VERSION,
+    stateVersion: UNCREATED_VERSION,
+    status: 'draft',
+    startedAt: null,
+    endedAt: null,
+    startLocation: null,
+    updatedAt: edits.createdAt,
+    updatedBy: userId,
+    role: 'owner',
+    warningAcceptedAt: null,
+    members: [
+      { userId, publicId, displayName, avatarUrl, role: 'owner', joinedAt: edits.createdAt, deliveredVersion: 0 },
+    ],
+  };
+}
+
+function buildVisiblePlan({ replica, edits }: PlanRecord, profile: Profile): Plan | undefined {
+  if (!replica) return edits?.base.version === UNCREATED_VERSION ? buildUncreatedPlan(edits, profile) : undefined;
+  if (edits?.base.version !== replica.plan.version || edits.queuedSaves.length === 0) return replica.plan;
+  return { ...replica.plan, ...getDraftBase(edits) };
+}
+
+/** The stored plans and their mirror in memory. Storage is authoritative, since browser tabs share it. */
+export class PlanStore {
+  readonly state = createStore<PlanStoreState>(() => ({ records: {}, plans: {}, isListLoaded: false }));
+  private isLoadQueued = false;
+
+  constructor(private readonly account: Account) {}
+
+  async open(): Promise<void> {
+    for (const prefix of [REPLICA_KEY_PREFIX, EDITS_KEY_PREFIX]) {
+      this.account.storage.subscribeToExternalWrites(prefix, () => void this.loadRecords());
+    }
+    await this.loadRecords();
+  }
+
+  getRecord(planId: string): PlanRecord {
+    return this.state.getState().records[planId] ?? {};
+  }
+
+  /**
+   * Replaces the parts of a record that `computeChanges` returns, atomically across tabs. Memory changes only after
+   * `commitWrites` has stored them.
+   */
+  updateRecord(
+    planId: string,
+    computeChanges: (record: PlanRecord) => PlanRecord,
+    commitWrites: (writes: StorageWrites) => Promise<void> = this.account.storage.writeValues,
+  ): Promise<void> {
+    const { storage } = this.account;
+    const replicaKey = REPLICA_KEY_PREFIX + planId;
+    const editsKey = EDITS_KEY_PREFIX + planId;
+    return storage.runExclusive(LOCK_NAME, async () => {
+      const [replica, edits] = await Promise.all([
+        storage.getValue<PlanReplica>(replicaKey),
+        storage.getValue<PlanEdits>(editsKey),
+      ]);
+      const storedRecord = { replica, edits };
+      const record = replaceEqualDeep(storedRecord, { ...storedRecord, ...computeChanges(storedRecord) });
+      if (record !== storedRecord) {
+        await commitWrites({
+          ...(record.replica !== replica && { [replicaKey]: record.replica }),
+          ...(record.edits !== edits && { [editsKey]: record.edits }),
+        });
+      }
+      const records: Record<string, PlanRecord> = { ...this.state.getState().records, [planId]: record };
+      if (!record.replica && !record.edits) delete records[planId];
+      this.publishRecords(records);
+    });
+  }
+
+  /** Does nothing if the device has no replica of the plan. */
+  updateReplica(planId: string, computeReplica: (replica: PlanReplica) => PlanReplica): Promise<void> {
+    return this.updateRecord(planId, ({ replica }) => ({ replica: replica && computeReplica(replica) }));
+  }
+
+  async markListLoaded(): Promise<void> {
+    await this.account.storage.writeValues({ [LIST_LOADED_KEY]: true });
+    this.state.setState({ isListLoaded: true });
+  }
+
+  private async loadRecords(): Promise<void> {
+    if (this.isLoadQueued) return;
+    this.isLoadQueued = true;
+    const { storage } = this.account;
+    await storage.runExclusive(LOCK_NAME, async () => {
+      this.isLoadQueued = false;
+      const [replicas, editChains, isListLoaded] = await Promise.all([
+        storage.listValues<PlanReplica>(REPLICA_KEY_PREFIX),
+        storage.listValues<PlanEdits>(EDITS_KEY_PREFIX),
+        storage.getValue<boolean>(LIST_LOADED_KEY),
+      ]);
+      const records: Record<string, PlanRecord> = {};
+      for (const replica of replicas) records[replica.plan.id] = { replica };
+      for (const edits of editChains) records[edits.planId] = { ...records[edits.planId], edits };
+      this.publishRecords(records);
+      if (isListLoaded) this.state.setState({ isListLoaded });
+    });
+  }
+
+  /** Unchanged plans, checkpoints and members keep their identity, so that their rows do not render again. */
+  private publishRecords(newRecords: Record<string, PlanRecord>): void {
+    const previousState = this.state.getState();
+    const records = replaceEqualDeep(previousState.records, newRecords);
+    const plans: Record<string, Plan> = {};
+    for (const record of Object.values(records)) {
+      const plan = buildVisiblePlan(record, this.account.profile.getState());
+      if (plan) plans[plan.id] = plan;
+    }
+    this.state.setState({ records, plans: replaceEqualDeep(previousState.plans, plans) });
+  }
+}
