@@ -9,6 +9,7 @@ import { createSmtpMailGateway } from '@waypact/server/gateways/mail';
 import { createServer, type WaypactServer } from '@waypact/server/server';
 
 import { dropDatabase, ensureDatabase } from '../server/databases';
+import { FakePushGateway } from '../server/fake-push-gateway';
 import { createFakeWeatherGateway } from '../server/fake-weather-gateway';
 import { type LocalMailServer, startMailServer } from '../server/mail-server';
 import { findFreePort } from '../server/ports';
@@ -84,6 +85,7 @@ export async function startTestServer({ settings, dependencies }: TestServerOpti
   const clock = new TestClock();
   const server = await createServer(config, {
     clock,
+    createPushGateway: (realtime, db) => new FakePushGateway(realtime, db),
     mail: createSmtpMailGateway(config.SMTP_URL, config.MAIL_FROM),
     weather: createFakeWeatherGateway(),
     ...dependencies,

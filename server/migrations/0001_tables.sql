@@ -38,6 +38,40 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "alert_acknowledgements" (
+	"alert_id" uuid NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	CONSTRAINT "alert_acknowledgements_alert_id_user_id_pk" PRIMARY KEY("alert_id","user_id")
+);
+--> statement-breakpoint
+CREATE TABLE "alerts" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"plan_id" uuid NOT NULL,
+	"sender_id" uuid NOT NULL,
+	"kind" text NOT NULL,
+	"lat" double precision,
+	"lon" double precision,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	"opened_at" timestamp (3) with time zone,
+	"is_open" boolean NOT NULL,
+	"resolved_alert_ids" uuid[] NOT NULL,
+	"state_version" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "live_positions" (
+	"plan_id" uuid NOT NULL,
+	"user_id" uuid NOT NULL,
+	"lat" double precision NOT NULL,
+	"lon" double precision NOT NULL,
+	"accuracy_m" double precision NOT NULL,
+	"heading" double precision,
+	"next_checkpoint_id" uuid,
+	"recorded_at" timestamp (3) with time zone NOT NULL,
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "live_positions_plan_id_user_id_pk" PRIMARY KEY("plan_id","user_id")
+);
+--> statement-breakpoint
 CREATE TABLE "invitations" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"plan_id" uuid NOT NULL,
@@ -109,6 +143,10 @@ CREATE TABLE "used_plan_ids" (
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_profiles_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_acknowledgements" ADD CONSTRAINT "alert_acknowledgements_alert_id_alerts_id_fk" FOREIGN KEY ("alert_id") REFERENCES "public"."alerts"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alert_acknowledgements" ADD CONSTRAINT "alert_acknowledgements_membership_fk" FOREIGN KEY ("plan_id","user_id") REFERENCES "public"."memberships"("plan_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "alerts" ADD CONSTRAINT "alerts_membership_fk" FOREIGN KEY ("plan_id","sender_id") REFERENCES "public"."memberships"("plan_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "live_positions" ADD CONSTRAINT "live_positions_membership_fk" FOREIGN KEY ("plan_id","user_id") REFERENCES "public"."memberships"("plan_id","user_id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_plan_id_plans_id_fk" FOREIGN KEY ("plan_id") REFERENCES "public"."plans"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_from_id_profiles_id_fk" FOREIGN KEY ("from_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "invitations" ADD CONSTRAINT "invitations_to_id_profiles_id_fk" FOREIGN KEY ("to_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -122,6 +160,8 @@ ALTER TABLE "plan_versions" ADD CONSTRAINT "plan_versions_author_id_profiles_id_
 ALTER TABLE "plans" ADD CONSTRAINT "plans_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "alert_acknowledgements_plan_id_user_id_index" ON "alert_acknowledgements" USING btree ("plan_id","user_id");--> statement-breakpoint
+CREATE INDEX "alerts_plan_id_sender_id_index" ON "alerts" USING btree ("plan_id","sender_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_plan_id_to_id_index" ON "invitations" USING btree ("plan_id","to_id") WHERE "invitations"."state" = 'pending';--> statement-breakpoint
 CREATE INDEX "invitations_plan_id_index" ON "invitations" USING btree ("plan_id");--> statement-breakpoint
 CREATE INDEX "invitations_to_id_index" ON "invitations" USING btree ("to_id");--> statement-breakpoint

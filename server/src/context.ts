@@ -3,6 +3,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import type { ServerConfig } from './config';
 import type { Database } from './db/client';
 import type { MailGateway } from './gateways/mail';
+import type { PushGateway } from './gateways/push';
 import type { WeatherGateway } from './gateways/weather';
 import type { RealtimeHub } from './realtime/hub';
 
@@ -15,13 +16,16 @@ export interface ServerDependencies {
   clock: Clock;
   mail: MailGateway;
   weather: WeatherGateway;
+  /** A factory, because the production gateway delivers over the server's own connections. */
+  createPushGateway(realtime: RealtimeHub, db: Database): PushGateway;
 }
 
 /** The first argument of every service function. */
-export interface ServerContext extends ServerDependencies {
+export interface ServerContext extends Omit<ServerDependencies, 'createPushGateway'> {
   config: ServerConfig;
   db: Database;
   logger: FastifyBaseLogger;
+  push: PushGateway;
   realtime: RealtimeHub;
   /** Registers `handler` to run at shutdown, after requests have drained, in reverse order of registration. */
   addShutdownHandler(handler: () => unknown): void;

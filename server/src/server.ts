@@ -34,12 +34,14 @@ export async function createServer(config: ServerConfig, dependencies: ServerDep
   });
   const db = await openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   const shutdownHandlers: (() => unknown)[] = [() => db.$client.end()];
+  const realtime = new RealtimeHub(app.server, config, app.log);
   const context: ServerContext = {
     ...dependencies,
     config,
     db,
     logger: app.log,
-    realtime: new RealtimeHub(app.server, config, app.log),
+    push: dependencies.createPushGateway(realtime, db),
+    realtime,
     addShutdownHandler: (handler) => void shutdownHandlers.unshift(handler),
   };
 

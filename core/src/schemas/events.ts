@@ -1,4 +1,5 @@
 import type { ErrorResponse } from './errors';
+import type { Alert, Position, PositionReport } from './group-trips';
 import type { PlanReceipt, PlanUpdate } from './plans';
 
 export interface PlanCounters {
@@ -16,6 +17,11 @@ export interface PlanEvents {
   'plan:receipts': { planId: string; deliveredVersions: Record<string, number> };
   'trip:started': { planId: string };
   'trip:ended': { planId: string };
+  'position:update': Position & { planId: string };
+  /** The member stopped sharing. `updatedAt` is that of the removed position. */
+  'position:removed': Pick<Position, 'userId' | 'updatedAt'> & { planId: string };
+  'alert:sos': Alert;
+  'alert:safe': Alert;
 }
 
 /** Payloads of the events that the server sends to one user's devices. */
@@ -37,6 +43,7 @@ export interface ClientEvents {
   /** Requests a new `sync:state`. */
   'sync:request': Record<string, never>;
   'plan:received': PlanReceipt;
+  'position:update': PositionReport & { planId: string };
 }
 
 export type EventAcknowledgement = { ok: true } | ErrorResponse;

@@ -1,5 +1,6 @@
-import type { PlanCounters, PlanStatus, PlanUpdate } from '@waypact/core';
+import type { Alert, PlanCounters, PlanStatus, PlanUpdate, Position } from '@waypact/core';
 
+import { ALERT_JSON, POSITION_JSON } from './group-trip-reads';
 import { defineStatement, formatSqlTimestamp } from './statement';
 
 /** The members who may receive an event, read in the same snapshot as the event's data. */
@@ -11,11 +12,16 @@ export interface PlanAudience extends PlanCounters {
 export interface PlanDeliveryState extends Omit<PlanAudience, 'memberIds'> {
   /** Has one entry per member, keyed by user ID. */
   deliveredVersions: Record<string, number>;
+  /** The sum of the positions' `updatedAt` in epoch milliseconds. Every stored or removed position changes it. */
+  positionTimeSum: number;
 }
 
 const DELIVERY_STATE_QUERY = `
   select p.id as "planId", p.version, p.state_version as "stateVersion", p.status,
-    (select json_object_agg(user_id, delivered_version) from memberships where plan_id = p.id) as "deliveredVersions"
+    (select json_object_agg(user_id, delivered_version) from memberships where plan_id = p.id) as "deliveredVersions",
+    case when p.start_location is null then 0 else (
+      select coalesce(sum(extract(epoch from updated_at)), 0) * 1000 from live_positions where plan_id = p.id
+    ) end::float8 as "positionTimeSum"
   from plans p`;
 
 export const readDeliveryStatesByUser = defineStatement<[userIds: string[]], PlanDeliveryState>(
@@ -28,9 +34,31 @@ export const readDeliveryStatesByPlan = defineStatement<[planIds: string[]], Pla
   `${DELIVERY_STATE_QUERY} where p.id = any($1)`,
 );
 
-export function getDeliveryAudience({ deliveredVersions, ...state }: PlanDeliveryState): PlanAudience {
-  return { ...state, memberIds: Object.keys(deliveredVersions) };
+export function getDeliveryAudience(state: PlanDeliveryState): PlanAudience {
+  const { planId, version, stateVersion, status, deliveredVersions } = state;
+  return { planId, version, stateVersion, status, memberIds: Object.keys(deliveredVersions) };
 }
+
+/** Builds a `PlanAudience` from the `plans` row `p`. */
+export const AUDIENCE_JSON = `json_build_object(
+  'planId', p.id, 'version', p.version, 'stateVersion', p.state_version, 'status', p.status,
+  'memberIds', array(select user_id from memberships where plan_id = p.id))`;
+
+/** Reads, for a JSON array of `{ planId, alertVersion }`, the positions, the open SOS alerts and the later Safes. */
+export const readGroupTripStates = defineStatement<
+  [rangesJson: string],
+  { audience: PlanAudience; positions: Position[]; alerts: Alert[] }
+>(
+  'select_group_trip_states',
+  `select ${AUDIENCE_JSON} as audience,
+    to_json(array(select ${POSITION_JSON} from live_positions l where l.plan_id = p.id)) as positions,
+    to_json(array(
+      select ${ALERT_JSON} from alerts a
+      where a.plan_id = p.id and (a.is_open or a.kind = 'safe' and a.state_version > r."alertVersion")
+      order by a.state_version
+    )) as alerts
+  from json_to_recordset($1) r ("planId" uuid, "alertVersion" int) join plans p on p.id = r."planId"`,
+);
 
 /**
  * Reads the logged updates for a JSON array of `{ planId, firstVersion, lastVersion }`.

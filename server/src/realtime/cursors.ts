@@ -10,6 +10,14 @@ export interface PlanCursor {
   status: PlanStatus;
   /** The sum of the members' `deliveredVersion` values. */
   receiptSum: number;
+  /** The `updatedAt` of each sent position in epoch milliseconds, keyed by user ID. */
+  positionTimes: Map<string, number>;
+  /** The sender ID and alert ID of each alert that was sent, or that a sent Safe cleared. */
+  alertKeys: Set<string>;
+  /** No Safe up to this `stateVersion` is still to be sent. */
+  alertVersion: number;
+  /** False until the open SOS alerts have been read for this socket. */
+  hasReconciledAlerts: boolean;
   isMember: boolean;
   /** The `stateVersion` at which `isMember` was read. An older audience cannot change `isMember`. */
   membershipVersion: number;
@@ -59,7 +67,20 @@ export function advanceCursor(cursor: PlanCursor, audience: PlanAudience, [name,
       if (cursor.status === 'ended') return false;
       cursor.status = 'ended';
       return true;
-    default:
+    case 'position:update': {
+      const updatedAtMs = Date.parse(payload.updatedAt);
+      if (updatedAtMs <= (cursor.positionTimes.get(payload.userId) ?? 0)) return false;
+      cursor.positionTimes.set(payload.userId, updatedAtMs);
       return true;
+    }
+    case 'position:removed':
+      if (Date.parse(payload.updatedAt) < (cursor.positionTimes.get(payload.userId) ?? 0)) return false;
+      cursor.positionTimes.delete(payload.userId);
+      return true;
+    case 'alert:sos':
+    case 'alert:safe':
+      if (cursor.alertKeys.has(payload.senderId + payload.id)) return false;
+      for (const alertId of [payload.id, ...payload.resolvedAlertIds]) cursor.alertKeys.add(payload.senderId + alertId);
+      return name === 'alert:sos' || payload.stateVersion > cursor.alertVersion;
   }
 }

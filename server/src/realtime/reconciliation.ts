@@ -13,6 +13,7 @@ import {
   readPlanUpdates,
 } from '../db/delivery-reads';
 import { type PlanCursor, sumReceipts, type UserSocket } from './cursors';
+import { isGroupTripLagging, reconcileGroupTrips } from './group-trip-reconciliation';
 import type { RealtimeHub } from './hub';
 
 const POLL_INTERVAL_MS = 2000;
@@ -121,6 +122,10 @@ async function reconcilePlans(hub: RealtimeHub, db: Database, sockets: UserSocke
     cursors.some(({ version }) => version < state.version),
   );
   await replayVersions(hub, db, laggingPlans);
+  const laggingTrips = trackedPlans.filter(({ state, cursors }) =>
+    cursors.some((cursor) => isGroupTripLagging(cursor, state)),
+  );
+  await reconcileGroupTrips(hub, db, new Map(laggingTrips.map(({ state, cursors }) => [state.planId, cursors])));
 }
 
 async function reconcileSessions(db: Database, sockets: UserSocket[]): Promise<void> {

@@ -1,9 +1,10 @@
-import { type ClientEvents, type EventAcknowledgement, planReceiptSchema } from '@waypact/core';
+import { type ClientEvents, type EventAcknowledgement, planReceiptSchema, positionEventSchema } from '@waypact/core';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import type { UserSocket } from '../realtime/cursors';
 import { classifyError } from '../services/error-classification';
+import { storePosition } from '../services/positions';
 import { defineRateLimit } from '../services/rate-limits';
 import { recordReceipt } from '../services/receipts';
 import { authenticateToken } from '../services/sessions';
@@ -14,6 +15,10 @@ type EventHandler = (context: ServerContext, socket: UserSocket, payload: unknow
 export const SOCKET_EVENT_HANDLERS: Record<keyof ClientEvents, EventHandler> = {
   'sync:request': (context, socket) => sendSyncState(context, socket),
   'plan:received': (context, socket, payload) => recordReceipt(context, socket.data, planReceiptSchema.parse(payload)),
+  'position:update': (context, socket, payload) => {
+    const { planId, ...report } = positionEventSchema.parse(payload);
+    return storePosition(context, { planId, userId: socket.data.userId }, report);
+  },
 };
 
 const eventLimit = defineRateLimit({
@@ -62,10 +67,12 @@ export function registerSocketHandlers(context: ServerContext): void {
       const callback = parameters.at(-1);
       if (typeof callback === 'function') callback(acknowledgement);
     });
-    sendSyncState(context, socket).catch((error: unknown) => {
-      classifyError(error, context.logger);
-      // Closing the transport, unlike `disconnect`, makes the client reconnect.
-      socket.conn.close();
-    });
+    sendSyncState(context, socket)
+      .then(() => context.push.register(socket.id))
+      .catch((error: unknown) => {
+        classifyError(error, context.logger);
+        // Closing the transport, unlike `disconnect`, makes the client reconnect.
+        socket.conn.close();
+      });
   });
 }

@@ -1,3 +1,20 @@
+function createMemoryNotifications() {
+  const shownNotifications = [];
+  const dismissedIds = [];
+  return {
+    shownNotifications,
+    dismissedIds,
+    getPermission: async () => 'granted',
+    requestPermission: async () => 'granted',
+    showNotification: async (notification) => void shownNotifications.push(notification),
+    dismissNotifications: async (id) => void dismissedIds.push(id),
+    addPressListener: () => () => {},
+  };
+}
+
 export function createGroupTestServices() {
-  return {};
+  return {
+    getBatteryStatus: async () => ({ level: 0.82, isCharging: false }),
+    notifications: createMemoryNotifications(),
+  };
 }
