@@ -14,6 +14,11 @@ const publicUrlSchema = z
   .refine((url) => url.pathname === '/', 'must have no path')
   .transform((url) => url.origin);
 
+const fingerprintListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((fingerprint) => fingerprint.trim().toUpperCase()))
+  .pipe(z.array(z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'must list SHA-256 fingerprints as AB:CD:…')));
+
 /** The settings that the operator commands share with the server. */
 export const storageConfigSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
@@ -34,6 +39,17 @@ export const serverConfigSchema = storageConfigSchema.extend({
   WEATHER_URL: z.url({ protocol: /^https?$/ }).optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   API_REQUESTS_PER_MINUTE: z.coerce.number().int().min(600).default(3000),
+  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(100).default(30_000),
+  TILE_CACHE_MB: z.coerce.number().int().min(1).default(1024),
+  APPLICATION_ID: z
+    .string()
+    .regex(/^[a-z]\w*(\.[a-z]\w*)+$/i, 'must be a reverse domain name')
+    .default('app.waypact'),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'must be 10 upper-case letters or digits')
+    .optional(),
+  ANDROID_CERT_FINGERPRINTS: fingerprintListSchema.default([]),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 

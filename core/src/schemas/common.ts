@@ -2,7 +2,11 @@ import * as z from 'zod';
 
 /** Lower-cased, because PostgreSQL returns UUIDs in lower case and identifiers are compared as strings. */
 export const idSchema = z.guid().toLowerCase();
-export const timestampSchema = z.iso.datetime({ offset: true });
+/** PostgreSQL has no year 0, and does not read the six-digit years that `toISOString` writes after 9999. */
+export const timestampSchema = z.iso.datetime({ offset: true }).refine((text) => {
+  const year = new Date(text).getUTCFullYear();
+  return year >= 1 && year <= 9999;
+}, 'year must be between 1 and 9999');
 /** Bounded by PostgreSQL's `integer`. */
 export const versionSchema = z.int32().min(1);
 

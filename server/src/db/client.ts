@@ -24,12 +24,15 @@ export function createConnectionError(databaseUrl: string, cause: NodeJS.ErrnoEx
   );
 }
 
-export function createPool(databaseUrl: string, poolSize: number): pg.Pool {
+/** `timeoutMs` bounds the wait for a query's result, and how long an abandoned transaction keeps its locks. */
+export function createPool(databaseUrl: string, poolSize: number, timeoutMs?: number): pg.Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,
+    query_timeout: timeoutMs,
+    idle_in_transaction_session_timeout: timeoutMs,
   });
   // An `error` event without a listener ends the process. The failed query reports the error to its caller.
   pool.on('error', () => {});
@@ -37,9 +40,9 @@ export function createPool(databaseUrl: string, poolSize: number): pg.Pool {
   return pool;
 }
 
-/** Connects and applies pending migrations. An advisory lock serializes processes that start together. */
-export async function openDatabase(databaseUrl: string, poolSize = 4): Promise<Database> {
-  const pool = createPool(databaseUrl, poolSize);
+/** An advisory lock serializes processes that start together. No timeout applies: a migration may take long. */
+async function applyMigrations(databaseUrl: string): Promise<void> {
+  const pool = createPool(databaseUrl, 2);
   const client = await pool.connect().catch((error: Error) => {
     throw createConnectionError(databaseUrl, error);
   });
@@ -50,8 +53,14 @@ export async function openDatabase(databaseUrl: string, poolSize = 4): Promise<D
   } finally {
     // Closing the connection releases the advisory lock.
     client.release(true);
+    await pool.end();
   }
-  return drizzle(pool, DRIZZLE_OPTIONS);
+}
+
+/** Applies pending migrations and connects. */
+export async function openDatabase(databaseUrl: string, poolSize = 4, timeoutMs?: number): Promise<Database> {
+  await applyMigrations(databaseUrl);
+  return drizzle(createPool(databaseUrl, poolSize, timeoutMs), DRIZZLE_OPTIONS);
 }
 
 /** Runs `work` in a transaction. Unlike Drizzle's `transaction`, `tx` exposes its client to `defineStatement`. */

@@ -2,21 +2,23 @@ import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import { ERROR_STATUS_BY_CODE, type ErrorResponse, MAX_PHOTO_BYTES } from '@waypact/core';
-import type { FastifyInstance } from 'fastify';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import { classifyError } from '../services/error-classification';
 import { defineRateLimit } from '../services/rate-limits';
-import { authenticateToken } from '../services/sessions';
+import { authenticateToken, type Session } from '../services/sessions';
 import { registerAccountRoutes } from './account';
 import { registerAchievementRoutes } from './achievements';
+import { registerAssociationRoutes } from './associations';
 import { registerAuthRoutes } from './auth';
 import { registerBlockRoutes } from './blocks';
 import { registerGeoRoutes } from './geo';
 import { registerGroupTripRoutes } from './group-trips';
 import { registerHealthRoutes } from './health';
+import { registerHttpHooks } from './http-hooks';
 import { registerInvitationRoutes } from './invitations';
 import { registerMemberRoutes } from './members';
 import { registerPasskeyRoutes } from './passkeys';
@@ -50,6 +52,15 @@ const requestLimit = defineRateLimit({
   store: 'memory',
 });
 
+async function authenticateRequest(context: ServerContext, request: FastifyRequest): Promise<Session> {
+  try {
+    return await authenticateToken(context, /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1]);
+  } catch (error) {
+    await requestLimit.consumeQuota(context, request.ip);
+    throw error;
+  }
+}
+
 function registerRoutes(router: ApiRouter, context: ServerContext): void {
   router.setValidatorCompiler(validatorCompiler);
   // Response schemas type the handlers and document the API. Services build the wire forms, so none is parsed again.
@@ -62,12 +73,7 @@ function registerRoutes(router: ApiRouter, context: ServerContext): void {
   router.addHook('onRequest', async (request, reply) => {
     reply.header('cache-control', 'no-store');
     const { isPublic = request.is404, hasOwnRateLimit } = request.routeOptions.config;
-    if (!isPublic) {
-      request.session = await authenticateToken(
-        context,
-        /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? '')?.[1],
-      );
-    }
+    if (!isPublic) request.session = await authenticateRequest(context, request);
     if (!hasOwnRateLimit) await requestLimit.consumeQuota(context, isPublic ? request.ip : request.session.userId);
   });
 
@@ -82,6 +88,8 @@ export async function registerApi(app: FastifyInstance, context: ServerContext):
     reply.code(ERROR_STATUS_BY_CODE[code]).type('application/json').header('cache-control', 'no-store');
     return { error: { code, message } };
   });
+  registerHttpHooks(app, context);
+  registerAssociationRoutes(app, context);
   await app.register(multipart, { limits: { fileSize: MAX_PHOTO_BYTES, files: 1, fields: 4, fieldSize: 256 } });
   await app.register(swagger, {
     openapi: {

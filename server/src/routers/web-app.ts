@@ -39,6 +39,7 @@ export async function registerWebApp(app: FastifyInstance): Promise<void> {
     setHeaders(reply, filePath) {
       const isImmutable = CONTENT_HASH_PATTERN.test(path.basename(filePath));
       reply.header('cache-control', isImmutable ? 'public, max-age=31536000, immutable' : 'no-cache');
+      reply.header('permissions-policy', 'camera=(self), geolocation=(self), microphone=()');
     },
   });
   app.setNotFoundHandler((request, reply) => {

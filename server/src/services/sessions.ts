@@ -61,6 +61,10 @@ export function endSession(context: ServerContext, sessionId: string): Promise<v
   return deleteSessions(context, eq(sessions.id, sessionId));
 }
 
+export function endAllSessions(context: ServerContext, userId: string): Promise<void> {
+  return deleteSessions(context, eq(sessions.userId, userId));
+}
+
 export function deleteExpiredSessions(context: ServerContext): Promise<void> {
   return deleteSessions(
     context,

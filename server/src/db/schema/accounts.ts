@@ -11,7 +11,7 @@ import {
   varchar,
 } from 'drizzle-orm/pg-core';
 
-import { UTC_MILLISECONDS } from '../columns';
+import { bytea, UTC_MILLISECONDS } from '../columns';
 
 export const profiles = pgTable('profiles', {
   id: uuid().primaryKey().defaultRandom(),
@@ -30,6 +30,15 @@ export const PUBLIC_USER_COLUMNS = {
   displayName: profiles.displayName,
   avatarUrl: profiles.avatarUrl,
 };
+
+export const avatars = pgTable('avatars', {
+  userId: uuid()
+    .primaryKey()
+    .references(() => profiles.id, { onDelete: 'cascade' }),
+  /** Random, and new for each upload: it is the only secret in the avatar's URL. */
+  key: uuid().notNull().unique(),
+  image: bytea().notNull(),
+});
 
 export const sessions = pgTable(
   'sessions',
@@ -50,6 +59,34 @@ export const signInCodes = pgTable('sign_in_codes', {
   attemptCount: integer().notNull(),
   expiresAt: timestamp(UTC_MILLISECONDS).notNull(),
 });
+
+export const passkeys = pgTable(
+  'passkeys',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => profiles.id, { onDelete: 'cascade' }),
+    credentialId: text().notNull().unique('passkeys_credential_id_unique'),
+    publicKey: bytea().notNull(),
+    signatureCount: bigint({ mode: 'number' }).notNull(),
+    name: text().notNull(),
+    createdAt: timestamp(UTC_MILLISECONDS).notNull(),
+    lastUsedAt: timestamp(UTC_MILLISECONDS),
+  },
+  (table) => [index().on(table.userId)],
+);
+
+export const passkeyChallenges = pgTable(
+  'passkey_challenges',
+  {
+    challengeHash: text().primaryKey(),
+    /** Set for a registration, null for a sign-in. */
+    userId: uuid().references(() => profiles.id, { onDelete: 'cascade' }),
+    expiresAt: timestamp(UTC_MILLISECONDS).notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
 
 export const blocks = pgTable(
   'blocks',
