@@ -58,13 +58,14 @@ export function usePlansLoadState(): LoadState {
 }
 
 export function usePlan(planId: string): Plan | undefined {
-  return usePlanStore(({ plans }) => plans[planId]);
+  // `planId` comes from the address, and may name a property of `Object.prototype`.
+  return usePlanStore(({ plans }) => (Object.hasOwn(plans, planId) ? plans[planId] : undefined));
 }
 
 export function usePlanLoadState(planId: string): LoadState & { isRemoved: boolean } {
   const { subscribeToStatus, isPlanRemoved, refreshPlan } = useAccountModule(planModule);
   const isRemoved = useSyncExternalStore(subscribeToStatus, () => isPlanRemoved(planId));
-  const isStored = usePlanStore(({ plans }) => planId in plans);
+  const isStored = usePlan(planId) !== undefined;
   return { ...useLoadState(['plans', planId], !isStored && !isRemoved, () => refreshPlan(planId)), isRemoved };
 }
 

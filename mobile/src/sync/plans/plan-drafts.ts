@@ -1,6 +1,8 @@
 import {
+  type Checkpoint,
   type ConflictResolutions,
   hasPermission,
+  type Plan,
   type PlanContent,
   planContentSchema,
   rebaseDraft,
@@ -16,6 +18,7 @@ import {
   UNCREATED_VERSION,
   type VersionedContent,
 } from './plan-edits';
+import type { PlanReplica } from './plan-replica';
 import type { PlanSender } from './plan-sender';
 import type { PlanStore } from './plan-store';
 
@@ -35,10 +38,17 @@ export interface DraftOperations {
   /** Queues the draft as one version. Does nothing without a draft. */
   saveDraft(planId: string, options?: { isOverwrite?: boolean }): Promise<void>;
   discardDraft(planId: string): Promise<void>;
+  /** Replaces the draft's checkpoints. A stale draft restarts from the current version, which it is meant to undo. */
+  restoreCheckpoints(planId: string, checkpoints: Checkpoint[]): Promise<void>;
   /** Merges the draft with `latest`, the version that the user reviewed, and leaves the result unsaved. */
   reloadDraft(planId: string, latest: VersionedContent, resolutions?: ConflictResolutions): Promise<void>;
   /** Opens or closes the conflict dialog. */
   setReviewRequested(planId: string, isReviewRequested: boolean): Promise<void>;
+}
+
+function requirePlan(planId: string, replica: PlanReplica | undefined): Plan {
+  if (!replica) throw new Error(`planId=${planId} is not stored on this device`);
+  return replica.plan;
 }
 
 export function createDraftOperations(account: Account, store: PlanStore, sender: PlanSender): DraftOperations {
@@ -60,8 +70,7 @@ export function createDraftOperations(account: Account, store: PlanStore, sender
     updateDraft: (planId, computeContent, editedPlan) =>
       store.updateRecord(planId, ({ replica, edits }) => {
         if (!edits) {
-          if (!replica) throw new Error(`planId=${planId} is not stored on this device`);
-          const { plan } = replica;
+          const plan = requirePlan(planId, replica);
           const isSuperseded = editedPlan && editedPlan.version < plan.version && !hasEqualContent(editedPlan, plan);
           // A plan that awaited creation when the form opened has become version 1.
           const base = isSuperseded ? { ...editedPlan, version: Math.max(editedPlan.version, 1) } : plan;
@@ -89,6 +98,14 @@ export function createDraftOperations(account: Account, store: PlanStore, sender
 
     discardDraft: (planId) =>
       store.updateRecord(planId, ({ edits }) => ({ edits: edits && setDraft(edits, undefined) })),
+
+    restoreCheckpoints: (planId, checkpoints) =>
+      store.updateRecord(planId, ({ replica, edits }) => {
+        const chain =
+          edits && !isDraftStale(edits, replica?.plan) ? edits : createEdits(planId, requirePlan(planId, replica));
+        const { title } = edits?.draft && edits.draft.title !== edits.base.title ? edits.draft : getDraftBase(chain);
+        return { edits: setDraft(chain, { title, checkpoints }) };
+      }),
 
     reloadDraft: (planId, latest, resolutions) =>
       store.updateRecord(planId, ({ edits }) => {

@@ -80,6 +80,7 @@ export class PlanFetcher {
   removePlan(planId: string): Promise<void> {
     this.getRefreshState(planId).removalCount += 1;
     this.outcomes.setState({ [planId]: 'removed' });
+    this.account.queryClient.removeQueries({ queryKey: ['plans', planId] });
     return this.store.updateRecord(planId, () => ({ replica: undefined, edits: undefined }));
   }
 

@@ -1,0 +1,58 @@
+import { joinMetadata, type Plan, type PlanVersionSummary } from '@waypact/core';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useAccount } from '@/auth/hooks';
+import { AppText } from '@/components/app-text';
+import { Card } from '@/components/card';
+import { Icon } from '@/components/icon';
+import { Pill } from '@/components/notice';
+import { Column, Row } from '@/components/stack';
+import { TouchTarget } from '@/components/touch-target';
+import { UserAvatar } from '@/components/user-avatar';
+import { describeChange, getAuthorName } from '@/features/plan-sync/change-descriptions';
+import { ChangeList } from '@/features/plan-sync/change-list';
+import { SPACE } from '@/theme/tokens';
+
+const MAX_LISTED_CHANGE_COUNT = 4;
+
+export function formatSaveTime(timestamp: string): string {
+  const date = new Date(timestamp);
+  const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
+  return date.toLocaleString(undefined, { year, month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' });
+}
+
+interface VersionCardProps {
+  plan: Plan;
+  summary: PlanVersionSummary;
+  onPress(): void;
+}
+
+export function VersionCard({ plan, summary, onPress }: VersionCardProps): ReactNode {
+  const { version, authorId, createdAt } = summary;
+  const authorName = getAuthorName(summary, useAccount().userId);
+  const formerMember = { userId: authorId ?? plan.id, displayName: authorName, avatarUrl: null };
+  const changes = summary.changes.map((change) => describeChange(change));
+  if (version === 1) changes.push({ kind: 'added', text: 'Created the plan' });
+
+  return (
+    <TouchTarget onPress={onPress} style={styles.target}>
+      <Card>
+        <Row gap={12}>
+          <UserAvatar user={plan.members.find(({ userId }) => userId === authorId) ?? formerMember} />
+          <Column isFlexible>
+            <Row gap={8} canWrap>
+              <AppText variant="bodyStrong">{authorName}</AppText>
+              {version === plan.version && <Pill label="Current" tone="primary" />}
+            </Row>
+            <AppText variant="secondary">{joinMetadata(`Version ${version}`, formatSaveTime(createdAt))}</AppText>
+          </Column>
+          <Icon name="chevron-right" size={18} color="textSecondary" />
+        </Row>
+        {changes.length > 0 && <ChangeList changes={changes} maxCount={MAX_LISTED_CHANGE_COUNT} />}
+      </Card>
+    </TouchTarget>
+  );
+}
+
+const styles = StyleSheet.create({ target: { marginBottom: SPACE[12] } });
