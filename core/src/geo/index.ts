@@ -1,3 +1,4 @@
 export * from './bounds';
 export * from './distance';
 export * from './tiles';
+export * from './route-progress';

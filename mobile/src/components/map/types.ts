@@ -18,11 +18,17 @@ export interface MapLine {
   id: string;
   /** Compared by identity: pass the same array while the line is unchanged. */
   points: readonly Coordinates[];
-  /** `route` is directions, `track` a recording, and `muted` context, such as the unplayed part of a replay. */
-  kind: 'route' | 'track' | 'muted';
+  /**
+   * `route` is directions, `track` a recording, `muted` context, such as the unplayed part of a replay, and `area` a
+   * closed, filled ring.
+   */
+  kind: 'route' | 'track' | 'muted' | 'area';
 }
 
-/** The camera moves when `key` changes, and otherwise stays where the user has put it. */
+/**
+ * The camera moves when `key` changes, and otherwise stays where the user has put it.
+ * Every zoom is a tile zoom: the world is 256 × 2^zoom points wide, and 16 is street level.
+ */
 export type MapCamera = { key: string } & (
   { fitPoints: readonly Coordinates[] } | { center: Coordinates; zoom?: number }
 );
@@ -34,6 +40,12 @@ export interface MapInsets {
   left?: number;
 }
 
+export interface MapSize {
+  width: number;
+  height: number;
+}
+
+/** The part of the map that the insets leave free. */
 export interface MapViewport {
   center: Coordinates;
   bounds: Bounds;
@@ -43,6 +55,7 @@ export interface MapViewport {
 export interface MapCanvasHandle {
   /** Converts a point relative to the map's top left corner. */
   getCoordinatesAt(point: { x: number; y: number }): Promise<Coordinates>;
+  getViewport(): Promise<MapViewport>;
 }
 
 export interface MapCanvasProps {
@@ -62,4 +75,31 @@ export interface MapCanvasProps {
   /** The user started to pan or zoom. */
   onGestureStart?(): void;
   onViewportChange?(viewport: MapViewport): void;
+}
+
+/** Where a surface moves its camera. `center` lies in the middle of the part that the insets leave free. */
+export interface CameraPosition {
+  center: Coordinates;
+  /** Defaults to the current zoom. */
+  zoom?: number;
+  isAnimated: boolean;
+}
+
+export interface MapSurfaceHandle extends Pick<MapCanvasHandle, 'getCoordinatesAt'> {
+  moveCamera(position: CameraPosition): void;
+}
+
+/** The adapter to a platform's map library. `MapCanvas` holds everything that the platforms share. */
+export interface MapSurfaceProps extends Pick<MapCanvasProps, 'onPress' | 'onHold'> {
+  ref: Ref<MapSurfaceHandle>;
+  initialPosition: Required<Pick<CameraPosition, 'center' | 'zoom'>>;
+  markers: readonly MapMarker[];
+  lines: readonly MapLine[];
+  size: MapSize;
+  insets: Required<MapInsets>;
+  isInteractive: boolean;
+  /** The handle works from this call on. */
+  onReady(): void;
+  onGestureStart(): void;
+  onMoveEnd(): void;
 }

@@ -1,0 +1,26 @@
+import { formatDistance, formatDuration, joinMetadata, type RouteProgress, type UnitSystem } from '@waypact/core';
+
+type RemainingRoute = Pick<RouteProgress, 'remainingDistanceM' | 'remainingDurationSec'>;
+
+/** An estimate is not accurate to the second. */
+export function formatTravelTime(durationSec: number): string {
+  return formatDuration(Math.max(60, durationSec));
+}
+
+/** `1.2 km · Arrive 14:05`, with the time in the device's format. */
+export function describeArrival(
+  { remainingDistanceM, remainingDurationSec }: RemainingRoute,
+  units: UnitSystem,
+  currentTime: number,
+): string {
+  const arrivalTime = new Date(currentTime + remainingDurationSec * 1000);
+  return joinMetadata(
+    formatDistance(remainingDistanceM, units),
+    `Arrive ${arrivalTime.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}`,
+  );
+}
+
+/** `16 min · 1.2 km · Arrive 14:05`. */
+export function describeRemainingRoute(remaining: RemainingRoute, units: UnitSystem, currentTime: number): string {
+  return joinMetadata(formatTravelTime(remaining.remainingDurationSec), describeArrival(remaining, units, currentTime));
+}
