@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-import { normalizeTypedCode, publicUserSchema } from './accounts';
+import { normalizeTypedCode, PUBLIC_ID_LENGTH, publicUserSchema } from './accounts';
 import { idSchema, textSchema, timestampSchema } from './common';
 import { grantableRoleSchema, roleSchema } from './plans';
 
@@ -25,11 +25,17 @@ export const invitationSchema = z.object({
 });
 export type Invitation = z.infer<typeof invitationSchema>;
 
+const typedPublicIdSchema = textSchema.max(64).overwrite(normalizeTypedCode).min(1);
+
+/** Without `publicId`, creates a QR invitation. A `publicId` of the wrong length is unknown, not invalid. */
 export const createInvitationSchema = z.object({
   role: grantableRoleSchema.default('view'),
-  publicId: textSchema.max(64).overwrite(normalizeTypedCode).min(1).optional(),
+  publicId: typedPublicIdSchema.optional(),
 });
 export type CreateInvitationRequest = z.infer<typeof createInvitationSchema>;
+
+/** The form also checks the length, so that an incomplete ID does not consume the invitation quota. */
+export const inviteeFormSchema = z.object({ publicId: typedPublicIdSchema.length(PUBLIC_ID_LENGTH) });
 
 /** A QR token is 192 random bits in base64url. */
 export const INVITATION_TOKEN_PATTERN = /^[\w-]{32}$/;

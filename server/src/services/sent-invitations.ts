@@ -84,6 +84,10 @@ export async function createInvitation(
     const now = context.clock.getTime();
     const invitee = publicId === undefined ? null : await findInvitee(transaction, publicId);
     assertPlanJoinable(plan);
+    // Lock the block before any invitation row, in the order of `blockUser`: the reverse order can deadlock.
+    const recipient = invitee
+      ? { toId: invitee.userId, isDropped: await hasBlocked(tx, invitee.userId, caller.userId) }
+      : { token: randomBytes(TOKEN_BYTE_COUNT).toString('base64url') };
     await closePendingInvitations(context, transaction, 'expired', lte(invitations.expiresAt, now));
     const [row] = await tx
       .insert(invitations)
@@ -92,9 +96,7 @@ export async function createInvitation(
         fromId: caller.userId,
         role,
         expiresAt: addHours(now, INVITATION_LIFETIME_DAYS * 24),
-        ...(invitee
-          ? { toId: invitee.userId, isDropped: await hasBlocked(tx, invitee.userId, caller.userId) }
-          : { token: randomBytes(TOKEN_BYTE_COUNT).toString('base64url') }),
+        ...recipient,
       })
       .onConflictDoNothing()
       .returning();

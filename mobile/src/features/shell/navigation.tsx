@@ -11,6 +11,7 @@ import { Logo } from '@/components/logo';
 import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
 import { UserAvatar } from '@/components/user-avatar';
+import { useInbox } from '@/features/invitations/use-inbox';
 import { useBreakpoint } from '@/theme/breakpoints';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
@@ -25,11 +26,12 @@ interface Destination {
 }
 
 function useDestinations(): Destination[] {
+  const count = useInbox().invitations.length;
   return [
     { path: '/', label: 'Map', icon: 'map', pathPattern: /^\/($|directions|navigation|record)/ },
     { path: '/plans', label: 'Plans', icon: 'flag', pathPattern: /^\/plans/ },
     { path: '/trips', label: 'Trips', icon: 'activity', pathPattern: /^\/trips/ },
-    { path: '/invites', label: 'Invites', icon: 'mail', pathPattern: /^\/(invites|scan)/ },
+    { path: '/invites', label: 'Invites', icon: 'mail', pathPattern: /^\/(invites|scan)/, count },
     { path: '/settings', label: 'Settings', icon: 'settings', pathPattern: /^\/(settings|offline-maps)/ },
   ];
 }

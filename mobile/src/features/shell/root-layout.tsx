@@ -53,6 +53,7 @@ export function RootLayout(): ReactNode {
         <Stack.Protected guard={account === undefined}>
           <Stack.Screen name="sign-in" />
         </Stack.Protected>
+        <Stack.Screen name="join" options={{ animation: 'none' }} />
       </Stack>
     </ThemeProvider>
   );

@@ -1,3 +1,6 @@
 export function createPeopleTestServices() {
-  return {};
+  return {
+    linkSharing: { shareLink: jest.fn(async () => 'share-sheet') },
+    qrScanner: { prepareScanner: async () => 'granted' },
+  };
 }

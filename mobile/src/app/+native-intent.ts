@@ -1,0 +1,1 @@
+export { redirectSystemPath } from '@/features/invitations/invite-links';
