@@ -24,6 +24,8 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: APPLICATION_ID,
     supportsTablet: true,
+    // Lets an SOS notification through a Focus mode.
+    entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     associatedDomains: ASSOCIATED_HOSTS.flatMap((host) => [`applinks:${host}`, `webcredentials:${host}`]),
   },
   android: {

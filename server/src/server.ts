@@ -11,6 +11,7 @@ import { startReconciliation } from './realtime/reconciliation';
 import { registerApi } from './routers/api';
 import { registerSocketHandlers } from './routers/sockets';
 import { registerWebApp } from './routers/web-app';
+import { serializeLoggedError } from './services/error-classification';
 
 export interface WaypactServer {
   app: FastifyInstance;
@@ -22,17 +23,19 @@ export interface WaypactServer {
 
 // A plan at the limits (200 checkpoints with 2,000 characters, each escaped as \uXXXX) is 2.6 MB.
 const MAX_BODY_BYTES = 3 * 1024 * 1024;
+const REQUEST_TIMEOUT_MS = 300_000;
 
 /** Migrates the database and builds the server. */
 export async function createServer(config: ServerConfig, dependencies: ServerDependencies): Promise<WaypactServer> {
   const app = Fastify({
-    logger: { level: config.LOG_LEVEL },
+    logger: { level: config.LOG_LEVEL, serializers: { err: serializeLoggedError } },
     // Request URLs hold coordinates and search text.
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUSTED_PROXY_COUNT > 0 && ((_address, hopIndex) => hopIndex < config.TRUSTED_PROXY_COUNT),
   });
-  const db = await openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const db = await openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, config.DATABASE_TIMEOUT_MS);
   const shutdownHandlers: (() => unknown)[] = [() => db.$client.end()];
   const realtime = new RealtimeHub(app.server, config, app.log);
   const context: ServerContext = {

@@ -14,7 +14,8 @@ export function isConstraintViolation(error: unknown, constraintName: string): b
 // SQLSTATE classes: connection exception, transaction rollback, insufficient resources, operator intervention.
 const TRANSIENT_SQLSTATE_PATTERN = /^(08|40|53|57)/;
 // pg raises these without an error code.
-const CONNECTION_MESSAGE_PATTERN = /Connection terminated|timeout exceeded when trying to connect|is not queryable/;
+const CONNECTION_MESSAGE_PATTERN =
+  /Connection terminated|timeout exceeded when trying to connect|is not queryable|Query read timeout/;
 
 /** True if the same statement can succeed later. */
 export function isTransientDatabaseError(error: unknown): boolean {

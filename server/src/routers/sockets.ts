@@ -45,15 +45,18 @@ async function handleEvent(
   }
 }
 
+async function authenticateSocket(context: ServerContext, socket: UserSocket): Promise<void> {
+  const session = await authenticateToken(context, socket.handshake.auth.token);
+  await eventLimit.consumeQuota(context, session.userId);
+  socket.data = { ...session, cursors: new Map() };
+}
+
 export function registerSocketHandlers(context: ServerContext): void {
   const { io } = context.realtime;
 
   io.use((socket, next) => {
-    authenticateToken(context, socket.handshake.auth.token).then(
-      (session) => {
-        socket.data = { ...session, cursors: new Map() };
-        next();
-      },
+    authenticateSocket(context, socket).then(
+      () => next(),
       (error: unknown) => {
         const { code, message } = classifyError(error, context.logger);
         next(Object.assign(new Error(message), { data: { code } }));

@@ -18,7 +18,7 @@ export function collectPhotoKeys({ checkpoints }: Pick<PlanContent, 'checkpoints
 
 /** Builds the log entry that replaces the content of `base` with `content`. */
 export function buildVersionWrite(
-  { clock }: ServerContext,
+  { clock }: Pick<ServerContext, 'clock'>,
   base: VersionBase,
   content: PlanContent,
   { saveId, authorId }: Pick<VersionWrite, 'saveId' | 'authorId'>,
