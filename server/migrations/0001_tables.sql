@@ -189,6 +189,51 @@ CREATE TABLE "reports" (
 	"closed_at" timestamp (3) with time zone
 );
 --> statement-breakpoint
+CREATE TABLE "track_chunks" (
+	"owner_id" uuid NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"chunk_index" integer NOT NULL,
+	"content" json NOT NULL,
+	CONSTRAINT "track_chunks_owner_id_trip_id_chunk_index_pk" PRIMARY KEY("owner_id","trip_id","chunk_index")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_revisions" (
+	"owner_id" uuid NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"revision" integer NOT NULL,
+	CONSTRAINT "trip_revisions_owner_id_trip_id_pk" PRIMARY KEY("owner_id","trip_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trip_videos" (
+	"owner_id" uuid NOT NULL,
+	"trip_id" uuid NOT NULL,
+	"render_id" uuid NOT NULL,
+	"trip_name" text NOT NULL,
+	"units" text NOT NULL,
+	"status" text NOT NULL,
+	"progress" real NOT NULL,
+	"content" "bytea",
+	"updated_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "trip_videos_owner_id_trip_id_pk" PRIMARY KEY("owner_id","trip_id"),
+	CONSTRAINT "trip_videos_render_id_unique" UNIQUE("render_id")
+);
+--> statement-breakpoint
+CREATE TABLE "trips" (
+	"owner_id" uuid NOT NULL,
+	"id" uuid NOT NULL,
+	"name" text NOT NULL,
+	"source" text NOT NULL,
+	"started_at" timestamp (3) with time zone NOT NULL,
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"distance_m" double precision NOT NULL,
+	"moving_sec" double precision NOT NULL,
+	"point_count" integer NOT NULL,
+	"preview" json NOT NULL,
+	"is_complete" boolean DEFAULT false NOT NULL,
+	"created_at" timestamp (3) with time zone NOT NULL,
+	CONSTRAINT "trips_owner_id_id_pk" PRIMARY KEY("owner_id","id")
+);
+--> statement-breakpoint
 ALTER TABLE "avatars" ADD CONSTRAINT "avatars_user_id_profiles_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocker_id_profiles_id_fk" FOREIGN KEY ("blocker_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "blocks" ADD CONSTRAINT "blocks_blocked_id_profiles_id_fk" FOREIGN KEY ("blocked_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -214,6 +259,10 @@ ALTER TABLE "report_images" ADD CONSTRAINT "report_images_report_id_reports_id_f
 ALTER TABLE "report_images" ADD CONSTRAINT "report_images_uploader_id_profiles_id_fk" FOREIGN KEY ("uploader_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_reporter_id_profiles_id_fk" FOREIGN KEY ("reporter_id") REFERENCES "public"."profiles"("id") ON DELETE set null ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "reports" ADD CONSTRAINT "reports_subject_id_profiles_id_fk" FOREIGN KEY ("subject_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "track_chunks" ADD CONSTRAINT "track_chunks_owner_id_trip_id_trips_owner_id_id_fk" FOREIGN KEY ("owner_id","trip_id") REFERENCES "public"."trips"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_revisions" ADD CONSTRAINT "trip_revisions_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trip_videos" ADD CONSTRAINT "trip_videos_owner_id_trip_id_trips_owner_id_id_fk" FOREIGN KEY ("owner_id","trip_id") REFERENCES "public"."trips"("owner_id","id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE "trips" ADD CONSTRAINT "trips_owner_id_profiles_id_fk" FOREIGN KEY ("owner_id") REFERENCES "public"."profiles"("id") ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--> statement-breakpoint
 CREATE INDEX "passkey_challenges_user_id_index" ON "passkey_challenges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
@@ -234,4 +283,6 @@ CREATE INDEX "report_images_uploader_id_index" ON "report_images" USING btree ("
 CREATE INDEX "reports_reporter_id_index" ON "reports" USING btree ("reporter_id");--> statement-breakpoint
 CREATE INDEX "reports_target_id_index" ON "reports" USING btree ("target_id");--> statement-breakpoint
 CREATE INDEX "reports_subject_id_index" ON "reports" USING btree ("subject_id");--> statement-breakpoint
-CREATE INDEX "reports_plan_id_index" ON "reports" USING btree ("plan_id");
+CREATE INDEX "reports_plan_id_index" ON "reports" USING btree ("plan_id");--> statement-breakpoint
+CREATE UNIQUE INDEX "trip_revisions_owner_id_revision_index" ON "trip_revisions" USING btree ("owner_id","revision");--> statement-breakpoint
+CREATE INDEX "trips_owner_id_started_at_id_index" ON "trips" USING btree ("owner_id","started_at","id");

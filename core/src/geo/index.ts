@@ -1,4 +1,5 @@
 export * from './bounds';
 export * from './distance';
-export * from './tiles';
+export * from './polyline';
 export * from './route-progress';
+export * from './tiles';

@@ -133,7 +133,7 @@ export async function locationModule(account: Account): Promise<LocationControll
   const { location, lifecycle } = account.services;
   const controller = new LocationController(location);
   await controller.refreshPermission();
-  controller.start();
+  account.addOpenHandler(() => controller.start());
   account.addCloseHandler(() => controller.stop());
   account.addCloseHandler(
     // The user may have changed the permission in the system settings.
