@@ -1,8 +1,7 @@
-import { decode } from '@googlemaps/polyline-codec';
-
 import type { Coordinates } from '../schemas/common';
 import type { Route, RouteStep } from '../schemas/geo';
 import { computeDistanceM, projectOntoSegment } from './distance';
+import { decodePolyline } from './polyline';
 
 export const OFF_ROUTE_DISTANCE_M = 40;
 export const ARRIVAL_DISTANCE_M = 25;
@@ -43,7 +42,7 @@ export interface RouteProgress extends RouteMatch {
 }
 
 export function decodeRoute(route: Route): DecodedRoute {
-  const points = decode(route.polyline).map(([lat, lon]) => ({ lat, lon }));
+  const points = decodePolyline(route.polyline);
   let distanceM = 0;
   const cumulativeDistancesM = points.map(
     (point, index) => (distanceM += computeDistanceM(points[index - 1] ?? point, point)),

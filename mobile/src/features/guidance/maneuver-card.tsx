@@ -1,4 +1,4 @@
-import { formatDistance, type Maneuver, OFF_ROUTE_DISTANCE_M, type UnitSystem } from '@waypact/core';
+import { formatDistance, type Maneuver, type UnitSystem } from '@waypact/core';
 import { type ReactNode, useEffect } from 'react';
 import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
 
@@ -12,6 +12,9 @@ import { usePreference } from '@/platform/preferences';
 import type { GuidanceState } from '@/sync/routes/route-follower';
 import { createThemedStyles, useColors } from '@/theme/styles';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+/** A shorter distance between a route's end and its destination is not worth a mention. */
+export const MIN_REPORTED_GAP_M = 50;
 
 export const ICON_BY_MANEUVER: Record<Maneuver, IconName> = {
   depart: 'navigation',
@@ -42,7 +45,7 @@ function describeGuidance(
   units: UnitSystem,
 ): GuidanceText {
   if (status === 'arrived') {
-    return distanceToDestinationM > 2 * OFF_ROUTE_DISTANCE_M
+    return distanceToDestinationM > MIN_REPORTED_GAP_M
       ? {
           icon: 'flag',
           figure: formatDistance(distanceToDestinationM, units),

@@ -1,1 +1,1 @@
-export { SettingsScreen as default } from '@/features/settings/settings-screen';
+export { MapScreen as default } from '@/features/map/map-screen';

@@ -1,0 +1,52 @@
+import { router, useIsFocused } from 'expo-router';
+import { type ReactNode, useEffect, useState } from 'react';
+import { BackHandler, Platform } from 'react-native';
+
+import { Button } from '@/components/button';
+import { useMemberMarkers } from '@/features/member-markers/use-member-markers';
+import type { Pin } from '@/features/place-search/pin-details';
+import { SearchableMap } from '@/features/place-search/searchable-map';
+import { createThemedStyles } from '@/theme/styles';
+import { RADIUS, SPACE } from '@/theme/tokens';
+
+import { PinSheet } from './pin-sheet';
+
+export function MapScreen(): ReactNode {
+  const styles = useStyles();
+  const isFocused = useIsFocused();
+  const memberMarkers = useMemberMarkers();
+  const [pin, setPin] = useState<Pin>();
+  const isSheetOpen = isFocused && pin !== undefined;
+
+  useEffect(() => {
+    if (!isSheetOpen || Platform.OS !== 'android') return;
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      setPin(undefined);
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isSheetOpen]);
+
+  return (
+    <SearchableMap
+      pin={pin}
+      onPinChange={setPin}
+      isActive={isFocused}
+      markers={memberMarkers}
+      fitMarkersLabel="Show everyone"
+      controls={
+        !pin && <Button label="Record" icon="disc" style={styles.recordButton} onPress={() => router.push('/record')} />
+      }
+      bottom={pin && <PinSheet pin={pin} onClose={() => setPin(undefined)} />}
+    />
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  recordButton: {
+    marginTop: SPACE[4],
+    paddingHorizontal: SPACE.gutter,
+    borderRadius: RADIUS.round,
+    boxShadow: colors.floatingShadow,
+  },
+}));
