@@ -11,7 +11,7 @@ export interface ImageService {
 
 /** Durable JPEG files. Paths are relative and separated by `/`. */
 export interface ImageStore {
-  /** `source` is the JPEG's bytes or a result of `resizeToJpeg`. The file appears whole or not at all. */
+  /** `source` is the bytes of a JPEG, or a local URI that is invalid afterwards. The write is atomic. */
   writeImage(path: string, source: ArrayBuffer | string): Promise<void>;
   /** Returns `undefined` if there is no file at `path`. */
   getImageUri(path: string): Promise<string | undefined>;

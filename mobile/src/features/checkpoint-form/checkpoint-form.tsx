@@ -1,0 +1,173 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import {
+  type Checkpoint,
+  formatNumber,
+  isPlanEditable,
+  MAX_CHECKPOINT_PHOTO_COUNT,
+  MAX_NAME_LENGTH,
+  MAX_NOTES_LENGTH,
+  type Plan,
+} from '@waypact/core';
+import { setStringAsync } from 'expo-clipboard';
+import { useIsFocused } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { type ReactNode, useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import type { ButtonProps } from '@/components/button';
+import { Dialog } from '@/components/dialog';
+import { DiscardDialog } from '@/components/discard-dialog';
+import { Notice } from '@/components/notice';
+import { ErrorNotice } from '@/components/states';
+import { useAsyncAction } from '@/components/use-async-action';
+import { useUnloadPrompt } from '@/platform/unload-prompt';
+
+import {
+  applyCheckpointEdits,
+  type CheckpointEdits,
+  checkpointEditsSchema,
+  EMPTY_EDITS,
+  hasEdits,
+} from './checkpoint-edits';
+import { CheckpointTextField } from './checkpoint-text-field';
+import { LocationField } from './location-field';
+import { PhotoField } from './photo-field';
+import { usePhotoEditor } from './use-photo-editor';
+
+const UNSTORABLE_TEXT_MESSAGE = "This contains a character that can't be saved.";
+
+function describeInvalidText(text: string, maxLength: number): string {
+  return text.length > maxLength
+    ? `Use at most ${formatNumber(maxLength)} characters. You have ${formatNumber(text.length)}.`
+    : UNSTORABLE_TEXT_MESSAGE;
+}
+
+interface CheckpointFormProps {
+  plan: Plan;
+  /** The latest known state of the checkpoint. It may change while the form is open. */
+  checkpoint: Checkpoint;
+  /** `deleted`: an incoming version removed the checkpoint while the form was open. */
+  status: 'new' | 'existing' | 'deleted';
+  /** Shown if the plan becomes read-only while the form holds edits. */
+  readOnlyReason: string;
+  /** Set if the checkpoint cannot be added, to say why. */
+  limitMessage?: string;
+  onSubmit(edits: CheckpointEdits): Promise<void>;
+  onClose(): void;
+}
+
+export function CheckpointForm({
+  plan,
+  checkpoint,
+  status,
+  readOnlyReason,
+  limitMessage,
+  onSubmit,
+  onClose,
+}: CheckpointFormProps): ReactNode {
+  const form = useForm<CheckpointEdits>({
+    resolver: zodResolver(checkpointEditsSchema),
+    defaultValues: EMPTY_EDITS,
+    mode: 'onChange',
+  });
+  const edits = useWatch({ control: form.control }) as CheckpointEdits;
+  const photoEditor = usePhotoEditor(plan.id, form);
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  const [isCopied, setIsCopied] = useState(false);
+  const submission = useAsyncAction(async (validEdits: CheckpointEdits) => {
+    if (status === 'new' || hasEdits(validEdits)) await onSubmit(validEdits);
+    onClose();
+  });
+
+  const isReadOnly = !isPlanEditable(plan);
+  const isDirty = hasEdits(edits) || photoEditor.isPreparing;
+  const { name, notes, lat, lon, photoKeys } = applyCheckpointEdits(checkpoint, edits);
+  useUnloadPrompt(isDirty);
+  usePreventRemove(isDirty, () => setIsConfirmingDiscard(true));
+  // An SOS banner or a notification can open another screen. The edits stay in `form` meanwhile.
+  if (!useIsFocused()) return null;
+
+  function requestClose(): void {
+    if (isDirty) setIsConfirmingDiscard(true);
+    else onClose();
+  }
+
+  function getActions(): ButtonProps[] | undefined {
+    if (isReadOnly && !isDirty) return undefined;
+    return [
+      { label: isReadOnly ? 'Discard' : 'Cancel', variant: 'outlined', onPress: requestClose },
+      isReadOnly
+        ? {
+            label: isCopied ? 'Copied' : 'Copy my text',
+            icon: isCopied ? 'check' : 'copy',
+            onPress: () => setStringAsync(`${name}\n${notes}`).then(setIsCopied),
+          }
+        : {
+            label: status === 'new' ? 'Add' : 'Done',
+            disabled:
+              limitMessage !== undefined || photoKeys.length > MAX_CHECKPOINT_PHOTO_COUNT || photoEditor.isPreparing,
+            isBusy: submission.isPending,
+            onPress: form.handleSubmit((validEdits) => submission.runAction(validEdits)),
+          },
+    ];
+  }
+
+  return (
+    <Dialog
+      title={isReadOnly ? 'Checkpoint' : status === 'new' ? 'New checkpoint' : 'Edit checkpoint'}
+      actions={getActions()}
+      onClose={requestClose}
+    >
+      {isReadOnly && isDirty && <Notice tone="warning" title="Your changes can't be saved" message={readOnlyReason} />}
+      {status === 'deleted' && (
+        <Notice
+          tone="warning"
+          message={`Someone else just deleted this checkpoint.${isDirty && !isReadOnly ? ' Done adds it back with your changes.' : ''}`}
+        />
+      )}
+      {limitMessage ? <Notice tone="warning" message={limitMessage} /> : null}
+      <ErrorNotice error={submission.error} />
+      <CheckpointTextField
+        control={form.control}
+        name="name"
+        label="Name"
+        planValue={checkpoint.name}
+        readOnly={isReadOnly}
+        returnKeyType="done"
+        invalidMessage={name.trim() ? describeInvalidText(name.trim(), MAX_NAME_LENGTH) : 'Enter a name.'}
+      />
+      <LocationField control={form.control} planValue={{ lat, lon }} isReadOnly={isReadOnly} />
+      <CheckpointTextField
+        control={form.control}
+        name="notes"
+        label="Notes"
+        planValue={checkpoint.notes}
+        readOnly={isReadOnly}
+        multiline
+        placeholder={isReadOnly ? 'No notes' : 'Where to park, when to meet, what to bring'}
+        hint={
+          isReadOnly || !notes
+            ? undefined
+            : `${formatNumber(notes.length)} of ${formatNumber(MAX_NOTES_LENGTH)} characters`
+        }
+        invalidMessage={describeInvalidText(notes, MAX_NOTES_LENGTH)}
+      />
+      <PhotoField
+        plan={plan}
+        checkpointName={name}
+        photoKeys={photoKeys}
+        editor={isReadOnly ? undefined : photoEditor}
+      />
+      {isConfirmingDiscard && (
+        <DiscardDialog
+          message="What you changed in this checkpoint will be lost."
+          onDiscard={() => {
+            photoEditor.discardPhotos();
+            onClose();
+          }}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </Dialog>
+  );
+}

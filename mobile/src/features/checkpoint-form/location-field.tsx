@@ -1,0 +1,80 @@
+import { type Coordinates, formatCoordinates } from '@waypact/core';
+import { type ReactNode, useState } from 'react';
+import { type Control, useController } from 'react-hook-form';
+
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { Column, Row } from '@/components/stack';
+import { LocationPicker } from '@/features/location-picker/location-picker';
+import { createThemedStyles } from '@/theme/styles';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+
+import type { CheckpointEdits } from './checkpoint-edits';
+import { FieldConflictNotice } from './field-conflict-notice';
+
+interface LocationFieldProps {
+  control: Control<CheckpointEdits>;
+  planValue: Coordinates;
+  isReadOnly: boolean;
+}
+
+export function LocationField({ control, planValue, isReadOnly }: LocationFieldProps): ReactNode {
+  const styles = useStyles();
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const [pickedName, setPickedName] = useState<string>();
+  const { value, onChange } = useController({ control, name: 'location' }).field;
+  const coordinates = value ?? planValue;
+  const placeName = value && pickedName;
+  return (
+    <Column gap={8}>
+      <AppText variant="label">Location</AppText>
+      <Row gap={8} style={styles.field}>
+        <Icon name="map-pin" size={18} color="primary" />
+        <Column isFlexible>
+          {placeName ? <AppText>{placeName}</AppText> : null}
+          <AppText selectable variant={placeName ? 'secondary' : 'body'}>
+            {formatCoordinates(coordinates)}
+          </AppText>
+        </Column>
+        {!isReadOnly && (
+          <Button
+            label="Change"
+            aria-label="Change location"
+            variant="text"
+            size="compact"
+            onPress={() => setIsPickerOpen(true)}
+          />
+        )}
+      </Row>
+      <FieldConflictNotice
+        fieldName="location"
+        planValue={formatCoordinates(planValue)}
+        editedValue={value && formatCoordinates(value)}
+        onRevert={() => onChange(null)}
+      />
+      {isPickerOpen && !isReadOnly && (
+        <LocationPicker
+          initialCoordinates={coordinates}
+          onSelect={({ name, lat, lon }) => {
+            setIsPickerOpen(false);
+            setPickedName(name);
+            onChange({ lat, lon });
+          }}
+          onClose={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Column>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  field: {
+    minHeight: SIZE.control,
+    paddingLeft: SPACE[16],
+    paddingRight: SPACE[8],
+    paddingVertical: SPACE[4],
+    borderRadius: RADIUS.input,
+    backgroundColor: colors.surfaceVariant,
+  },
+}));

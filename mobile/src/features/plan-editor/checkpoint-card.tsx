@@ -1,0 +1,144 @@
+import { type Checkpoint, isPlanEditable, type Plan } from '@waypact/core';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { ActionMenu } from '@/components/action-menu';
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { Column, Row } from '@/components/stack';
+import { TouchTarget } from '@/components/touch-target';
+import { PhotoGallery } from '@/features/photos/photo-gallery';
+import { useReportActions } from '@/features/reports/use-report-actions';
+import { createThemedStyles } from '@/theme/styles';
+import { RADIUS, SPACE } from '@/theme/tokens';
+
+import { useCheckpointActions } from './use-checkpoint-actions';
+
+export const HIDDEN_CHECKPOINT_NAME = 'Hidden checkpoint';
+const MIN_CARD_HEIGHT = 56;
+/** Five fit in one line on a 360-point screen. */
+const THUMBNAIL_SIZE = 48;
+
+interface CheckpointCardProps {
+  plan: Plan;
+  checkpoint: Checkpoint;
+  index: number;
+  isLast: boolean;
+  /** Changed by a version that the user has not acknowledged. */
+  isChanged: boolean;
+  /** Selected on the map. */
+  isSelected: boolean;
+  dragHandle?: ReactNode;
+  onOpen(checkpointId: string): void;
+  onShowOnMap(checkpointId: string): void;
+}
+
+export function CheckpointCard({
+  plan,
+  checkpoint,
+  index,
+  isLast,
+  isChanged,
+  isSelected,
+  dragHandle,
+  onOpen,
+  onShowOnMap,
+}: CheckpointCardProps): ReactNode {
+  const styles = useStyles();
+  const { id, notes, photoKeys } = checkpoint;
+  const { reorderCheckpoint, deleteCheckpoint } = useCheckpointActions(plan.id);
+  const report = useReportActions('checkpoint', id);
+  const isEditable = isPlanEditable(plan);
+  const name = report.isHidden ? HIDDEN_CHECKPOINT_NAME : checkpoint.name;
+  return (
+    <View style={[styles.card, isChanged && styles.changedCard, isSelected && styles.selectedCard]}>
+      <Row style={styles.header}>
+        {report.isHidden ? (
+          <Row isFlexible style={styles.hiddenSummary}>
+            <Column isFlexible>
+              <AppText color="textSecondary">{name}</AppText>
+            </Column>
+            <Button label="Show" variant="text" size="compact" onPress={report.menuAction.onPress} />
+          </Row>
+        ) : (
+          <TouchTarget aria-label={`Stop ${index + 1}: ${name}`} onPress={() => onOpen(id)} style={styles.summary}>
+            <AppText variant="bodyStrong">{name}</AppText>
+            {notes ? (
+              <AppText variant="secondary" numberOfLines={3}>
+                {notes}
+              </AppText>
+            ) : null}
+          </TouchTarget>
+        )}
+        <Row style={styles.controls}>
+          <ActionMenu
+            title={name}
+            actions={[
+              isEditable && !report.isHidden && { label: 'Edit', icon: 'edit-2', onPress: () => onOpen(id) },
+              isEditable &&
+                index > 0 && { label: 'Move up', icon: 'arrow-up', onPress: () => reorderCheckpoint(id, index - 1) },
+              isEditable &&
+                !isLast && { label: 'Move down', icon: 'arrow-down', onPress: () => reorderCheckpoint(id, index + 1) },
+              { label: 'Show on map', icon: 'map-pin', onPress: () => onShowOnMap(id) },
+              plan.checkpoints.some((savedCheckpoint) => savedCheckpoint.id === id) && report.menuAction,
+              isEditable && {
+                label: 'Delete',
+                icon: 'trash-2',
+                isDestructive: true,
+                onPress: () => deleteCheckpoint(checkpoint, index),
+              },
+            ]}
+          />
+          {dragHandle}
+        </Row>
+      </Row>
+      {photoKeys.length > 0 && !report.isHidden && (
+        <View style={styles.photos}>
+          <PhotoGallery
+            plan={plan}
+            checkpointName={name}
+            photoKeys={photoKeys}
+            thumbnailSize={THUMBNAIL_SIZE}
+            gap={4}
+          />
+        </View>
+      )}
+      {isChanged && (
+        <View style={styles.badge}>
+          <AppText variant="caption" color="onPrimary">
+            Changed
+          </AppText>
+        </View>
+      )}
+      {report.dialog}
+    </View>
+  );
+}
+
+// Highlights take no space, so that they move no row.
+const useStyles = createThemedStyles((colors) => ({
+  card: { borderRadius: RADIUS.control, backgroundColor: colors.surface, boxShadow: colors.cardShadow },
+  changedCard: { backgroundColor: colors.primaryContainer },
+  selectedCard: { outlineColor: colors.primary, outlineStyle: 'solid', outlineWidth: 2 },
+  badge: {
+    position: 'absolute',
+    top: -SPACE[8],
+    left: SPACE[16],
+    paddingHorizontal: SPACE[8],
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.primary,
+    pointerEvents: 'none',
+  },
+  header: { alignItems: 'flex-start' },
+  summary: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: MIN_CARD_HEIGHT,
+    paddingLeft: SPACE[16],
+    paddingVertical: SPACE[16],
+    borderRadius: RADIUS.control,
+  },
+  hiddenSummary: { minHeight: MIN_CARD_HEIGHT, paddingLeft: SPACE[16] },
+  controls: { height: MIN_CARD_HEIGHT },
+  photos: { marginTop: -SPACE[4], paddingLeft: SPACE[16], paddingRight: SPACE[8], paddingBottom: SPACE[16] },
+}));

@@ -1,0 +1,72 @@
+import { type Checkpoint, isPlanEditable, MAX_CHECKPOINT_COUNT, type Plan } from '@waypact/core';
+import { type ReactNode, useEffect, useState } from 'react';
+
+import { CheckpointForm } from '@/features/checkpoint-form/checkpoint-form';
+import { LocationPicker } from '@/features/location-picker/location-picker';
+import { useServices } from '@/platform/services';
+
+import { CHECKPOINT_LIMIT_MESSAGE } from './checkpoint-operations';
+import { describeReadOnlyReason } from './read-only-notice';
+import { useCheckpointActions } from './use-checkpoint-actions';
+
+interface CheckpointDialogProps {
+  plan: Plan;
+  checkpoints: Checkpoint[];
+  /** Without one, the dialog creates a checkpoint, starting with its location. */
+  checkpointId?: string;
+  onAdded(checkpointId: string): void;
+  onClose(): void;
+}
+
+/** Connects the checkpoint form to the plan's draft. */
+export function CheckpointDialog({
+  plan,
+  checkpoints,
+  checkpointId,
+  onAdded,
+  onClose,
+}: CheckpointDialogProps): ReactNode {
+  const { generateId } = useServices();
+  const { editCheckpoint } = useCheckpointActions(plan.id);
+  // Outlives the checkpoint's deletion by an incoming version, so that the form keeps what was typed.
+  const [subject, setSubject] = useState<{ checkpoint: Checkpoint; index: number }>();
+  const index = checkpoints.findIndex(({ id }) => id === (checkpointId ?? subject?.checkpoint.id));
+  const checkpoint = checkpoints[index];
+  if (checkpoint && (checkpoint !== subject?.checkpoint || index !== subject.index)) setSubject({ checkpoint, index });
+
+  const isPickerForbidden = !subject && !isPlanEditable(plan);
+  useEffect(() => {
+    if (isPickerForbidden) onClose();
+  }, [isPickerForbidden, onClose]);
+
+  if (!subject) {
+    return (
+      checkpointId === undefined && (
+        <LocationPicker
+          nearbyPoints={checkpoints}
+          onSelect={({ name, lat, lon }) =>
+            setSubject({
+              checkpoint: { id: generateId(), name, lat, lon, notes: '', photoKeys: [] },
+              index: MAX_CHECKPOINT_COUNT,
+            })
+          }
+          onClose={onClose}
+        />
+      )
+    );
+  }
+  return (
+    <CheckpointForm
+      plan={plan}
+      checkpoint={subject.checkpoint}
+      status={checkpointId === undefined ? 'new' : checkpoint ? 'existing' : 'deleted'}
+      readOnlyReason={describeReadOnlyReason(plan, true)}
+      limitMessage={!checkpoint && checkpoints.length >= MAX_CHECKPOINT_COUNT ? CHECKPOINT_LIMIT_MESSAGE : undefined}
+      onSubmit={async (edits) => {
+        await editCheckpoint(subject.checkpoint, subject.index, edits);
+        if (!checkpoint) onAdded(subject.checkpoint.id);
+      }}
+      onClose={onClose}
+    />
+  );
+}

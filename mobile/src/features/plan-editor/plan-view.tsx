@@ -1,0 +1,148 @@
+import { isPlanEditable, MAX_CHECKPOINT_COUNT, type Plan } from '@waypact/core';
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+import { ScrollView, View } from 'react-native';
+
+import { usePlanDraft, useUnseenChanges } from '@/api/plans';
+import { ActivityBar } from '@/components/activity-bar';
+import { Page } from '@/components/page';
+import { Column } from '@/components/stack';
+import { showToast } from '@/components/toast';
+import { PeopleSection } from '@/features/members/people-section';
+import { PlanChangeNotice } from '@/features/plan-sync/plan-change-notice';
+import { PlanConflictDialog } from '@/features/plan-sync/plan-conflict-dialog';
+import { SyncStatusLine } from '@/features/plan-sync/sync-status-line';
+import { useBreakpoint } from '@/theme/breakpoints';
+import { createThemedStyles } from '@/theme/styles';
+import { SIZE, SPACE } from '@/theme/tokens';
+
+import { CheckpointDialog } from './checkpoint-dialog';
+import { CHECKPOINT_LIMIT_MESSAGE } from './checkpoint-operations';
+import { PlanHeader } from './plan-header';
+import { PlanMap } from './plan-map';
+import { ReadOnlyNotice } from './read-only-notice';
+import { RouteSection } from './route-section';
+import { SaveBar } from './save-bar';
+import type { PlanSection } from './section-tabs';
+import { TimelineViewport } from './timeline-viewport';
+
+const SECTIONS: PlanSection[] = ['route', 'map', 'people', 'prep'];
+
+function selectSection(section: PlanSection): void {
+  router.setParams({ section });
+}
+
+export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSection?: string }): ReactNode {
+  const styles = useStyles();
+  const { content, draft, hasUnsavedChanges } = usePlanDraft(plan.id);
+  const { title, checkpoints } = content ?? plan;
+  const { hasUnseenChanges } = useUnseenChanges(plan.id);
+  const [viewport] = useState(() => new TimelineViewport(checkpoints.map(({ id }) => id)));
+  const [selectedId, setSelectedId] = useState<string>();
+  const [openDialog, setOpenDialog] = useState<{ checkpointId?: string }>();
+
+  const hasSideMap = useBreakpoint('splitView');
+  const sections = SECTIONS.filter((candidate) => candidate !== 'map' || !hasSideMap);
+  const section = sections.find((candidate) => candidate === requestedSection) ?? 'route';
+  const isSplit = hasSideMap && section === 'route';
+
+  function addCheckpoint(): void {
+    if (checkpoints.length < MAX_CHECKPOINT_COUNT) setOpenDialog({});
+    else showToast(CHECKPOINT_LIMIT_MESSAGE);
+  }
+
+  function openCheckpoint(checkpointId: string): void {
+    setOpenDialog({ checkpointId });
+  }
+
+  function showOnMap(checkpointId: string): void {
+    setSelectedId(checkpointId);
+    if (!hasSideMap) selectSection('map');
+  }
+
+  function selectPin(checkpointId: string | undefined): void {
+    setSelectedId(checkpointId);
+    if (checkpointId) viewport.scrollToRow(checkpointId);
+  }
+
+  const map = (
+    <PlanMap
+      plan={plan}
+      checkpoints={checkpoints}
+      selectedId={selectedId}
+      onSelect={selectPin}
+      onOpen={openCheckpoint}
+    />
+  );
+  return (
+    <Page width="full" isScrollable={false}>
+      <PlanHeader
+        plan={plan}
+        title={title}
+        sections={sections}
+        selectedSection={section}
+        onSelectSection={selectSection}
+        onAddCheckpoint={addCheckpoint}
+      />
+      {plan.status === 'active' && (
+        <ActivityBar icon="navigation" label="Trip in progress · Open" href={`/plans/${plan.id}/trip`} />
+      )}
+      <View style={styles.panes}>
+        <Column isFlexible style={isSplit && styles.listPane}>
+          <View style={styles.column}>
+            <SyncStatusLine planId={plan.id} />
+            <ReadOnlyNotice plan={plan} isVisible={section === 'route'} />
+          </View>
+          {section === 'route' && (
+            <RouteSection
+              plan={plan}
+              checkpoints={checkpoints}
+              viewport={viewport}
+              selectedId={isSplit ? selectedId : undefined}
+              onAdd={addCheckpoint}
+              onOpen={openCheckpoint}
+              onShowOnMap={showOnMap}
+            />
+          )}
+          {section === 'map' && map}
+          {(section === 'people' || section === 'prep') && (
+            <ScrollView
+              key={section}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.column, styles.sectionContent]}
+            >
+              {section === 'people' && <PeopleSection plan={plan} />}
+            </ScrollView>
+          )}
+          <Column gap={8} style={[styles.column, (hasUnsavedChanges || hasUnseenChanges) && styles.footer]}>
+            <PlanChangeNotice planId={plan.id} />
+            {draft && <SaveBar plan={plan} draft={draft} />}
+          </Column>
+        </Column>
+        {isSplit && <Column isFlexible>{map}</Column>}
+      </View>
+      {openDialog && (
+        <CheckpointDialog
+          plan={plan}
+          checkpoints={checkpoints}
+          checkpointId={openDialog.checkpointId}
+          onAdded={(checkpointId) => {
+            if (section !== 'map') selectSection('route');
+            viewport.scrollToRow(checkpointId);
+          }}
+          onClose={() => setOpenDialog(undefined)}
+        />
+      )}
+      {/* iOS presents one modal at a time. */}
+      {!openDialog && isPlanEditable(plan) && <PlanConflictDialog planId={plan.id} />}
+    </Page>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  panes: { flex: 1, flexDirection: 'row' },
+  listPane: { maxWidth: SIZE.formWidth, borderRightWidth: 1, borderColor: colors.divider },
+  column: { width: '100%', maxWidth: SIZE.listWidth, alignSelf: 'center', paddingHorizontal: SPACE.gutter },
+  sectionContent: { paddingTop: SPACE[4], paddingBottom: SPACE[32] },
+  footer: { paddingTop: SPACE[8], paddingBottom: SPACE[12] },
+}));

@@ -1,0 +1,19 @@
+import { type Checkpoint, formatDistance, formatDuration, joinMetadata } from '@waypact/core';
+import type { ReactNode } from 'react';
+
+import { AppText } from '@/components/app-text';
+import { usePreference } from '@/platform/preferences';
+
+import { useLegRoutes } from './use-leg-routes';
+
+/** The time and distance of the whole plan. Renders nothing unless every leg has a route. */
+export function RouteTotal({ checkpoints }: { checkpoints: Checkpoint[] }): ReactNode {
+  const [units] = usePreference('units');
+  const routes = useLegRoutes(checkpoints);
+  if (routes.length === 0 || !routes.every((route) => route !== undefined)) return null;
+  const durationSec = routes.reduce((sum, route) => sum + route.durationSec, 0);
+  const distanceM = routes.reduce((sum, route) => sum + route.distanceM, 0);
+  return (
+    <AppText variant="secondary">{joinMetadata(formatDuration(durationSec), formatDistance(distanceM, units))}</AppText>
+  );
+}

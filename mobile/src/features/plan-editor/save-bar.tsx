@@ -1,0 +1,68 @@
+import { isPlanEditable, type Plan, type PlanContent } from '@waypact/core';
+import { setStringAsync } from 'expo-clipboard';
+import { type ReactNode, useState } from 'react';
+
+import { useAccountModule } from '@/auth/hooks';
+import { AppText } from '@/components/app-text';
+import { Button } from '@/components/button';
+import { DiscardDialog } from '@/components/discard-dialog';
+import { Row } from '@/components/stack';
+import { ErrorNotice } from '@/components/states';
+import { showToast } from '@/components/toast';
+import { useAsyncAction } from '@/components/use-async-action';
+import { planModule } from '@/sync/plans/plan-module';
+import { createThemedStyles } from '@/theme/styles';
+import { RADIUS, SPACE } from '@/theme/tokens';
+
+import { formatDraftText } from './draft-text';
+
+async function copyDraft(draft: PlanContent): Promise<void> {
+  const isCopied = await setStringAsync(formatDraftText(draft));
+  showToast(isCopied ? 'Your version of the plan was copied as text' : "That couldn't be copied. Try again.");
+}
+
+/** Offers to save or discard the draft. While the plan is read-only, Copy replaces Save. */
+export function SaveBar({ plan, draft }: { plan: Plan; draft: PlanContent }): ReactNode {
+  const styles = useStyles();
+  const plans = useAccountModule(planModule);
+  const isEditable = isPlanEditable(plan);
+  const mainAction = useAsyncAction(() => (isEditable ? plans.saveDraft(plan.id) : copyDraft(draft)));
+  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
+  return (
+    <>
+      <ErrorNotice error={mainAction.error} />
+      <Row gap={8} canWrap style={styles.bar}>
+        <AppText role="status" variant="label" color={isEditable ? 'textPrimary' : 'warning'} style={styles.label}>
+          {isEditable ? 'Unsaved changes' : "Your changes weren't saved"}
+        </AppText>
+        <Button label="Discard" variant="text" size="compact" onPress={() => setIsConfirmingDiscard(true)} />
+        <Button
+          label={isEditable ? 'Save' : 'Copy'}
+          icon={isEditable ? 'check' : 'copy'}
+          size="compact"
+          isBusy={mainAction.isPending}
+          onPress={mainAction.runAction}
+        />
+      </Row>
+      {isConfirmingDiscard && (
+        <DiscardDialog
+          message="Everything you changed since the last save will be lost."
+          onDiscard={() => plans.discardDraft(plan.id)}
+          onClose={() => setIsConfirmingDiscard(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles((colors) => ({
+  bar: {
+    justifyContent: 'flex-end',
+    padding: SPACE[8],
+    paddingLeft: SPACE[16],
+    borderRadius: RADIUS.hero,
+    backgroundColor: colors.surface,
+    boxShadow: colors.floatingShadow,
+  },
+  label: { flexGrow: 1, flexBasis: '38%' },
+}));
