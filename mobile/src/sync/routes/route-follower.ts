@@ -35,6 +35,7 @@ export interface GuidanceState {
 }
 
 export const MIN_REQUEST_INTERVAL_MS = 3000;
+const SERVER_FAILURE_DELAY_MS = 15_000;
 /** After `outside_coverage` or `route_not_found`, a position this far away may have a route. */
 const REFUSAL_RETRY_DISTANCE_M = 200;
 /** Guidance resumes when the user moves this much further from the destination than they were on arrival. */
@@ -42,6 +43,11 @@ const DEPARTURE_DISTANCE_M = 200;
 
 function getTargetKey(target?: GuidanceTarget): string | undefined {
   return target && `${target.mode}/${target.destination.lat},${target.destination.lon}`;
+}
+
+function getRequestDelayMs(error: unknown): number {
+  const isServerFailure = error instanceof RequestError && error.code !== 'unreachable' && !error.isPermanent;
+  return isServerFailure ? (error.retryAfterMs ?? SERVER_FAILURE_DELAY_MS) : MIN_REQUEST_INTERVAL_MS;
 }
 
 /** Guides to one destination: requests a route, tracks the progress on it, and reroutes when the user leaves it. */
@@ -102,8 +108,13 @@ export class RouteFollower {
       progress,
       distanceToDestinationM,
       error: needsRoute ? error : undefined,
-      isRerouting: needsRoute && route !== undefined && this.pendingRequest !== undefined && !error,
+      isRerouting:
+        needsRoute && route !== undefined && this.pendingRequest !== undefined && !error && !this.isOffline(),
     });
+  }
+
+  private isOffline(): boolean {
+    return this.account.connection.store.getState().status === 'offline';
   }
 
   private isRequestDue(position: Coordinates, lastError: unknown): boolean {
@@ -119,23 +130,23 @@ export class RouteFollower {
   private async requestRoute({ mode, destination }: GuidanceTarget, from: Coordinates): Promise<void> {
     const { signal } = (this.pendingRequest = new AbortController());
     this.requestOrigin = from;
-    const result = await this.account
+    const { route, error }: Partial<GuidanceState> = await this.account
       .getModule(routeModule)
       .loadRoute({ mode, from, to: destination, isFromOwnPosition: true }, signal)
       .then(
-        (route) => ({ route }),
-        (error: unknown) => ({ ...this.store.getState(), error }),
+        (loadedRoute) => ({ route: loadedRoute }),
+        (requestError: unknown) => ({ error: requestError }),
       );
     if (signal.aborted) return;
 
     // A cached route may miss the position, so the request is repeated until the server can answer it.
-    if (this.account.connection.store.getState().status === 'offline' && !('error' in result))
-      this.requestOrigin = undefined;
+    if (route && this.isOffline()) this.requestOrigin = undefined;
     this.pendingRequest = undefined;
     this.throttleTimer = setTimeout(() => {
       this.throttleTimer = undefined;
       this.updateGuidance();
-    }, MIN_REQUEST_INTERVAL_MS);
-    this.updateGuidance(result);
+    }, getRequestDelayMs(error));
+    const state = this.store.getState();
+    this.updateGuidance(route && route.polyline !== state.route?.polyline ? { route } : { ...state, error });
   }
 }
