@@ -1,3 +1,4 @@
+export * from './achievement';
 export * from './chunks';
 export * from './downsampling';
 export * from './replay';

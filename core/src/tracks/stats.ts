@@ -36,3 +36,13 @@ export function computeTrackStats(segments: TrackSegments): TrackStats {
 export function countTrackPoints(segments: TrackSegments<unknown>): number {
   return segments.reduce((pointCount, segment) => pointCount + segment.length, 0);
 }
+
+const SPEED_WINDOW_MS = 30_000;
+const SPEED_POINT_COUNT = 5;
+
+/** The mean speed over the last few points of `segment`. 0 if they are old. */
+export function computeCurrentSpeedMps(segment: readonly TrackPoint[], currentTime: number): number {
+  const recentPoints = segment.slice(-SPEED_POINT_COUNT).filter(({ time = 0 }) => currentTime - time < SPEED_WINDOW_MS);
+  const { distanceM, movingSec } = computeTrackStats([recentPoints]);
+  return movingSec > 0 ? distanceM / movingSec : 0;
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import { type ReactNode, useState } from 'react';
+
+import { useAccountModule } from '@/auth/hooks';
+import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/dialog';
+import { navigateBack } from '@/components/page';
+import { Row } from '@/components/stack';
+import { recorderModule } from '@/sync/trips/recorder-module';
+import { TripNameDialog } from '@/features/trips/trip-name-dialog';
+
+export function StopDialog({ hasPoints, onCancel }: { hasPoints: boolean; onCancel(): void }): ReactNode {
+  const recorder = useAccountModule(recorderModule);
+  const [isDiscarding, setIsDiscarding] = useState(false);
+
+  if (isDiscarding || !hasPoints) {
+    return (
+      <ConfirmDialog
+        title="Discard this recording?"
+        message={hasPoints ? "Its track will be deleted. This can't be undone." : 'No position has been recorded yet.'}
+        confirmLabel="Discard"
+        isDestructive
+        onConfirm={() => recorder.discardRecording().then(() => navigateBack('/'))}
+        onClose={hasPoints ? () => setIsDiscarding(false) : onCancel}
+      />
+    );
+  }
+  return (
+    <TripNameDialog
+      title="Save your trip"
+      onSave={async (name) => router.replace(`/trips/${await recorder.saveRecording(name)}`)}
+      onClose={onCancel}
+    >
+      <Row>
+        <Button
+          label="Discard recording"
+          icon="trash-2"
+          variant="text"
+          size="compact"
+          onPress={() => setIsDiscarding(true)}
+        />
+      </Row>
+    </TripNameDialog>
+  );
+}
