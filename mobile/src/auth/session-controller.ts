@@ -5,11 +5,13 @@ import type { PreferencesController } from '@/platform/preferences';
 import type { DeviceServices } from '@/platform/services';
 import { Account, type AccountModule, type CloseReason, getAccountScope, PROFILE_KEY } from '@/sync/account';
 
+import { SessionRevoker } from './session-revoker';
+
 export interface SessionState {
   isRestored: boolean;
   account?: Account;
   /** Why the last account closed. */
-  closeReason?: CloseReason;
+  closeReason?: CloseReason | 'deleted';
   /** Set if the device's storage could not be read at start-up. */
   restoreError?: unknown;
 }
@@ -17,16 +19,19 @@ export interface SessionState {
 const TOKEN_SECRET_KEY = 'waypact.session-token';
 /** Holds the signed-in user's ID. Writing it tells the other browser tabs that the session changed. */
 const CURRENT_USER_KEY = 'current-user';
+const DELETION_TIMEOUT_MS = 60_000;
 
 /** Opens and closes the device's one account. */
 export class SessionController {
   readonly store = createStore<SessionState>(() => ({ isRestored: false }));
+  private readonly revoker: SessionRevoker;
 
   constructor(
     private readonly services: DeviceServices,
     private readonly preferences: PreferencesController,
     private readonly modules: AccountModule<unknown>[],
   ) {
+    this.revoker = new SessionRevoker(services);
     void this.restoreSession();
     services.storage.subscribeToExternalWrites(CURRENT_USER_KEY, () => void this.restoreSession());
   }
@@ -46,20 +51,42 @@ export class SessionController {
     });
   }
 
-  /** Ends the session of `account` on this device only. */
-  endSession(account: Account, reason: Exclude<CloseReason, 'suspended'>): Promise<void> {
+  /** Erases the account's data from the device at once, and ends the server's session when it can be reached. */
+  signOut(account: Account): Promise<void> {
+    return this.endSession(account, 'signed-out', { revokesToken: true });
+  }
+
+  async signOutEverywhere(account: Account): Promise<void> {
+    await account.api.post('/auth/logout-all');
+    await this.eraseAccount(account, 'signed-out');
+  }
+
+  async deleteAccount(account: Account): Promise<void> {
+    await account.api.delete('/account', { timeout: DELETION_TIMEOUT_MS });
+    await this.eraseAccount(account, 'deleted');
+  }
+
+  private async eraseAccount(account: Account, closeReason: 'signed-out' | 'deleted'): Promise<void> {
+    await this.endSession(account, 'signed-out');
+    // The server closes the socket before it responds, and a refused reconnection closes the account as `expired`.
+    if (this.store.getState().closeReason === 'expired') await account.close('signed-out');
+    this.store.setState({ closeReason });
+  }
+
+  private endSession(
+    account: Account,
+    reason: Exclude<CloseReason, 'suspended'>,
+    { revokesToken = false } = {},
+  ): Promise<void> {
     const { storage, secrets } = this.services;
     return storage.runExclusive(CURRENT_USER_KEY, async () => {
       if (this.store.getState().account !== account) return;
+      const token = revokesToken && (await secrets.getSecret(TOKEN_SECRET_KEY));
+      if (token) await this.revoker.enqueueToken(token);
       await secrets.setSecret(TOKEN_SECRET_KEY, null);
       await storage.writeValues({ [CURRENT_USER_KEY]: undefined });
       await this.closeAccount(reason);
     });
-  }
-
-  async signOut(account: Account): Promise<void> {
-    await this.endSession(account, 'signed-out');
-    await account.api.post('/auth/logout').catch(() => undefined);
   }
 
   private restoreSession(): Promise<void> {
@@ -89,6 +116,7 @@ export class SessionController {
       profile,
       onUnauthenticated: () => void this.endSession(account, 'expired'),
     });
+    account.connection.addEventListener('account:deleted', () => void this.eraseAccount(account, 'deleted'));
     await account.open(this.modules);
     this.store.setState({ account, closeReason: undefined });
   }

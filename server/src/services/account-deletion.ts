@@ -50,6 +50,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
   // The user joined or created a plan before the profile was locked.
   if (!deletedRows) return deleteAccount(context, userId);
 
+  context.realtime.publishUserEvent([userId], 'account:deleted', {});
   context.realtime.disconnectSessions(deletedRows.sessions.map(({ id }) => id));
   context.realtime.publishUserEvent(
     deletedRows.blocks.map(({ blockerId }) => blockerId),

@@ -5,6 +5,7 @@ import { ZipFile } from 'yazl';
 
 import type { ServerContext } from '../context';
 import { avatars } from '../db/schema/accounts';
+import { alerts, livePositions } from '../db/schema/group-trips';
 import { invitations, photos } from '../db/schema/plans';
 import { listBlockedUsers } from './blocks';
 import { classifyError } from './error-classification';
@@ -71,7 +72,14 @@ async function* iterateImageEntries({ db }: ServerContext, userId: string): Asyn
   }
 }
 
-const ENTRY_SOURCES: EntrySource[] = [iterateAccountEntries, iteratePlanEntries, iterateImageEntries];
+async function* iterateGroupTripEntries({ db }: ServerContext, userId: string): AsyncIterable<ArchiveEntry> {
+  const { id, planId, kind, lat, lon, createdAt, senderId } = alerts;
+  const alertRows = await db.select({ id, planId, kind, lat, lon, createdAt }).from(alerts).where(eq(senderId, userId));
+  yield ['alerts.json', formatJson(alertRows)];
+  yield ['positions.json', formatJson(await db.select().from(livePositions).where(eq(livePositions.userId, userId)))];
+}
+
+const ENTRY_SOURCES: EntrySource[] = [iterateAccountEntries, iteratePlanEntries, iterateGroupTripEntries, iterateImageEntries];
 
 /** Reads an entry only once the one before it is being sent, so a slow download holds two entries and no connection. */
 async function writeEntries(context: ServerContext, userId: string, zipFile: ZipFile): Promise<void> {

@@ -1,16 +1,19 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { MAX_DISPLAY_NAME_LENGTH, updateProfileSchema } from '@waypact/core';
+import { updateProfileSchema } from '@waypact/core';
 import type { ReactNode } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useDisplayNameMutation } from '@/api/profile';
+import { useAccount, useSessionController } from '@/auth/hooks';
 import { Button } from '@/components/button';
-import { ControlledField } from '@/components/form-field';
 import { ErrorNotice } from '@/components/states';
 
+import { DisplayNameField } from './display-name-field';
 import { SignInFrame } from './sign-in-frame';
 
 export function DisplayNameScreen(): ReactNode {
+  const account = useAccount();
+  const session = useSessionController();
   const form = useForm({ resolver: zodResolver(updateProfileSchema), defaultValues: { displayName: '' } });
   const mutation = useDisplayNameMutation();
   const submitForm = form.handleSubmit(({ displayName }) => mutation.mutate(displayName));
@@ -19,19 +22,10 @@ export function DisplayNameScreen(): ReactNode {
       title="What's your name?"
       message="Friends see it on invitations and on the map. You can change it later."
     >
-      <ControlledField
-        control={form.control}
-        name="displayName"
-        label="Display name"
-        invalidMessage="Enter your name."
-        maxLength={MAX_DISPLAY_NAME_LENGTH}
-        autoComplete="name"
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={() => submitForm()}
-      />
+      <DisplayNameField control={form.control} autoFocus onSubmit={submitForm} />
       <ErrorNotice error={mutation.error} onRetry={submitForm} />
       <Button label="Continue" isBusy={mutation.isPending} onPress={submitForm} />
+      <Button label="Use another address" variant="text" onPress={() => session.signOut(account)} />
     </SignInFrame>
   );
 }

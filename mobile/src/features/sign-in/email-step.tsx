@@ -13,6 +13,7 @@ import { ErrorNotice } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
 import { useServices } from '@/platform/services';
 
+import { PasskeyButton } from './passkey-button';
 import { SignInFrame } from './sign-in-frame';
 
 export function EmailStep({
@@ -23,7 +24,7 @@ export function EmailStep({
   onCodeSent(email: string): void;
 }): ReactNode {
   const { serverOrigin } = useServices();
-  const hasExpired = useStore(useSessionController().store, ({ closeReason }) => closeReason === 'expired');
+  const closeReason = useStore(useSessionController().store, (state) => state.closeReason);
   const form = useForm({ resolver: zodResolver(requestCodeSchema), defaultValues: { email: initialEmail } });
   const codeRequest = useAsyncAction(async (email: string) => {
     await requestSignInCode(serverOrigin, email);
@@ -33,7 +34,8 @@ export function EmailStep({
 
   return (
     <SignInFrame title="Waypact" message="Plan a route with friends, follow it together and keep the journey.">
-      {hasExpired && <Notice message="You were signed out. Sign in again to send anything that is still waiting." />}
+      {closeReason === 'deleted' && <Notice tone="primary" icon="check" message="Your account has been deleted." />}
+{closeReason === 'expired' && <Notice message="You were signed out. Sign in again to send anything that is still waiting." />}
       <ControlledField
         control={form.control}
         name="email"
@@ -50,6 +52,7 @@ export function EmailStep({
       />
       <ErrorNotice error={codeRequest.error} onRetry={submitForm} />
       <Button label="Send code" isBusy={codeRequest.isPending} onPress={submitForm} />
+      <PasskeyButton />
     </SignInFrame>
   );
 }

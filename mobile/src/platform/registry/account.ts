@@ -1,5 +1,10 @@
-export type AccountServices = object;
+import { passkeyService } from '../passkeys/passkey-service';
+import type { PasskeyService } from '../passkeys/types';
+
+export interface AccountServices {
+  passkeys: PasskeyService;
+}
 
 export function createAccountServices(): AccountServices {
-  return {};
+  return { passkeys: passkeyService };
 }

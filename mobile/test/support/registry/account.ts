@@ -1,3 +1,10 @@
 export function createAccountTestServices() {
-  return {};
+  return {
+    passkeys: {
+      deviceName: 'Test phone',
+      isSupported: () => true,
+      createCredential: jest.fn(async () => ({ id: 'credential-id' })),
+      getCredential: jest.fn(async () => ({ id: 'credential-id' })),
+    },
+  };
 }
