@@ -14,6 +14,7 @@ import { listPlans } from './plans';
 import { readProfileRow } from './profiles';
 import { defineRateLimit } from './rate-limits';
 import { listOwnReports } from './reports';
+import { iterateTripFiles } from './trip-export';
 
 type ArchiveEntry = [filePath: string, content: Buffer | string];
 type EntrySource = (context: ServerContext, userId: string) => AsyncIterable<ArchiveEntry>;
@@ -79,7 +80,16 @@ async function* iterateGroupTripEntries({ db }: ServerContext, userId: string): 
   yield ['positions.json', formatJson(await db.select().from(livePositions).where(eq(livePositions.userId, userId)))];
 }
 
-const ENTRY_SOURCES: EntrySource[] = [iterateAccountEntries, iteratePlanEntries, iterateGroupTripEntries, iterateImageEntries];
+async function* iterateTripEntries(context: ServerContext, userId: string): AsyncIterable<ArchiveEntry> {
+  const summaries = [];
+  for await (const { trip, fileName, gpx } of iterateTripFiles(context, userId)) {
+    yield [`trips/${fileName}`, gpx];
+    summaries.push({ ...trip, preview: undefined, fileName });
+  }
+  yield ['trips.json', formatJson(summaries)];
+}
+
+const ENTRY_SOURCES: EntrySource[] = [iterateAccountEntries, iteratePlanEntries, iterateGroupTripEntries, iterateTripEntries, iterateImageEntries];
 
 /** Reads an entry only once the one before it is being sent, so a slow download holds two entries and no connection. */
 async function writeEntries(context: ServerContext, userId: string, zipFile: ZipFile): Promise<void> {

@@ -1,4 +1,4 @@
-import type { ReportTargetType } from '@waypact/core';
+import type { PublicUser, ReportTargetType } from '@waypact/core';
 
 import { useReportedTargets } from '@/api/reports';
 import { useAccountModule } from '@/auth/hooks';
@@ -7,6 +7,8 @@ import { getTargetKey, reportsModule } from '@/sync/reports-module';
 interface HiddenContent {
   isReported(targetType: ReportTargetType, targetId: string): boolean;
   isHidden(targetType: ReportTargetType, targetId: string): boolean;
+  /** Returns `user` without the name and avatar if their profile is hidden. */
+  maskUser<User extends PublicUser>(user: User): User;
   /** Applies to reported targets only. */
   hideContent(targetType: ReportTargetType, targetId: string): Promise<void>;
   unhideContent(targetType: ReportTargetType, targetId: string): Promise<void>;
@@ -15,9 +17,15 @@ interface HiddenContent {
 export function useHiddenContent(): HiddenContent {
   const { targets } = useReportedTargets();
   const { setTargetHidden } = useAccountModule(reportsModule);
+
+  function isHidden(targetType: ReportTargetType, targetId: string): boolean {
+    return targets.get(getTargetKey({ targetType, targetId }))?.isHidden ?? false;
+  }
+
   return {
     isReported: (targetType, targetId) => targets.has(getTargetKey({ targetType, targetId })),
-    isHidden: (targetType, targetId) => targets.get(getTargetKey({ targetType, targetId }))?.isHidden ?? false,
+    isHidden,
+    maskUser: (user) => isHidden('profile', user.userId) ? { ...user, displayName: 'Hidden profile', avatarUrl: null } : user,
     hideContent: (targetType, targetId) => setTargetHidden({ targetType, targetId }, true),
     unhideContent: (targetType, targetId) => setTargetHidden({ targetType, targetId }, false),
   };

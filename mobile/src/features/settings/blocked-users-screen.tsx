@@ -17,8 +17,7 @@ import { useHiddenContent } from '@/features/reports/use-hidden-content';
 
 function BlockedUserRow({ user }: { user: PublicUser }): ReactNode {
   const account = useAccount();
-  const isHidden = useHiddenContent().isHidden('profile', user.userId);
-  const shownUser = isHidden ? { ...user, displayName: 'Hidden profile', avatarUrl: null } : user;
+  const shownUser = useHiddenContent().maskUser(user);
   const unblocking = useAsyncAction(() =>
     unblockUser(account, user.userId).then(
       () => showToast(`${shownUser.displayName} can invite you again`),

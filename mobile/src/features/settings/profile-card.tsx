@@ -1,23 +1,17 @@
 import { formatPublicId } from '@waypact/core';
-import { setStringAsync } from 'expo-clipboard';
 import { type ReactNode, useState } from 'react';
 
 import { useProfile } from '@/api/profile';
 import { AppText } from '@/components/app-text';
 import { Button, IconButton } from '@/components/button';
 import { Card } from '@/components/card';
+import { copyPublicId } from '@/components/copy-public-id';
 import { Column, Row } from '@/components/stack';
-import { showToast } from '@/components/toast';
 import { UserAvatar } from '@/components/user-avatar';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
 import { ProfileDialog } from './profile-dialog';
-
-async function copyPublicId(publicId: string): Promise<void> {
-  const isCopied = await setStringAsync(formatPublicId(publicId)).catch(() => false);
-  showToast(isCopied ? 'Your ID is copied' : "Couldn't copy. Select the ID and copy it yourself.");
-}
 
 export function ProfileCard(): ReactNode {
   const styles = useStyles();

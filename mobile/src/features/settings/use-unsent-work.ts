@@ -1,0 +1,31 @@
+import { formatCount } from '@waypact/core';
+import { useStore } from 'zustand';
+
+import { useAccount, useAccountModule } from '@/auth/hooks';
+import { planModule } from '@/sync/plans/plan-module';
+import { recorderModule } from '@/sync/trips/recorder-module';
+
+/** The first matching pattern applies. Null marks outbox kinds that are counted with the plans, or are no user's work. */
+const LABELS_BY_KIND_PATTERN: [RegExp, string | null][] = [
+  [/^plan-save$|^position$|-acknowledgement$/, null],
+  [/^alert$/, 'An SOS or Safe alert that is not sent'],
+  [/^trip-/, 'Trips or trip changes that are not uploaded'],
+  [/^photo-/, 'Photos that are not uploaded'],
+  [/./, 'Other changes that are not sent'],
+];
+
+/** Describes what exists only on this device, one line per kind of work. */
+export function useUnsentWork(): string[] {
+  const { entries } = useStore(useAccount().outbox.store);
+  const isRecording = useStore(useAccountModule(recorderModule).store, ({ recording }) => recording !== undefined);
+  const editedPlanCount = useStore(
+    useAccountModule(planModule).store,
+    ({ records }) => Object.values(records).filter(({ edits }) => edits).length,
+  );
+  const labels = new Set([
+    isRecording && 'A recording that is not saved',
+    editedPlanCount > 0 && `Changes to ${formatCount(editedPlanCount, 'plan')}`,
+    ...entries.map(({ kind }) => LABELS_BY_KIND_PATTERN.find(([pattern]) => pattern.test(kind))?.[1]),
+  ]);
+  return [...labels].filter((label) => typeof label === 'string');
+}

@@ -1,0 +1,156 @@
+import { randomUUID } from 'node:crypto';
+
+import { parseGpx } from '@waypact/core';
+import { findTablesContaining } from '@waypact/dev/testing/database-rows';
+import { sendTestAlert, sendTestPosition, startTestTrip } from '@waypact/dev/testing/test-group-trips';
+import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
+import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
+import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
+import { createTestTrip } from '@waypact/dev/testing/test-trips';
+import { createTestUser } from '@waypact/dev/testing/test-users';
+import { strFromU8, unzipSync } from 'fflate';
+import sharp from 'sharp';
+import { afterAll, beforeAll, describe, expect, it } from 'vitest';
+
+import { SoftwareAuthenticator } from './support/software-authenticator';
+import { uploadTestAvatar, uploadTestPhoto } from './support/uploads';
+
+const MARKUP = '../<script>"a" & b</script>';
+const FRIEND_LOCATION = { lat: 46.123456, lon: 8.654321 };
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+/** Gives `user` data of every kind, in a plan of their own and in a friend's. */
+async function createPopulatedAccount() {
+  const [user, friend, stranger] = await Promise.all(['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)));
+  const ownPlan = await startTestTrip(user, [friend], { title: MARKUP });
+  const { token: qrToken } = await user.requestBody('POST', `/plans/${ownPlan.id}/invitations`, { role: 'view' });
+
+  const friendPlan = await createTestPlan(friend);
+  await addTestMember(friend, friendPlan.id, user, 'edit');
+  const photoKeys = [await uploadTestPhoto(user, friendPlan.id), await uploadTestPhoto(friend, friendPlan.id)];
+  await saveTestPlan(user, friendPlan, { checkpoints: [createCheckpoint({ photoKeys })] });
+  await friend.requestBody('POST', `/plans/${friendPlan.id}/start`, FRIEND_LOCATION);
+  await sendTestPosition(user, friendPlan.id);
+  await sendTestPosition(friend, friendPlan.id, FRIEND_LOCATION);
+  await sendTestAlert(user, friendPlan.id);
+  const friendAlert = (await sendTestAlert(friend, friendPlan.id, FRIEND_LOCATION)).body;
+  await user.requestBody('PUT', `/plans/${friendPlan.id}/alerts/${friendAlert.id}/ack`);
+
+  const strangerPlan = await createTestPlan(stranger);
+  const invitationsPath = `/plans/${strangerPlan.id}/invitations`;
+  await user.requestBody('PUT', `/blocks/${stranger.id}`);
+  await stranger.requestBody('POST', invitationsPath, { role: 'view', publicId: user.publicId });
+  await stranger.requestBody('PUT', `/blocks/${user.id}`);
+
+  await createTestTrip(user, { name: MARKUP });
+  await createTestTrip(user, { name: MARKUP });
+  const avatarUrl = await uploadTestAvatar(user);
+  const options = await user.requestBody('POST', '/passkeys/options');
+  const credential = new SoftwareAuthenticator(server.origin).createCredential(options);
+  await user.requestBody('POST', '/passkeys', { name: 'Phone', credential });
+  await user.requestBody('POST', '/passkeys/options');
+  for (const [reporter, targetType, targetId] of [
+    [user, 'plan', friendPlan.id],
+    [friend, 'plan', ownPlan.id],
+    [friend, 'profile', user.id],
+    [friend, 'photo', photoKeys[0]],
+  ]) {
+    await reporter.requestBody('POST', '/reports', { targetType, targetId, reason: 'other', text: user.email });
+  }
+  return { user, friend, stranger, ownPlan, friendPlan, photoKeys, qrToken, avatarUrl, invitationsPath };
+}
+
+describe('avatar', () => {
+  it('is a square without metadata, reaches plan members, and loses its URL when replaced or removed', async () => {
+    const [user, friend] = await Promise.all([createTestUser(server), createTestUser(server)]);
+    const plan = await addTestMember(user, (await createTestPlan(user)).id, friend, 'view');
+    const socket = await connectTestSocket(friend);
+    const firstUrl = await uploadTestAvatar(user);
+    await socket.waitForEvent('plan:state');
+    expect((await friend.requestBody('GET', `/plans/${plan.id}`)).members[0].avatarUrl).toBe(firstUrl);
+    const { width, height, exif } = await sharp(await (await fetch(server.origin + firstUrl)).arrayBuffer()).metadata();
+    expect({ width, height, exif }).toEqual({ width: 256, height: 256, exif: undefined });
+
+    const secondUrl = await uploadTestAvatar(user);
+    expect((await fetch(server.origin + firstUrl)).status).toBe(404);
+    expect((await user.requestBody('DELETE', '/account/avatar')).avatarUrl).toBeNull();
+    expect((await fetch(server.origin + secondUrl)).status).toBe(404);
+  });
+});
+
+describe('export', () => {
+  it("holds the user's data, and nobody else's position, address or photo", async () => {
+    const { user, friend, stranger, ownPlan, photoKeys, qrToken } = await createPopulatedAccount();
+    const { headers, body } = await user.sendRequest('GET', '/account/export');
+    expect(headers.get('transfer-encoding')).toBe('chunked');
+    const files = unzipSync(body);
+    const readJson = (filePath: string) => JSON.parse(strFromU8(files[filePath]));
+    const listDirectory = (name: string) => Object.keys(files).filter((filePath) => filePath.startsWith(`${name}/`));
+
+    expect(readJson('profile.json')).toMatchObject({ id: user.id, email: user.email, displayName: 'Ana' });
+    expect(readJson(`plans/${ownPlan.id}.json`).title).toBe(MARKUP);
+    expect(readJson('memberships.json').map(({ role }) => role).sort()).toEqual(['edit', 'owner']);
+    for (const name of ['invitations', 'blocks', 'reports', 'passkeys', 'alerts', 'positions']) {
+      expect(readJson(`${name}.json`), name).toHaveLength(1);
+    }
+    expect(listDirectory('photos')).toEqual([`photos/${photoKeys[0]}.jpg`]);
+    expect(listDirectory('trips').map((filePath) => parseGpx(files[filePath]).name)).toEqual([MARKUP, MARKUP]);
+    expect(listDirectory('trips').map((filePath) => filePath.split('/').length)).toEqual([2, 2]);
+
+    const archiveText = Object.values(files).map((bytes) => strFromU8(bytes)).join();
+    for (const secret of [friend.email, stranger.email, qrToken, ...Object.values(FRIEND_LOCATION)]) {
+      expect(archiveText).not.toContain(String(secret));
+    }
+  });
+});
+
+describe('deletion', () => {
+  it("leaves the user's ID and address in no table", async () => {
+    const { user, avatarUrl } = await createPopulatedAccount();
+    const { db } = server.context;
+    expect((await findTablesContaining(db, user.id)).length).toBeGreaterThanOrEqual(18);
+    expect((await user.sendRequest('DELETE', '/account')).status).toBe(204);
+    for (const text of [user.id, user.email, user.publicId]) expect(await findTablesContaining(db, text)).toEqual([]);
+    expect((await fetch(server.origin + avatarUrl)).status).toBe(404);
+  });
+
+  it("ends sessions and owned plans at once, and leaves other people's plans editable", async () => {
+    const { user, friend, stranger, ownPlan, friendPlan, invitationsPath } = await createPopulatedAccount();
+    const otherDevice = await createTestUser(server, 'Ana', user.email);
+    const [userSocket, friendSocket] = await Promise.all([connectTestSocket(otherDevice), connectTestSocket(friend)]);
+    await user.requestBody('DELETE', '/account');
+
+    await userSocket.waitForEvent('account:deleted');
+    await expect.poll(() => userSocket.socket.connected).toBe(false);
+    expect((await otherDevice.sendRequest('GET', '/account')).status).toBe(401);
+    expect(await friendSocket.waitForEvent('trip:ended')).toEqual({ planId: ownPlan.id });
+    expect(await friendSocket.waitForEvent('plan:removed')).toEqual({ planId: ownPlan.id });
+    const invitation = await stranger.sendRequest('POST', invitationsPath, { role: 'view', publicId: user.publicId });
+    expect(invitation.body.error.code).toBe('user_not_found');
+
+    const plan = await friend.requestBody('GET', `/plans/${friendPlan.id}`);
+    expect(plan).toMatchObject({ updatedBy: null, members: [{ userId: friend.id }] });
+    expect((await saveTestPlan(friend, plan, { title: 'Renamed' })).status).toBe(200);
+
+    const newUser = await createTestUser(server, 'Ana', user.email);
+    expect(newUser.id).not.toBe(user.id);
+    expect((await newUser.requestBody('GET', '/plans')).items).toEqual([]);
+  });
+
+  it('leaves no row of a write that runs concurrently', async () => {
+    const user = await createTestUser(server);
+    const sendCreation = () => user.sendRequest('POST', '/plans', { id: randomUUID(), title: 'Late', checkpoints: [] });
+    async function createPlansUntilRefused() {
+      let response = await sendCreation();
+      while (response.status === 201) response = await sendCreation();
+      return response.status;
+    }
+    const writers = Array.from({ length: 4 }, createPlansUntilRefused);
+    expect((await user.sendRequest('DELETE', '/account')).status).toBe(204);
+    expect(Math.max(...(await Promise.all(writers)))).toBeLessThan(500);
+    expect(await findTablesContaining(server.context.db, user.id)).toEqual([]);
+  });
+});
