@@ -1,4 +1,4 @@
-import { randomInt } from 'node:crypto';
+import { randomInt, randomUUID } from 'node:crypto';
 
 import { type Profile, PUBLIC_ID_ALPHABET, PUBLIC_ID_LENGTH } from '@waypact/core';
 import { eq } from 'drizzle-orm';
