@@ -56,6 +56,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: `${ASSET_DIRECTORY}/logo.png`, themeColor: BRAND_COLOR },
   plugins: [
     'expo-router',
+    '../mobile/plugins/with-vehicle-display',
     'expo-sqlite',
     'expo-video',
     ['expo-secure-store', { faceIDPermission: false }],

@@ -6,7 +6,7 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
-import { AppProviders, createAppRuntime } from '@/app-runtime';
+import { AppProviders, createAppRuntime, registerHeadUnit } from '@/app-runtime';
 import type { DeviceServices } from '@/platform/services';
 
 /** Starts the app on `services`. `overlay` renders above every screen, inside the providers. */
@@ -24,4 +24,5 @@ export function registerApp(services: DeviceServices, overlay?: ReactNode): void
     );
   }
   registerRootComponent(App);
+  registerHeadUnit(runtime);
 }

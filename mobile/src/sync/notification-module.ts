@@ -1,4 +1,4 @@
-import { type Alert, type Invitation, isGroupTripRetained, type ItemList } from '@waypact/core';
+import type { Invitation, ItemList } from '@waypact/core';
 
 import type { LocalNotification, NotificationChannelId } from '@/platform/notifications/types';
 import type { Preferences } from '@/platform/preferences';
@@ -6,7 +6,7 @@ import type { Preferences } from '@/platform/preferences';
 import type { Account } from './account';
 import { alertModule } from './group-trips/alert-module';
 import type { IncomingAlert } from './group-trips/alert-state';
-import { EMERGENCY_SERVICES_NOTICE, getSosTitle } from './group-trips/alert-wording';
+import { EMERGENCY_SERVICES_NOTICE, getSafeTitle, getSosTitle } from './group-trips/alert-wording';
 import { planModule } from './plans/plan-module';
 
 const PREFERENCE_BY_CHANNEL = {
@@ -35,18 +35,13 @@ function dismissNotification({ services }: Account, id: string): void {
 }
 
 function notifyOfAlerts(account: Account): void {
-  const plans = account.getModule(planModule);
-
-  function showSafeNotification({ planId, senderId }: Alert): void {
-    const plan = plans.store.getState().plans[planId];
-    const sender = plan?.members.find(({ userId }) => userId === senderId);
-    if (!plan || !sender || senderId === account.userId || !isGroupTripRetained(plan, Date.now())) return;
+  function showSafeNotification(alert: IncomingAlert): void {
     showNotification(account, {
-      id: `safe/${planId}/${senderId}`,
+      id: `safe/${alert.planId}/${alert.senderId}`,
       channelId: 'alerts',
-      title: `${sender.displayName} is safe`,
-      body: plan.title,
-      path: `/plans/${planId}/trip`,
+      title: getSafeTitle(alert),
+      body: alert.planTitle,
+      path: `/plans/${alert.planId}/trip`,
     });
   }
 
@@ -60,7 +55,7 @@ function notifyOfAlerts(account: Account): void {
     });
   }
 
-  account.connection.addEventListener('alert:safe', showSafeNotification);
+  account.getModule(alertModule).addSafeListener(showSafeNotification);
   account.getModule(alertModule).store.subscribe((state, previousState) => {
     const alerts = state.incomingAlerts.filter(({ isAcknowledged }) => !isAcknowledged);
     const previousIds = new Set(

@@ -7,6 +7,7 @@ import type { PlanSnapshot } from '../db/plan-snapshots';
 import { alerts, livePositions } from '../db/schema/group-trips';
 import { memberships, plans } from '../db/schema/plans';
 import { ApiError } from '../errors';
+import { closePendingInvitations } from './invitation-states';
 import { matchMembership } from './members';
 import {
   assertPlanNotEnded,
@@ -66,6 +67,7 @@ export function endGroupTrip(context: ServerContext, caller: PlanCaller): Promis
   return lockAuthorizedPlan(context, caller, 'endTrip', async (transaction) => {
     if (transaction.plan.status === 'ended') return serializePlan(transaction.plan, caller.userId);
     assertPlanActive(transaction.plan);
+    await closePendingInvitations(context, transaction, 'expired');
     const changes = { status: 'ended', endedAt: context.clock.getTime() } as const;
     return serializePlan(await changeStatus(context, transaction, 'trip:ended', changes), caller.userId);
   });

@@ -39,7 +39,7 @@ interface GuidanceText {
   instruction: string;
 }
 
-function describeGuidance(
+export function describeGuidance(
   { status, progress, error, isRerouting, distanceToDestinationM = 0 }: GuidanceState,
   destinationName: string,
   units: UnitSystem,

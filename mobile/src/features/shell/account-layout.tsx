@@ -1,14 +1,15 @@
-import { QueryClientProvider } from '@tanstack/react-query';
-import { Stack } from 'expo-router';
+import { Stack, usePathname } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
-import { useStore } from 'zustand';
 
 import { useProfile } from '@/api/profile';
-import { AccountContext, useSessionController } from '@/auth/hooks';
+import { AccountProviders } from '@/auth/account-providers';
+import { PriorityBannerContext } from '@/components/overlay';
 import { Column } from '@/components/stack';
 import { ToastHost } from '@/components/toast';
+import { SosBanner } from '@/features/alerts/sos-banner';
+import { useAlertFeedback } from '@/features/alerts/use-alert-feedback';
 import { InviteLinkRedirect } from '@/features/invitations/invite-link-redirect';
 import { DisplayNameScreen } from '@/features/sign-in/display-name-screen';
 import { useBreakpoint } from '@/theme/breakpoints';
@@ -16,33 +17,38 @@ import { useBreakpoint } from '@/theme/breakpoints';
 import { DeadLetterBanner } from './dead-letter-banner';
 import { SideNavigation } from './navigation';
 
+const OVERLAY_BANNER = <SosBanner canNavigate={false} />;
+
 /** The layout of the signed-in routes. */
 export function AccountLayout(): ReactNode {
-  const account = useStore(useSessionController().store, (state) => state.account);
-  if (!account) return null;
   return (
-    <AccountContext key={account.userId} value={account}>
-      <QueryClientProvider client={account.queryClient}>
+    <AccountProviders>
+      <PriorityBannerContext value={OVERLAY_BANNER}>
         <AccountFrame />
-      </QueryClientProvider>
-    </AccountContext>
+      </PriorityBannerContext>
+    </AccountProviders>
   );
 }
 
 function AccountFrame(): ReactNode {
   const { hasDisplayName } = useProfile();
   const isWide = useBreakpoint('tablet');
+  const isVehicleDisplay = usePathname().endsWith('/vehicle');
+  useAlertFeedback();
   if (!hasDisplayName) return <DisplayNameScreen />;
   return (
     <View style={styles.frame}>
-      {isWide && <SideNavigation />}
+      {isWide && !isVehicleDisplay && <SideNavigation />}
       <Column role="main" isFlexible>
-        <DeadLetterBanner />
-        {/* A nested provider gives the screens the insets that the banners leave. */}
+        <SosBanner canNavigate />
+        {/* Each nested provider gives its content the insets that the banner above it leaves. */}
         <SafeAreaProvider>
-          <Stack screenOptions={{ headerShown: false }} />
-          <ToastHost />
-          <InviteLinkRedirect />
+          <DeadLetterBanner />
+          <SafeAreaProvider>
+            <Stack screenOptions={{ headerShown: false }} />
+            <ToastHost />
+            <InviteLinkRedirect />
+          </SafeAreaProvider>
         </SafeAreaProvider>
       </Column>
     </View>

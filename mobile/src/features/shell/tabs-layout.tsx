@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/stack';
+import { GroupTripBar } from '@/features/group-trip/group-trip-bar';
 import { RecordingBar } from '@/features/recording/recording-bar';
 import { useBreakpoint } from '@/theme/breakpoints';
 
@@ -32,6 +33,7 @@ export function TabsLayout(): ReactNode {
           screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         />
       </SafeAreaProvider>
+      <GroupTripBar />
       <RecordingBar />
       {!isWide && <BottomNavigation />}
     </Column>

@@ -12,6 +12,7 @@ import { createStore } from 'zustand/vanilla';
 import { hasErrorCode } from '@/api/client';
 
 import { type Account, CACHE_KEY_PREFIX } from '../account';
+import { locationModule } from '../location/location-module';
 import { type OutboxEntry, PRIORITY_QUEUE_NAME } from '../outbox';
 import { planModule } from '../plans/plan-module';
 import {
@@ -25,10 +26,11 @@ import {
   type OwnAlertStatus,
   type QueuedAlert,
 } from './alert-state';
+import { LABEL_BY_ALERT_KIND } from './alert-wording';
 import { PlanRecords } from './plan-records';
-import { locationModule } from '../location/location-module';
 
 interface AlertState {
+  /** The open SOS alerts. */
   incomingAlerts: IncomingAlert[];
   ownStatuses: OwnAlertStatus[];
 }
@@ -50,6 +52,7 @@ class AlertController {
   private readonly records: PlanRecords<AlertRecord>;
   /** By plan ID, the `stateVersion` for which a fetch is in flight. */
   private readonly requestedVersions = new Map<string, number>();
+  private readonly safeListeners = new Set<(alert: IncomingAlert) => void>();
 
   constructor(private readonly account: Account) {
     this.records = new PlanRecords(account.storage, `${CACHE_KEY_PREFIX}alerts/`);
@@ -63,7 +66,7 @@ class AlertController {
 
     outbox.registerHandler<QueuedAlert>(ALERT_KIND, {
       sendEntry: (entry) => this.postAlert(entry),
-      handleRejection: ({ payload }) => `Your ${payload.kind === 'sos' ? 'SOS' : 'Safe'} was not sent.`,
+      handleRejection: ({ payload }) => `Your ${LABEL_BY_ALERT_KIND[payload.kind]} was not sent.`,
     });
     outbox.registerHandler<AlertReference>(ACKNOWLEDGEMENT_KIND, {
       sendEntry: async ({ payload: { id, planId } }) => {
@@ -72,9 +75,11 @@ class AlertController {
       },
       handleRejection: () => undefined,
     });
-    for (const eventName of ['alert:sos', 'alert:safe'] as const) {
-      connection.addEventListener(eventName, (alert) => void this.storeAlert(alert));
-    }
+    connection.addEventListener('alert:sos', (alert) => void this.storeAlert(alert));
+    connection.addEventListener(
+      'alert:safe',
+      (alert) => void this.storeAlert(alert).then(() => this.announceSafe(alert)),
+    );
     for (const source of [this.records.store, outbox.store, planStore]) source.subscribe(() => this.deriveState());
     for (const source of [connection.store, planStore]) source.subscribe(() => this.synchronizePlans());
     const maintenanceTimer = setInterval(() => this.synchronizePlans(), MAINTENANCE_INTERVAL_MS);
@@ -112,6 +117,12 @@ class AlertController {
     });
   }
 
+  /** Calls `listener` when another member sends a Safe that leaves them with no open SOS. Returns its remover. */
+  addSafeListener(listener: (alert: IncomingAlert) => void): () => void {
+    this.safeListeners.add(listener);
+    return () => void this.safeListeners.delete(listener);
+  }
+
   /** Collects the plan's open alerts without the socket. A failed request changes nothing. */
   async fetchAlerts(planId: string): Promise<void> {
     const response = await this.account.api.get<AlertList>(`/plans/${planId}/alerts`).catch(() => undefined);
@@ -139,6 +150,15 @@ class AlertController {
     return this.updateRecord(alert.planId, (record) =>
       addAlert(isOwnSafe ? { ...record, lastSafeAt: alert.createdAt } : record, alert),
     );
+  }
+
+  private announceSafe(alert: Alert): void {
+    const plan = this.listRetainedPlans().find(({ id }) => id === alert.planId);
+    const sender = plan?.members.find(({ userId }) => userId === alert.senderId);
+    const hasOpenSos = this.store.getState().incomingAlerts.some(({ senderId }) => senderId === alert.senderId);
+    if (!plan || !sender || hasOpenSos || alert.senderId === this.account.userId) return;
+    for (const listener of this.safeListeners)
+      listener({ ...alert, sender, planTitle: plan.title, isAcknowledged: false });
   }
 
   private getRecord(planId: string): AlertRecord {

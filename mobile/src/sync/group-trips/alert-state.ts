@@ -15,7 +15,7 @@ export interface QueuedAlert extends SendAlertRequest {
   planId: string;
 }
 
-/** An open SOS of another member. */
+/** An alert of another member. */
 export interface IncomingAlert extends Alert {
   sender: Member;
   planTitle: string;

@@ -1,7 +1,8 @@
-import { formatCount } from '@waypact/core';
+import { type AlertKind, formatCount, joinMetadata } from '@waypact/core';
 
 import type { IncomingAlert, OwnAlertStatus } from './alert-state';
 
+export const LABEL_BY_ALERT_KIND: Record<AlertKind, string> = { sos: 'SOS', safe: 'Safe' };
 export const EMERGENCY_SERVICES_NOTICE = 'Emergency services are not contacted.';
 export const DELIVERY_NOTICE = 'Delivery is not guaranteed.';
 
@@ -9,6 +10,15 @@ const MAX_LISTED_NAME_COUNT = 2;
 
 export function getSosTitle({ sender }: IncomingAlert): string {
   return `SOS from ${sender.displayName}`;
+}
+
+export function getSafeTitle({ sender }: IncomingAlert): string {
+  return `${sender.displayName} is safe`;
+}
+
+/** `SOS · Queued`, `Safe · Sent`. */
+export function getStatusTitle(status: OwnAlertStatus): string {
+  return joinMetadata(LABEL_BY_ALERT_KIND[status.kind], getDeliveryLabel(status));
 }
 
 export function getDeliveryLabel({ isQueued }: OwnAlertStatus): string {

@@ -1,0 +1,1 @@
+export { GroupTripScreen as default } from '@/features/group-trip/trip-screen';

@@ -1,0 +1,114 @@
+import { type AlertKind, formatAge } from '@waypact/core';
+import { type ReactNode, useEffect } from 'react';
+import { AccessibilityInfo, Platform, View } from 'react-native';
+
+import { AppText } from '@/components/app-text';
+import { Icon } from '@/components/icon';
+import { Notice, Pill } from '@/components/notice';
+import { Column, Row } from '@/components/stack';
+import { TouchTarget } from '@/components/touch-target';
+import { useAsyncAction } from '@/components/use-async-action';
+import { useServerTime } from '@/features/member-markers/use-member-locations';
+import { playLightHaptic } from '@/platform/haptics';
+import type { OwnAlertStatus } from '@/sync/group-trips/alert-state';
+import {
+  DELIVERY_NOTICE,
+  EMERGENCY_SERVICES_NOTICE,
+  getDeliveryLabel,
+  getStatusTitle,
+} from '@/sync/group-trips/alert-wording';
+import { createThemedStyles } from '@/theme/styles';
+import { RADIUS, SPACE } from '@/theme/tokens';
+
+import { SosButton } from './sos-button';
+
+interface AlertControlsProps {
+  status: OwnAlertStatus | undefined;
+  /** The buttons grow into tiles where the parent has the height. */
+  isExpanded?: boolean;
+  onSend(kind: AlertKind): Promise<void>;
+}
+
+/** The banner shows the status of an SOS. */
+function SafeStatus({ status }: { status: OwnAlertStatus }): ReactNode {
+  const ageMs = useServerTime() - Date.parse(status.createdAt);
+  return (
+    <Row gap={8}>
+      <Pill
+        label={getDeliveryLabel(status)}
+        tone={status.isQueued ? 'warning' : 'primary'}
+        icon={status.isQueued ? 'clock' : 'check'}
+      />
+      <Column isFlexible>
+        <AppText variant="caption" maxFontSizeMultiplier={1.3}>
+          Safe, {formatAge(ageMs)}. {DELIVERY_NOTICE}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+export function AlertControls({ status, isExpanded, onSend }: AlertControlsProps): ReactNode {
+  const styles = useStyles();
+  const { runAction: sendAlert, error } = useAsyncAction(onSend);
+  const statusTitle = status && getStatusTitle(status);
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (Platform.OS === 'ios' && statusTitle) AccessibilityInfo.announceForAccessibility(statusTitle);
+  }, [statusTitle]);
+
+  function sendSafe(): void {
+    playLightHaptic();
+    void sendAlert('safe');
+  }
+
+  return (
+    <Column gap={8} style={isExpanded && styles.expanded}>
+      {error ? <Notice tone="error" message="Not sent: this device couldn't store the alert. Try again." /> : null}
+      <View aria-live="polite">
+        {status?.kind === 'safe' ? (
+          <SafeStatus status={status} />
+        ) : (
+          <AppText variant="caption" isCentered maxFontSizeMultiplier={1.3}>
+            {EMERGENCY_SERVICES_NOTICE}
+          </AppText>
+        )}
+      </View>
+      <View style={styles.buttons}>
+        <SosButton style={styles.tile} onSend={() => sendAlert('sos')} />
+        <View style={styles.safeFrame}>
+          <TouchTarget
+            accessibilityHint="Tells your group that you are safe"
+            onPress={sendSafe}
+            style={[styles.tile, styles.safe]}
+          >
+            <Icon name="check-circle" size={22} color="onPrimary" />
+            <AppText variant="header" color="onPrimary" maxFontSizeMultiplier={1.2}>
+              Safe
+            </AppText>
+          </TouchTarget>
+        </View>
+      </View>
+    </Column>
+  );
+}
+
+const MIN_TILE_HEIGHT = 64;
+const MAX_EXPANDED_HEIGHT = 240;
+
+const useStyles = createThemedStyles((colors) => ({
+  expanded: { flexGrow: 1, maxHeight: MAX_EXPANDED_HEIGHT },
+  buttons: { flexGrow: 1, flexDirection: 'row', gap: SPACE[8] },
+  tile: {
+    flexGrow: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE[8],
+    minHeight: MIN_TILE_HEIGHT,
+    borderRadius: RADIUS.card,
+  },
+  safeFrame: { flex: 2 },
+  safe: { backgroundColor: colors.primary },
+}));

@@ -1,0 +1,87 @@
+import type { Plan } from '@waypact/core';
+import type { ReactNode } from 'react';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
+
+import { IconButton } from '@/components/button';
+import { LocateButton, useFollowCamera } from '@/components/map/follow-camera';
+import { MapScreenLayout } from '@/components/map/map-screen-layout';
+import { navigateBack } from '@/components/page';
+import { AlertControls } from '@/features/alerts/alert-controls';
+import { JoinTripButton } from '@/features/group-trip/sharing-controls';
+import { TripProgress } from '@/features/group-trip/trip-progress';
+import { TripRouteGuard } from '@/features/group-trip/trip-route-guard';
+import { useTripMapContent } from '@/features/group-trip/use-trip-map-content';
+import { useTripViewModel } from '@/features/group-trip/use-trip-view-model';
+import { ManeuverCard } from '@/features/guidance/maneuver-card';
+import { useKeepScreenAwake } from '@/platform/keep-awake';
+import { useLandscapeLock } from '@/platform/orientation';
+import { createThemedStyles } from '@/theme/styles';
+import { SIZE, SPACE } from '@/theme/tokens';
+
+function VehicleDisplay({ plan }: { plan: Plan }): ReactNode {
+  const styles = useStyles();
+  const { width, height } = useWindowDimensions();
+  const [state, viewModel] = useTripViewModel(plan.id, 'drive');
+  const mapContent = useTripMapContent(plan.id, state);
+  const { camera, isFollowing, startFollowing, stopFollowing } = useFollowCamera(state.fix);
+  // A browser cannot lock the orientation.
+  const isLandscape = width > height;
+  useLandscapeLock();
+  useKeepScreenAwake();
+
+  return (
+    <View style={[styles.screen, isLandscape && styles.landscapeScreen]}>
+      <SafeAreaProvider>
+        <MapScreenLayout
+          {...mapContent}
+          camera={state.fix ? camera : { key: 'checkpoints', fitPoints: plan.checkpoints }}
+          onGestureStart={stopFollowing}
+          top={
+            <IconButton
+              icon="x"
+              label="Close vehicle display"
+              variant="floating"
+              onPress={() => navigateBack(`/plans/${plan.id}/trip`)}
+            />
+          }
+          controls={!isFollowing && <LocateButton onPress={startFollowing} />}
+        />
+      </SafeAreaProvider>
+      <SafeAreaView
+        edges={isLandscape ? ['top', 'bottom', 'left'] : ['bottom']}
+        style={[styles.panel, isLandscape ? styles.sidePanel : styles.bottomPanel]}
+      >
+        <ScrollView alwaysBounceVertical={false} style={styles.guidance} contentContainerStyle={styles.guidanceContent}>
+          {state.nextCheckpoint && (
+            <ManeuverCard guidance={state.guidance} destinationName={state.nextCheckpoint.name} />
+          )}
+          <TripProgress plan={plan} state={state} />
+          {state.phase === 'unacknowledged' && <JoinTripButton plan={plan} />}
+        </ScrollView>
+        <AlertControls
+          isExpanded={isLandscape}
+          status={state.ownAlertStatus}
+          onSend={(kind) => viewModel.sendAlert(kind)}
+        />
+      </SafeAreaView>
+    </View>
+  );
+}
+
+/** For a mounted phone or an in-car browser. It has no text entry. */
+export function VehicleScreen(): ReactNode {
+  return <TripRouteGuard>{(plan) => <VehicleDisplay key={plan.id} plan={plan} />}</TripRouteGuard>;
+}
+
+const MIN_PANEL_WIDTH = 310;
+
+const useStyles = createThemedStyles((colors) => ({
+  screen: { flex: 1 },
+  landscapeScreen: { flexDirection: 'row-reverse' },
+  panel: { justifyContent: 'space-between', gap: SPACE[12], padding: SPACE[12], backgroundColor: colors.surface },
+  sidePanel: { width: '44%', minWidth: MIN_PANEL_WIDTH, maxWidth: SIZE.formWidth },
+  bottomPanel: { maxHeight: '70%' },
+  guidance: { flexGrow: 0 },
+  guidanceContent: { gap: SPACE[12] },
+}));
