@@ -1,6 +1,6 @@
 import Feather from '@expo/vector-icons/Feather';
 import { HybridAutoPlay, MapTemplate, setIconFont, useSafeAreaInsets } from '@iternio/react-native-auto-play';
-import { type ComponentType, createElement, type ReactNode } from 'react';
+import { createElement, type ReactNode } from 'react';
 
 import { createDestinationPoint, createHeaderActions, createManeuver, createTripConfig } from './auto-play-values';
 import type { HeadUnitDisplay, HeadUnitService } from './types';
@@ -13,7 +13,7 @@ function logFailure(error: unknown): void {
 }
 
 /** The first `setActions` creates the template, because Android Auto refuses one without actions. */
-function createDisplay(component: ComponentType): HeadUnitDisplay {
+function createDisplay(component: () => ReactNode): HeadUnitDisplay {
   let rootTemplate: Promise<MapTemplate> | undefined;
   /** `isStopped` is set when another app takes over the navigation, and lasts until the destination changes. */
   let navigation: { destinationId: string; isStopped?: boolean } | undefined;
