@@ -82,17 +82,26 @@ export function usePlanDraft(planId: string): PlanDraft {
 
 export function useUnseenChanges(planId: string): UnseenChanges {
   const unseenVersions = usePlanStore(({ records }) => records[planId]?.replica?.unseenVersions);
+  const needsReview = usePlanSyncStatus(planId) === 'needs-review';
   return useMemo(() => {
     const versions = unseenVersions ?? [];
-    const changes = versions.flatMap((summary) => summary.changes);
+    // A draft that needs review does not contain the changes, so none of its rows is highlighted.
+    const changes = needsReview ? [] : versions.flatMap((summary) => summary.changes);
     const checkpointIds = new Set(changes.flatMap((change) => (change.kind === 'retitled' ? [] : change.checkpointId)));
     return { hasUnseenChanges: versions.length > 0, checkpointIds, versions };
-  }, [unseenVersions]);
+  }, [unseenVersions, needsReview]);
 }
 
 export function usePlanSyncStatus(planId: string): PlanSyncStatus {
   const { subscribeToStatus, getSyncStatus } = useAccountModule(planModule);
   return useSyncExternalStore(subscribeToStatus, () => getSyncStatus(planId));
+}
+
+export function usePlanNeedingReview(): Plan | undefined {
+  const { store, subscribeToStatus, getSyncStatus } = useAccountModule(planModule);
+  return useSyncExternalStore(subscribeToStatus, () =>
+    Object.values(store.getState().plans).find(({ id }) => getSyncStatus(id) === 'needs-review'),
+  );
 }
 
 export function deletePlan(account: Account, planId: string): Promise<void> {

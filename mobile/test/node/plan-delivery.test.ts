@@ -1,10 +1,10 @@
+import { createPlanGroup, listNotes } from '@waypact/dev/testing/test-plan-groups';
 import { addTestMember, createTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { openPlanDevice } from '../support/plan-device';
-import { createPlanGroup, listNotes } from '../support/plan-group';
 
 let server;
 beforeAll(async () => {

@@ -1,10 +1,10 @@
+import { createPlanGroup, listNotes } from '@waypact/dev/testing/test-plan-groups';
 import { createCheckpoint } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { createTabStores, openPlanDevice } from '../support/plan-device';
-import { createPlanGroup, listNotes } from '../support/plan-group';
 
 let server;
 beforeAll(async () => {
@@ -42,14 +42,15 @@ describe('drafts', () => {
     expect((await fetchPlan()).version).toBe(2);
   });
 
-  it('requires a review of an edit from a form that was opened before the current version', async () => {
+  it('requests a review at once when a draft known to be stale is saved offline', async () => {
     const { editor, planId, saveAsOwner } = await createPlanGroup(server);
     const device = await openPlanDevice(server, editor);
-    const editedPlan = device.getPlan(planId);
+    await device.editCheckpoint(planId, 0, { notes: 'mine' });
     await saveAsOwner(0, { notes: 'theirs' });
     await device.waitForVersion(planId, 2);
-    await device.editCheckpoint(planId, 0, { notes: 'mine' }, editedPlan);
-    expect(device.plans.getSyncStatus(planId)).toBe('needs-review');
+    await device.setOnline(false);
+    await device.plans.saveDraft(planId);
+    expect(device.getRecord(planId).edits).toMatchObject({ queuedSaves: [], isReviewRequested: true });
   });
 
   it("overwrites as the owner, and bases the next save on the overwrite's version", async () => {

@@ -1,6 +1,7 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
 import { isPlanEditable } from '@waypact/core';
+import { createPlanGroup } from '@waypact/dev/testing/test-plan-groups';
 import { addTestMember, createCheckpoint } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { createTestUser } from '@waypact/dev/testing/test-users';
@@ -8,7 +9,6 @@ import fc from 'fast-check';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { openPlanDevice } from '../support/plan-device';
-import { createPlanGroup } from '../support/plan-group';
 
 const SEED_COUNT = Number(process.env.SIMULATION_SEED_COUNT ?? 3);
 const STEP_COUNT = 200;

@@ -90,15 +90,11 @@ export class PlanDevice {
     return this.account.outbox.store.getState().entries.flatMap(({ failureMessage }) => failureMessage ?? []);
   }
 
-  editCheckpoint(planId: string, index: number, fields, editedPlan = undefined) {
-    return this.plans.updateDraft(
-      planId,
-      ({ title, checkpoints }) => ({
-        title,
-        checkpoints: checkpoints.with(index, { ...checkpoints[index], ...fields }),
-      }),
-      editedPlan,
-    );
+  editCheckpoint(planId: string, index: number, fields) {
+    return this.plans.updateDraft(planId, ({ title, checkpoints }) => ({
+      title,
+      checkpoints: checkpoints.with(index, { ...checkpoints[index], ...fields }),
+    }));
   }
 
   async saveCheckpoint(planId: string, index: number, fields) {

@@ -14,8 +14,10 @@ import { type ReactNode, useState } from 'react';
 import { AppText } from '@/components/app-text';
 import { RadioCards } from '@/components/choices';
 import { Dialog } from '@/components/dialog';
-import { Column } from '@/components/stack';
+import { Column, Row } from '@/components/stack';
 import { ErrorNotice } from '@/components/states';
+import { PhotoThumbnail } from '@/features/photos/photo-thumbnail';
+import { SIZE } from '@/theme/tokens';
 
 const SIDES: { value: MergeSide; label: string }[] = [
   { value: 'draft', label: 'Yours' },
@@ -62,6 +64,7 @@ function describeValue(conflict: MergeConflict, side: MergeSide): string {
 }
 
 interface ConflictChoicesDialogProps {
+  planId: string;
   conflicts: MergeConflict[];
   error: unknown;
   onApply(resolutions: ConflictResolutions): unknown;
@@ -69,7 +72,13 @@ interface ConflictChoicesDialogProps {
 }
 
 /** Shows both values of each conflict. Nothing is preselected, so that no edit is dropped by default. */
-export function ConflictChoicesDialog({ conflicts, error, onApply, onClose }: ConflictChoicesDialogProps): ReactNode {
+export function ConflictChoicesDialog({
+  planId,
+  conflicts,
+  error,
+  onApply,
+  onClose,
+}: ConflictChoicesDialogProps): ReactNode {
   const [resolutions, setResolutions] = useState<ConflictResolutions>({});
   const unresolvedCount = conflicts.filter(({ id }) => !resolutions[id]).length;
   return (
@@ -87,17 +96,51 @@ export function ConflictChoicesDialog({ conflicts, error, onApply, onClose }: Co
     >
       <AppText variant="secondary">You both changed these. All your other edits, and theirs, are kept.</AppText>
       {conflicts.map((conflict) => (
-        <Column key={conflict.id} gap={8}>
-          <AppText variant="bodyStrong">{describeSubject(conflict)}</AppText>
-          <RadioCards
-            label={describeSubject(conflict)}
-            choices={SIDES.map((side) => ({ ...side, description: describeValue(conflict, side.value) }))}
-            value={resolutions[conflict.id]}
-            onChange={(side) => setResolutions({ ...resolutions, [conflict.id]: side })}
-          />
-        </Column>
+        <ConflictChoice
+          key={conflict.id}
+          planId={planId}
+          conflict={conflict}
+          value={resolutions[conflict.id]}
+          onChange={(side) => setResolutions({ ...resolutions, [conflict.id]: side })}
+        />
       ))}
       <ErrorNotice error={error} />
     </Dialog>
+  );
+}
+
+interface ConflictChoiceProps {
+  planId: string;
+  conflict: MergeConflict;
+  value: MergeSide | undefined;
+  onChange(side: MergeSide): void;
+}
+
+function ConflictChoice({ planId, conflict, value, onChange }: ConflictChoiceProps): ReactNode {
+  const subject = describeSubject(conflict);
+  const choices = SIDES.map((side) => ({ ...side, description: describeValue(conflict, side.value) }));
+  return (
+    <Column gap={8}>
+      <AppText variant="bodyStrong">{subject}</AppText>
+      {conflict.kind === 'photos' &&
+        SIDES.map((side) => (
+          <Column key={side.value} gap={4}>
+            <AppText variant="caption">{side.label}</AppText>
+            <Row gap={8} canWrap>
+              {conflict[side.value].photoKeys.map((photoKey, index) => (
+                <PhotoThumbnail
+                  key={photoKey}
+                  planId={planId}
+                  photoKey={photoKey}
+                  label={`${side.label}, photo ${index + 1}`}
+                  size={SIZE.control}
+                  onPress={() => onChange(side.value)}
+                />
+              ))}
+            </Row>
+          </Column>
+        ))}
+      <RadioCards label={subject} choices={choices} value={value} onChange={onChange} />
+    </Column>
   );
 }

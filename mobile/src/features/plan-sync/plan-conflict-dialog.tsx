@@ -8,6 +8,7 @@ import {
   rebaseDraft,
   summarizePlanDiff,
 } from '@waypact/core';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
 import { usePlanChanges } from '@/api/plan-versions';
@@ -34,7 +35,9 @@ export function PlanConflictDialog({ planId }: { planId: string }): ReactNode {
   const plan = usePlan(planId);
   const edits = usePlanEdits(planId);
   const status = usePlanSyncStatus(planId);
-  if (status !== 'needs-review' || !plan || !edits?.draft || !edits.isReviewRequested) return null;
+  // The plan screen stays mounted below others, such as the trip's map, which the dialog must not cover.
+  const isFocused = useIsFocused();
+  if (!isFocused || status !== 'needs-review' || !plan || !edits?.draft || !edits.isReviewRequested) return null;
   return <ReviewDialog plan={plan} base={edits.base} draft={edits.draft} />;
 }
 
@@ -64,6 +67,7 @@ function ReviewDialog({ plan, base, draft }: ReviewDialogProps): ReactNode {
   if (pendingMerge) {
     return (
       <ConflictChoicesDialog
+        planId={plan.id}
         conflicts={pendingMerge.conflicts}
         error={reload.error}
         onApply={(resolutions) => reload.runAction(pendingMerge.latest, resolutions)}

@@ -12,7 +12,6 @@ import type { Account } from '../account';
 import {
   createEdits,
   getDraftBase,
-  hasEqualContent,
   isDraftStale,
   setDraft,
   UNCREATED_VERSION,
@@ -26,15 +25,7 @@ import type { PlanStore } from './plan-store';
 export interface DraftOperations {
   /** Returns the new plan's ID. */
   createPlan(content: PlanContent): Promise<string>;
-  /**
-   * `editedPlan` is the plan on which a form was opened. If a version has arrived since, a new draft starts from
-   * `editedPlan`, so that it is reviewed against that version instead of replacing it unseen.
-   */
-  updateDraft(
-    planId: string,
-    computeContent: (content: PlanContent) => PlanContent,
-    editedPlan?: VersionedContent,
-  ): Promise<void>;
+  updateDraft(planId: string, computeContent: (content: PlanContent) => PlanContent): Promise<void>;
   /** Queues the draft as one version. Does nothing without a draft. */
   saveDraft(planId: string, options?: { isOverwrite?: boolean }): Promise<void>;
   discardDraft(planId: string): Promise<void>;
@@ -67,16 +58,10 @@ export function createDraftOperations(account: Account, store: PlanStore, sender
       return planId;
     },
 
-    updateDraft: (planId, computeContent, editedPlan) =>
+    updateDraft: (planId, computeContent) =>
       store.updateRecord(planId, ({ replica, edits }) => {
-        if (!edits) {
-          const plan = requirePlan(planId, replica);
-          const isSuperseded = editedPlan && editedPlan.version < plan.version && !hasEqualContent(editedPlan, plan);
-          // A plan that awaited creation when the form opened has become version 1.
-          const base = isSuperseded ? { ...editedPlan, version: Math.max(editedPlan.version, 1) } : plan;
-          edits = createEdits(planId, base);
-        }
-        return { edits: setDraft(edits, computeContent(edits.draft ?? getDraftBase(edits))) };
+        const chain = edits ?? createEdits(planId, requirePlan(planId, replica));
+        return { edits: setDraft(chain, computeContent(chain.draft ?? getDraftBase(chain))) };
       }),
 
     saveDraft(planId, { isOverwrite = false } = {}) {

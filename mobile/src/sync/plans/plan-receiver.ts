@@ -69,5 +69,7 @@ export class PlanReceiver {
       await this.fetcher.refreshPlanList().catch(() => undefined);
     }
     await Promise.all(planIds.map((planId) => this.refreshIfBehind(planId)));
+    // On a slow connection the list request can time out where the individual ones succeed.
+    if (!isListLoaded && !planIds.some((planId) => this.isBehind(planId))) await this.store.markListLoaded();
   }
 }
