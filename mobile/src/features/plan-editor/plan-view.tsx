@@ -8,6 +8,7 @@ import { ActivityBar } from '@/components/activity-bar';
 import { Page } from '@/components/page';
 import { Column } from '@/components/stack';
 import { showToast } from '@/components/toast';
+import { PrepSection } from '@/features/group-trip/prep-section';
 import { PeopleSection } from '@/features/members/people-section';
 import { PlanChangeNotice } from '@/features/plan-sync/plan-change-notice';
 import { PlanConflictDialog } from '@/features/plan-sync/plan-conflict-dialog';
@@ -111,7 +112,7 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.sectionContent]}
             >
-              {section === 'people' && <PeopleSection plan={plan} />}
+              {section === 'people' ? <PeopleSection plan={plan} /> : <PrepSection plan={plan} />}
             </ScrollView>
           )}
           <Column gap={8} style={[styles.column, (hasUnsavedChanges || hasUnseenChanges) && styles.footer]}>
