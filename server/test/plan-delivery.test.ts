@@ -1,9 +1,13 @@
+import { randomUUID } from 'node:crypto';
+
 import { applyPlanDiff } from '@waypact/core';
 import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
+
+import { savePlan } from '../src/services/plan-saves';
 
 let server, owner, viewer, plan;
 
@@ -47,6 +51,19 @@ test('delivers the events of a plan that was joined after connecting, until its 
   await owner.requestBody('DELETE', `/plans/${laterPlan.id}`);
   expect(await viewerSocket.waitForEvent('plan:updated')).toMatchObject({ planId: laterPlan.id, version: 2 });
   expect(await viewerSocket.waitForEvent('plan:removed')).toEqual({ planId: laterPlan.id });
+});
+
+test('saves through plan:save once per saveId, and not after the session has ended', async () => {
+  const { socket } = await connectTestSocket(owner);
+  const request = { planId: plan.id, saveId: randomUUID(), version: 1, diff: { title: 'Renamed' } };
+  expect(await socket.emitWithAck('plan:save', request)).toEqual({ ok: true, version: 2 });
+  expect(await socket.emitWithAck('plan:save', request)).toEqual({ ok: true, version: 2 });
+
+  // Until the next poll, a socket outlives a session that was ended through another process.
+  const caller = { planId: plan.id, userId: owner.id, sessionId: randomUUID() };
+  await expect(savePlan(server.context, caller, { saveId: randomUUID(), version: 2, diff: {} })).rejects.toMatchObject({
+    code: 'unauthenticated',
+  });
 });
 
 test('publishes a receipt, never lowers it, and refuses one for a future version', async () => {

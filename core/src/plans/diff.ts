@@ -59,31 +59,32 @@ export class PlanDiffError extends Error {}
 
 /** Applies `diff` to `base`. Throws `PlanDiffError` if `diff` was not computed from `base`. */
 export function applyPlanDiff(base: PlanContent, diff: PlanDiff): PlanContent {
-  const remainingById = indexCheckpoints(base.checkpoints);
+  const checkpoints = base.checkpoints.slice();
 
-  function getCheckpoint(id: string): Checkpoint {
-    const checkpoint = remainingById.get(id);
-    if (!checkpoint) throw new PlanDiffError(`diff refers to unknown checkpoint id=${id}`);
-    return checkpoint;
+  function getIndex(checkpointId: string): number {
+    const index = checkpoints.findIndex(({ id }) => id === checkpointId);
+    if (index < 0) throw new PlanDiffError(`diff refers to unknown checkpoint id=${checkpointId}`);
+    return index;
   }
   function extractCheckpoint(id: string): Checkpoint {
-    const checkpoint = getCheckpoint(id);
-    remainingById.delete(id);
-    return checkpoint;
+    return checkpoints.splice(getIndex(id), 1)[0]!;
   }
 
   diff.removedIds?.forEach(extractCheckpoint);
-  diff.edited?.forEach((edit) => remainingById.set(edit.id, { ...getCheckpoint(edit.id), ...edit }));
+  for (const edit of diff.edited ?? []) {
+    const index = getIndex(edit.id);
+    checkpoints[index] = { ...checkpoints[index]!, ...edit };
+  }
   const insertions = [
     ...(diff.moved ?? []).map(({ id, index }) => ({ index, checkpoint: extractCheckpoint(id) })),
     ...(diff.added ?? []),
   ].sort((first, second) => first.index - second.index);
 
-  const checkpoints = [...remainingById.values()];
   for (const { index, checkpoint } of insertions) {
     if (index > checkpoints.length) throw new PlanDiffError(`index=${index} exceeds length=${checkpoints.length}`);
-    if (remainingById.has(checkpoint.id)) throw new PlanDiffError(`diff duplicates checkpoint id=${checkpoint.id}`);
-    remainingById.set(checkpoint.id, checkpoint);
+    if (checkpoints.some(({ id }) => id === checkpoint.id)) {
+      throw new PlanDiffError(`diff duplicates checkpoint id=${checkpoint.id}`);
+    }
     checkpoints.splice(index, 0, checkpoint);
   }
   return { title: diff.title ?? base.title, checkpoints };

@@ -1,6 +1,6 @@
 import type { ErrorResponse } from './errors';
 import type { Alert, Position, PositionReport } from './group-trips';
-import type { PlanReceipt, PlanUpdate } from './plans';
+import type { PatchPlanRequest, PlanReceipt, PlanUpdate } from './plans';
 
 export interface PlanCounters {
   planId: string;
@@ -44,8 +44,10 @@ export interface ServerEvents extends PlanEvents, UserEvents {
 export interface ClientEvents {
   /** Requests a new `sync:state`. */
   'sync:request': Record<string, never>;
+  /** Equivalent to `PATCH /plans/:planId`. The acknowledgement carries the `version` that `saveId` created. */
+  'plan:save': PatchPlanRequest & { planId: string };
   'plan:received': PlanReceipt;
   'position:update': PositionReport & { planId: string };
 }
 
-export type EventAcknowledgement = { ok: true } | ErrorResponse;
+export type EventAcknowledgement = { ok: true; version?: number } | ErrorResponse;

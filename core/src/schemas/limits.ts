@@ -11,3 +11,6 @@ export const MAX_HISTORY_VERSION_COUNT = 100;
 export const INVITATION_LIFETIME_DAYS = 7;
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_LIFETIME_MINUTES = 10;
+export const MAX_SOCKET_MESSAGE_BYTES = 16 * 1024;
+/** A device reports a stored version at once, and a burst of later ones once per interval. */
+export const RECEIPT_INTERVAL_MS = 1000;

@@ -135,6 +135,8 @@ export type SavePlanRequest = z.infer<typeof savePlanSchema>;
 export const patchPlanSchema = saveIdentitySchema.extend({ diff: planDiffSchema });
 export type PatchPlanRequest = z.infer<typeof patchPlanSchema>;
 
+export const planSaveEventSchema = patchPlanSchema.extend(planParamsSchema.shape);
+
 /** The payload of `plan:updated` and the response of `PATCH /plans/:planId`. `change` applies to `version - 1`. */
 export const planUpdateSchema = z.object({
   planId: idSchema,

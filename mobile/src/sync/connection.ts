@@ -1,4 +1,10 @@
-import type { ClientEvents, ErrorCode, EventAcknowledgement, ServerEvents } from '@waypact/core';
+import {
+  type ClientEvents,
+  type ErrorCode,
+  type EventAcknowledgement,
+  MAX_SOCKET_MESSAGE_BYTES,
+  type ServerEvents,
+} from '@waypact/core';
 import { io, type Socket } from 'socket.io-client';
 import { createStore } from 'zustand/vanilla';
 
@@ -10,6 +16,8 @@ export type ConnectionStatus = 'connecting' | 'online' | 'offline';
 const CONNECT_TIMEOUT_MS = 10_000;
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
 const MAX_RECONNECT_DELAY_MS = 4000;
+/** A UTF-16 code unit takes up to 3 bytes, and the packet has a header. */
+const MAX_PAYLOAD_LENGTH = MAX_SOCKET_MESSAGE_BYTES / 4;
 
 /** The account's socket. It is online from each `sync:state` until the transport closes or stops answering. */
 export class Connection {
@@ -76,14 +84,23 @@ export class Connection {
     if (this.socket.connected) this.socket.emit(name, payload);
   }
 
+  /** Returns undefined if the socket is disconnected, the payload is too large, or no acknowledgement arrives. */
+  async requestAcknowledgement<Name extends keyof ClientEvents>(
+    name: Name,
+    payload: ClientEvents[Name],
+  ): Promise<EventAcknowledgement | undefined> {
+    if (!this.socket.connected || JSON.stringify(payload).length > MAX_PAYLOAD_LENGTH) return undefined;
+    return this.socket
+      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .emitWithAck(name, payload)
+      .catch(() => undefined);
+  }
+
   /** Requests `sync:state`. No acknowledgement means a half-open connection, which is then replaced. */
   async probeConnection(): Promise<void> {
     if (this.isProbing || !this.socket.connected) return;
     this.isProbing = true;
-    const acknowledgement: EventAcknowledgement | undefined = await this.socket
-      .timeout(ACKNOWLEDGEMENT_TIMEOUT_MS)
-      .emitWithAck('sync:request', {})
-      .catch(() => undefined);
+    const acknowledgement = await this.requestAcknowledgement('sync:request', {});
     this.isProbing = false;
     if (!(acknowledgement && 'ok' in acknowledgement) && this.socket.connected) this.reconnectSocket();
   }

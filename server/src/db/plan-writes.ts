@@ -9,6 +9,8 @@ export interface VersionWrite extends PlanContent {
   version: number;
   /** The `stateVersion` under which the write was authorized. */
   stateVersion: number;
+  /** If set, the write also requires that this session exists. */
+  sessionId?: string;
   saveId: string;
   authorId: string | null;
   createdAt: string;
@@ -22,20 +24,22 @@ export interface VersionWrite extends PlanContent {
 export const RESOURCE_OWNERSHIP_CONSTRAINT = 'plan_resources_pkey';
 
 // `skip locked` keeps a batch from waiting for, or deadlocking with, a transaction that holds one of its plans.
-const insertVersions = defineStatement<[writesJson: string], { ordinality: string }>(
+const insertVersions = defineStatement<[writesJson: string, checkpointLines: string], { ordinality: string }>(
   'insert_plan_versions',
   `with swapped as (
     update plans p set version = w.version
     from rows from (json_to_recordset($1) as (
       "planId" uuid, version int, "stateVersion" int, "saveId" uuid, "authorId" uuid, "createdAt" timestamptz,
-      title text, checkpoints json, diff json, changes json, "resourceIds" uuid[]
-    )) with ordinality w
+      "sessionId" uuid, title text, diff json, changes json, "resourceIds" uuid[]
+    ), string_to_table($2, chr(10))) with ordinality w
     where p.id = (select id from plans where id = w."planId" for no key update skip locked)
       and p.version = w.version - 1 and p.state_version = w."stateVersion"
+      and w."sessionId" is not distinct from (select id from sessions where id = w."sessionId")
     returning w.*
   ), logged as (
     insert into plan_versions (plan_id, version, save_id, author_id, created_at, title, checkpoints, diff, changes)
-    select "planId", version, "saveId", "authorId", "createdAt", title, checkpoints, diff, changes from swapped
+    select "planId", version, "saveId", "authorId", "createdAt", title, string_to_table::json, diff, changes
+    from swapped
   ), claimed as (
     insert into plan_resources (id, plan_id, changed_at)
     select unnest("resourceIds"), "planId", "createdAt" from swapped
@@ -50,7 +54,11 @@ const insertVersions = defineStatement<[writesJson: string], { ordinality: strin
  */
 export async function appendVersions(db: Queryable, writes: VersionWrite[]): Promise<boolean[]> {
   const results = writes.map(() => false);
-  for (const { ordinality } of await insertVersions(db, JSON.stringify(writes))) results[Number(ordinality) - 1] = true;
+  const writesJson = JSON.stringify(writes.map((write) => ({ ...write, checkpoints: undefined })));
+  // One JSON line per write: inside `writesJson`, PostgreSQL would parse the checkpoints three times.
+  const checkpointLines = writes.map(({ checkpoints }) => JSON.stringify(checkpoints)).join('\n');
+  for (const { ordinality } of await insertVersions(db, writesJson, checkpointLines))
+    results[Number(ordinality) - 1] = true;
   return results;
 }
 

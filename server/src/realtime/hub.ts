@@ -1,6 +1,6 @@
 import type { Server as HttpServer } from 'node:http';
 
-import type { UserEvents } from '@waypact/core';
+import { MAX_SOCKET_MESSAGE_BYTES, type UserEvents } from '@waypact/core';
 import type { FastifyBaseLogger } from 'fastify';
 import { type DefaultEventsMap, Server } from 'socket.io';
 
@@ -16,7 +16,6 @@ type HubMessage =
   | { kind: 'user'; userIds: string[]; event: UserEvent }
   | { kind: 'disconnect'; sessionIds: string[] };
 
-const MAX_MESSAGE_BYTES = 16 * 1024;
 // A half-open connection is detected within the sum of the two, on the device too.
 const PING_INTERVAL_MS = 15_000;
 const PING_TIMEOUT_MS = 10_000;
@@ -29,7 +28,7 @@ export class RealtimeHub {
   constructor(httpServer: HttpServer, config: ServerConfig, logger: FastifyBaseLogger) {
     this.io = new Server(httpServer, {
       serveClient: false,
-      maxHttpBufferSize: MAX_MESSAGE_BYTES,
+      maxHttpBufferSize: MAX_SOCKET_MESSAGE_BYTES,
       pingInterval: PING_INTERVAL_MS,
       pingTimeout: PING_TIMEOUT_MS,
     });

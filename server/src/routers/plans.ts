@@ -49,7 +49,7 @@ export function registerPlanRoutes(router: ApiRouter, context: ServerContext): v
     '/plans/:planId',
     { schema: { params, body: savePlanSchema, response: { 200: planSchema.extend({ savedVersion: versionSchema }) } } },
     async (request) => {
-      const { version } = await savePlan(context, getPlanCaller(request), request.body);
+      const { version } = await savePlan(context, { ...request.params, ...request.session }, request.body);
       return { ...(await getPlan(context, getPlanCaller(request))), savedVersion: version };
     },
   );
@@ -57,7 +57,7 @@ export function registerPlanRoutes(router: ApiRouter, context: ServerContext): v
   router.patch(
     '/plans/:planId',
     { schema: { params, body: patchPlanSchema, response: { 200: planUpdateSchema } } },
-    (request) => savePlan(context, getPlanCaller(request), request.body),
+    (request) => savePlan(context, { ...request.params, ...request.session }, request.body),
   );
 
   router.delete('/plans/:planId', { schema: { params } }, async (request, reply) => {

@@ -1,19 +1,32 @@
-import { type ClientEvents, type EventAcknowledgement, planReceiptSchema, positionEventSchema } from '@waypact/core';
+import {
+  type ClientEvents,
+  type EventAcknowledgement,
+  planReceiptSchema,
+  planSaveEventSchema,
+  positionEventSchema,
+} from '@waypact/core';
 
 import type { ServerContext } from '../context';
 import { ApiError } from '../errors';
 import type { UserSocket } from '../realtime/cursors';
 import { classifyError } from '../services/error-classification';
+import { savePlan } from '../services/plan-saves';
 import { storePosition } from '../services/positions';
 import { defineRateLimit } from '../services/rate-limits';
 import { recordReceipt } from '../services/receipts';
 import { authenticateToken } from '../services/sessions';
 import { sendSyncState } from '../services/sync-state';
 
-type EventHandler = (context: ServerContext, socket: UserSocket, payload: unknown) => Promise<void>;
+/** The result's fields are added to the acknowledgement. */
+type EventHandler = (context: ServerContext, socket: UserSocket, payload: unknown) => Promise<object | void>;
 
 export const SOCKET_EVENT_HANDLERS: Record<keyof ClientEvents, EventHandler> = {
   'sync:request': (context, socket) => sendSyncState(context, socket),
+  'plan:save': async (context, { data: { userId, sessionId } }, payload) => {
+    const request = planSaveEventSchema.parse(payload);
+    const { version } = await savePlan(context, { planId: request.planId, userId, sessionId }, request);
+    return { version };
+  },
   'plan:received': (context, socket, payload) => recordReceipt(context, socket.data, planReceiptSchema.parse(payload)),
   'position:update': (context, socket, payload) => {
     const { planId, ...report } = positionEventSchema.parse(payload);
@@ -37,8 +50,7 @@ async function handleEvent(
   try {
     await eventLimit.consumeQuota(context, socket.data.userId);
     if (!Object.hasOwn(SOCKET_EVENT_HANDLERS, name)) throw new ApiError('not_found', 'event name is unknown');
-    await SOCKET_EVENT_HANDLERS[name](context, socket, payload);
-    return { ok: true };
+    return { ok: true, ...(await SOCKET_EVENT_HANDLERS[name](context, socket, payload)) };
   } catch (error) {
     const { code, message } = classifyError(error, context.logger);
     return { error: { code, message } };

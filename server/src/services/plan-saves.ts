@@ -12,6 +12,7 @@ import { LRUCache } from 'lru-cache';
 
 import { defineServerState, type ServerContext } from '../context';
 import { createBatcher } from '../db/batcher';
+import { readExistingSessions } from '../db/delivery-reads';
 import type { PlanSnapshot } from '../db/plan-snapshots';
 import { appendVersions, type VersionWrite } from '../db/plan-writes';
 import { planVersions } from '../db/schema/plans';
@@ -19,6 +20,8 @@ import { ApiError } from '../errors';
 import { assertPlanNotEnded, authorizePlanAction, lockAuthorizedPlan, type PlanCaller } from './plan-access';
 import { appendLockedVersion, buildVersionWrite, publishVersion } from './plan-versions';
 
+/** A socket's session was authenticated when it connected, so each save checks that it still exists. */
+type SaveCaller = PlanCaller & { sessionId: string };
 type SaveRequest = SavePlanRequest | PatchPlanRequest;
 
 const MAX_CACHE_BYTES = 64 * 1024 * 1024;
@@ -84,7 +87,7 @@ function completeSave(context: ServerContext, base: PlanSnapshot, write: Version
 /** Saves against the cached snapshot in one statement. Returns undefined where `saveUnderLock` must decide. */
 async function saveOptimistically(
   context: ServerContext,
-  { planId, userId }: PlanCaller,
+  { planId, userId, sessionId }: SaveCaller,
   request: SaveRequest,
 ): Promise<PlanUpdate | undefined> {
   const { snapshotCache, appendVersion } = getSaveState(context);
@@ -93,7 +96,7 @@ async function saveOptimistically(
   let write: VersionWrite;
   try {
     write = prepareSave(context, plan, userId, request, plan.title);
-    if (!(await appendVersion(write))) return undefined;
+    if (!(await appendVersion({ ...write, sessionId }))) return undefined;
   } catch {
     // The snapshot may be stale, or another write may have failed the batch.
     return undefined;
@@ -101,7 +104,9 @@ async function saveOptimistically(
   return completeSave(context, plan, write);
 }
 
-async function saveUnderLock(context: ServerContext, caller: PlanCaller, request: SaveRequest): Promise<PlanUpdate> {
+async function saveUnderLock(context: ServerContext, caller: SaveCaller, request: SaveRequest): Promise<PlanUpdate> {
+  const [session] = await readExistingSessions(context.db, [caller.sessionId]);
+  if (!session) throw new ApiError('unauthenticated', 'session has ended');
   const result = await lockAuthorizedPlan(context, caller, 'readPlan', async ({ tx, plan }) => {
     const { planId, saveId, version, title, authorId } = planVersions;
     const rows = await tx
@@ -126,6 +131,6 @@ async function saveUnderLock(context: ServerContext, caller: PlanCaller, request
 }
 
 /** Saves once per `saveId`. The result's `version` is the one that this `saveId` created. */
-export async function savePlan(context: ServerContext, caller: PlanCaller, request: SaveRequest): Promise<PlanUpdate> {
+export async function savePlan(context: ServerContext, caller: SaveCaller, request: SaveRequest): Promise<PlanUpdate> {
   return (await saveOptimistically(context, caller, request)) ?? saveUnderLock(context, caller, request);
 }
