@@ -13,6 +13,7 @@ import { FakePushGateway } from '../server/fake-push-gateway';
 import { createFakeWeatherGateway } from '../server/fake-weather-gateway';
 import { type LocalMailServer, startMailServer } from '../server/mail-server';
 import { findFreePort } from '../server/ports';
+import { installTestRegion } from './test-region';
 
 /** Real time plus an offset. */
 export class TestClock implements Clock {
@@ -69,11 +70,18 @@ export interface TestServer extends WaypactServer {
 interface TestServerOptions {
   settings?: Record<string, string>;
   dependencies?: Partial<ServerDependencies>;
+  /** Starts with the demo region imported. */
+  hasRegion?: boolean;
 }
 
 /** Starts the server in this process, on its own database and port. */
-export async function startTestServer({ settings, dependencies }: TestServerOptions = {}): Promise<TestServer> {
+export async function startTestServer({
+  settings,
+  dependencies,
+  hasRegion,
+}: TestServerOptions = {}): Promise<TestServer> {
   const environment = await createTestEnvironment();
+  if (hasRegion) await installTestRegion(environment.settings);
   const port = await findFreePort();
   const origin = `http://localhost:${port}`;
   const config = parseConfig(serverConfigSchema, {

@@ -40,7 +40,7 @@ export const test = baseTest.extend<{ openDevice(options?: DeviceOptions): Promi
   /** One server and database per worker, serving the production web export. */
   server: [
     async ({}, provide) => {
-      const server = await startTestServer();
+      const server = await startTestServer({ hasRegion: true });
       await provide(server);
       await server.close();
     },

@@ -63,6 +63,34 @@ CREATE TABLE "sign_in_codes" (
 	"expires_at" timestamp (3) with time zone NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE "address_points" (
+	"address" text NOT NULL,
+	"has_house_number" boolean NOT NULL,
+	"location" "point" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "place_words" (
+	"word" text NOT NULL,
+	"place_count" integer NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "places" (
+	"name" text NOT NULL,
+	"category" text NOT NULL,
+	"address" text,
+	"locality" text,
+	"importance" real NOT NULL,
+	"location" "point" NOT NULL,
+	"terms" "tsvector" NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "regions" (
+	"id" uuid PRIMARY KEY NOT NULL,
+	"bounds" jsonb NOT NULL,
+	"center" jsonb NOT NULL,
+	"imported_at" timestamp (3) with time zone NOT NULL
+);
+--> statement-breakpoint
 CREATE TABLE "alert_acknowledgements" (
 	"alert_id" uuid NOT NULL,
 	"plan_id" uuid NOT NULL,
@@ -267,6 +295,11 @@ CREATE INDEX "blocks_blocked_id_index" ON "blocks" USING btree ("blocked_id");--
 CREATE INDEX "passkey_challenges_user_id_index" ON "passkey_challenges" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "passkeys_user_id_index" ON "passkeys" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sessions_user_id_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
+CREATE INDEX "address_points_location_index" ON "address_points" USING gist ("location");--> statement-breakpoint
+CREATE INDEX "place_words_prefix_index" ON "place_words" USING btree ("word" text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "place_words_suffix_index" ON "place_words" USING btree (reverse("word") text_pattern_ops);--> statement-breakpoint
+CREATE INDEX "places_terms_index" ON "places" USING gin ("terms");--> statement-breakpoint
+CREATE INDEX "places_location_index" ON "places" USING gist ("location");--> statement-breakpoint
 CREATE INDEX "alert_acknowledgements_plan_id_user_id_index" ON "alert_acknowledgements" USING btree ("plan_id","user_id");--> statement-breakpoint
 CREATE INDEX "alerts_plan_id_sender_id_index" ON "alerts" USING btree ("plan_id","sender_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invitations_plan_id_to_id_index" ON "invitations" USING btree ("plan_id","to_id") WHERE "invitations"."state" = 'pending';--> statement-breakpoint

@@ -1,0 +1,136 @@
+import type { Queryable } from './client';
+import { defineStatement } from './statement';
+
+/** Bounds the rows that one search reads, however common its words are. */
+const MAX_SCANNED_ROW_COUNT = 5000;
+const MAX_CANDIDATE_COUNT = 40;
+
+/** Web Mercator coordinates, with the scale of the projection there. */
+export interface ProjectedPosition {
+  x: number;
+  y: number;
+  metresPerUnit: number;
+}
+
+/** One query word: a place must match `prefix` or any of `words`. They hold only letters, marks and digits. */
+export interface SearchTerm {
+  prefix?: string;
+  words?: string[];
+}
+
+export interface PlaceRow {
+  name: string;
+  category: string;
+  address: string | null;
+  locality: string | null;
+  x: number;
+  y: number;
+}
+
+function formatTextQuery(terms: SearchTerm[], operator: '&' | '|', weights = ''): string {
+  return terms
+    .map(({ prefix, words = [] }) => [
+      ...words.map((word) => `'${word}':${weights}`),
+      ...(prefix ? [`'${prefix}':*${weights}`] : []),
+    ])
+    .map((alternatives) => `(${alternatives.join('|')})`)
+    .join(operator);
+}
+
+// The subquery around $1 hides the query from the planner, which then always takes the GIN index. Its bitmap scan
+// returns rows in stored order, so the limit keeps the most important. Only when the limit is reached can a nearby
+// match be missing, and then matches are common enough to occur among the nearest rows.
+const selectPlaces = defineStatement<
+  [
+    allTerms: string,
+    anyOwnTerm: string,
+    allInName: string,
+    anyInCategory: string,
+    wholeWords: string,
+    textLength: number,
+    x: number | null,
+    y: number | null,
+    metresPerUnit: number | null,
+  ],
+  PlaceRow
+>(
+  'select-places',
+  `with important as materialized (
+     select * from places where terms @@ (select $1::tsquery) limit ${MAX_SCANNED_ROW_COUNT}
+   ), nearest as (
+     select * from places
+     where $7::float8 is not null and (select count(*) from important) = ${MAX_SCANNED_ROW_COUNT}
+     order by location <-> point($7, $8) limit ${MAX_SCANNED_ROW_COUNT}
+   )
+   select name, category, address, locality, location[0] as x, location[1] as y
+   from (select * from important union all select * from nearest where terms @@ $1::tsquery) candidates
+   where terms @@ $2::tsquery
+   order by 2.5 * importance
+     + case when terms @@ $3::tsquery then 1 + least(1, $6::float8 / length(name)) else 0 end
+     + case when terms @@ $4::tsquery then 0.6 else 0 end
+     + case when terms @@ $5::tsquery then 0.4 else 0 end
+     - coalesce(0.35 * ln(1 + (location <-> point($7, $8)) * $9 / 500), 0) desc
+   limit ${MAX_CANDIDATE_COUNT}`,
+);
+
+/** Returns the places that match all of `terms`, best first. A match on the locality alone does not count. */
+export function findPlaces(
+  db: Queryable,
+  terms: SearchTerm[],
+  textLength: number,
+  origin?: ProjectedPosition,
+): Promise<PlaceRow[]> {
+  const wholeWordTerms = terms.map(({ prefix, words = [] }) => ({ words: prefix ? [prefix, ...words] : words }));
+  return selectPlaces(
+    db,
+    formatTextQuery(terms, '&'),
+    formatTextQuery(terms, '|', 'ABC'),
+    formatTextQuery(terms, '&', 'AD'),
+    formatTextQuery(wholeWordTerms, '|', 'B'),
+    formatTextQuery(wholeWordTerms, '&'),
+    textLength,
+    origin?.x ?? null,
+    origin?.y ?? null,
+    origin?.metresPerUnit ?? null,
+  );
+}
+
+/** Returns the indexed words that are one typo away from `word`, closest first. */
+export async function findSimilarWords(db: Queryable, word: string): Promise<string[]> {
+  // One typo, a transposition included, leaves intact the letters before the middle one or those after it.
+  const letters = [...word];
+  const middleIndex = Math.floor(letters.length / 2);
+  // Not a prepared statement: LIKE uses an index only if the planner sees the pattern.
+  const { rows } = await db.$client.query<{ word: string }>(
+    `select word from place_words
+     where (word like $2 or reverse(word) like $3)
+       and abs(length(word) - length($1)) <= 1
+       and levenshtein_less_equal(word, $1, 2) <= case
+         when length($1) > 7 or string_to_array(word, null) @> string_to_array($1, null) then 2 else 1 end
+     order by levenshtein(word, $1), place_count desc limit 6`,
+    [
+      word,
+      `${letters.slice(0, middleIndex).join('')}%`,
+      `${letters
+        .slice(middleIndex + 1)
+        .reverse()
+        .join('')}%`,
+    ],
+  );
+  return rows.map((row) => row.word);
+}
+
+/** A house is preferred to a street that is up to this much closer, since its point is the building's centre. */
+const HOUSE_PREFERENCE_M = 15;
+
+export const findNearestAddress = defineStatement<
+  [x: number, y: number, metresPerUnit: number],
+  { address: string; distanceM: number }
+>(
+  'find-nearest-address',
+  `select address, "distanceM" from (
+     select *, (location <-> point($1, $2)) * $3 as "distanceM" from address_points
+     order by location <-> point($1, $2) limit 8
+   ) nearest
+   order by "distanceM" - has_house_number::int * ${HOUSE_PREFERENCE_M} limit 1`,
+);
