@@ -4,9 +4,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { ACCOUNT_MODULES } from '@/account-modules';
 import { SessionContext } from '@/auth/hooks';
 import { SessionController } from '@/auth/session-controller';
-import { HeadUnitPresenter } from '@/features/vehicle/head-unit-presenter';
-import { HeadUnitSurface } from '@/features/vehicle/head-unit-surface';
-import type { HeadUnitSurfaceProps } from '@/platform/head-unit/types';
 import { PreferencesContext, PreferencesController } from '@/platform/preferences';
 import { type DeviceServices, ServicesContext } from '@/platform/services';
 import { ColorSchemeProvider } from '@/theme/styles';
@@ -35,18 +32,4 @@ export function AppProviders({ runtime, children }: { runtime: AppRuntime; child
       </PreferencesContext>
     </ServicesContext>
   );
-}
-
-/** The head unit's map is a second React root, which shares `runtime` with the app. */
-export function registerHeadUnit(runtime: AppRuntime): void {
-  const presenter = new HeadUnitPresenter(runtime.session);
-
-  function HeadUnitRoot({ insets }: HeadUnitSurfaceProps): ReactNode {
-    return (
-      <AppProviders runtime={runtime}>
-        <HeadUnitSurface presenter={presenter} insets={insets} />
-      </AppProviders>
-    );
-  }
-  runtime.services.headUnit?.registerPresenter(HeadUnitRoot, (display) => presenter.start(display));
 }

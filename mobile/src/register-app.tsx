@@ -6,8 +6,9 @@ import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
 
-import { AppProviders, createAppRuntime, registerHeadUnit } from '@/app-runtime';
+import { AppProviders, createAppRuntime } from '@/app-runtime';
 import type { DeviceServices } from '@/platform/services';
+import { registerHeadUnit } from '@/register-head-unit';
 
 /** Starts the app on `services`. `overlay` renders above every screen, inside the providers. */
 export function registerApp(services: DeviceServices, overlay?: ReactNode): void {

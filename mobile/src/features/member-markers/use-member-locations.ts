@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { usePlans } from '@/api/plans';
 import { useAccount, useAccountModule, useIsOffline } from '@/auth/hooks';
 import { useCurrentTime } from '@/components/use-current-time';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
 import { alertModule } from '@/sync/group-trips/alert-module';
 import type { IncomingAlert } from '@/sync/group-trips/alert-state';
 import { positionModule } from '@/sync/group-trips/position-module';
@@ -47,6 +48,7 @@ export function useServerTime(): number {
 export function useMemberLocations(planId?: string): MemberLocation[] {
   const { userId } = useAccount();
   const plans = usePlans();
+  const { maskUser } = useHiddenContent();
   const positionsByPlanId = useStore(useAccountModule(positionModule), (state) => state.positionsByPlanId);
   const incomingAlerts = useStore(useAccountModule(alertModule).store, (state) => state.incomingAlerts);
   // A device without a connection misses every heartbeat, which says nothing about the others.
@@ -70,7 +72,7 @@ export function useMemberLocations(planId?: string): MemberLocation[] {
           serverTime - Date.parse(position.updatedAt) > OFFLINE_THRESHOLD_MS;
         return {
           planId: plan.id,
-          member,
+          member: maskUser(member),
           coordinates: { lat: fix.lat, lon: fix.lon },
           statusLabel: joinMetadata(isOffline && 'offline', formatAge(serverTime - Date.parse(fix.recordedAt))),
           isOffline,

@@ -6,6 +6,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/stack';
 import { GroupTripBar } from '@/features/group-trip/group-trip-bar';
+import { PlanReviewBar } from '@/features/plan-sync/plan-review-bar';
 import { RecordingBar } from '@/features/recording/recording-bar';
 import { useBreakpoint } from '@/theme/breakpoints';
 
@@ -33,6 +34,7 @@ export function TabsLayout(): ReactNode {
           screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         />
       </SafeAreaProvider>
+      <PlanReviewBar />
       <GroupTripBar />
       <RecordingBar />
       {!isWide && <BottomNavigation />}

@@ -68,7 +68,13 @@ export class PositionReporter {
           .refreshPlan(payload.planId)
           .catch(() => undefined),
     });
-    account.addCloseHandler(() => this.stopReporting?.());
+    account.addCloseHandler((reason) => {
+      this.stopReporting?.();
+      if (reason !== 'signed-out') return;
+      // Not awaited, so that signing out works offline. The marker then shows as offline until the trip ends.
+      for (const { planId } of source.listTargets())
+        account.api.delete(`/plans/${planId}/position`).catch(() => undefined);
+    });
   }
 
   /** Call when the targets may have changed. */
