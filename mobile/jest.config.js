@@ -6,6 +6,7 @@ const UNTRANSPILED_PACKAGES = [
   '@exodus/bytes',
   'encoding-sniffer',
   '@mapbox',
+  '@iternio',
 ];
 
 function createProject(platform) {

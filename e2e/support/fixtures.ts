@@ -56,6 +56,8 @@ export const test = baseTest.extend<{ openDevice(options?: DeviceOptions): Promi
         baseURL: server.origin,
         viewport: PHONE_VIEWPORT,
         reducedMotion: 'reduce',
+        // Precaching costs each device seconds. Tests that load the app offline allow it.
+        serviceWorkers: 'block',
         ...contextOptions,
       });
       contexts.push(context);
