@@ -1,4 +1,4 @@
-import { intersectBounds } from '@waypact/core';
+import { intersectBounds, MAP_ATTRIBUTION } from '@waypact/core';
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 
@@ -138,7 +138,7 @@ function MeasuredMap({
           </AppText>
         )}
         <AppText variant="caption" maxFontSizeMultiplier={1.2} style={styles.note}>
-          © OpenStreetMap contributors
+          {MAP_ATTRIBUTION}
         </AppText>
       </View>
     </>

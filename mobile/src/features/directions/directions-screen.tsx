@@ -1,4 +1,4 @@
-import { computeDistanceM, computeRouteProgress, formatDistance, type TravelMode } from '@waypact/core';
+import { computeDistanceM, computeRouteProgress, formatDistance } from '@waypact/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
@@ -7,13 +7,13 @@ import { describeError } from '@/api/error-messages';
 import { ROUTE_ERROR_MESSAGES, useRoute } from '@/api/routes';
 import { useIsOffline } from '@/auth/hooks';
 import { Button } from '@/components/button';
-import { type Choice, SegmentedControl } from '@/components/choices';
 import { ListRow } from '@/components/list';
 import { LocationDeniedNotice } from '@/components/location-denied-notice';
 import { MapCard, MapHeader, MapScreenLayout } from '@/components/map/map-screen-layout';
 import { createEndpointMarker, createOwnPositionMarker, createPinMarker } from '@/components/map/markers';
 import { Notice } from '@/components/notice';
 import { ErrorNotice, Spinner } from '@/components/states';
+import { TravelModeControl } from '@/components/travel-mode-control';
 import { MIN_REPORTED_GAP_M } from '@/features/guidance/maneuver-card';
 import { LocationPicker, type PickedLocation } from '@/features/location-picker/location-picker';
 import type { LocationFix } from '@/platform/location/types';
@@ -23,10 +23,6 @@ import { type Destination, DestinationFromParams, getDestinationHref } from './d
 import { RouteFigures } from './route-figures';
 import { useRequiredLocation } from './use-required-location';
 
-const MODE_CHOICES: Choice<TravelMode>[] = [
-  { value: 'drive', label: 'Drive' },
-  { value: 'walk', label: 'Walk' },
-];
 /** Within this distance of the requested origin, the progress along the same route gives the figures. */
 const MAX_ORIGIN_DRIFT_M = 250;
 
@@ -42,7 +38,7 @@ export function DirectionsScreen(): ReactNode {
 }
 
 function RoutePreview({ destination }: { destination: Destination }): ReactNode {
-  const [mode, setMode] = usePreference('travelMode');
+  const [mode] = usePreference('travelMode');
   const [units] = usePreference('units');
   const isOffline = useIsOffline();
   const { fix, permission } = useRequiredLocation();
@@ -112,7 +108,7 @@ function RoutePreview({ destination }: { destination: Destination }): ReactNode 
             />
           }
         >
-          <SegmentedControl label="Travel mode" choices={MODE_CHOICES} value={mode} onChange={setMode} />
+          <TravelModeControl />
           {renderRouteStatus()}
           {endGapM > MIN_REPORTED_GAP_M && (
             <Notice tone="warning" message={`The route ends ${formatDistance(endGapM, units)} from the destination.`} />

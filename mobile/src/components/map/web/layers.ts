@@ -17,7 +17,7 @@ import { LINE_CASING_WIDTH, LINE_STYLES } from '../map-style';
 import type { MapLine } from '../types';
 import type { TileLayers } from '../use-tile-layers';
 import { convertToPositions, createWorldOutline } from './geometry';
-import { OFFLINE_TILE_URL_TEMPLATE, SERVER_TILE_URL_PREFIX } from './tile-protocols';
+import { getTileFailureCount, OFFLINE_TILE_URL_TEMPLATE, SERVER_TILE_URL_PREFIX } from './tile-protocols';
 
 /** The outline's coasts are kilometres off, so the sea fades into the land colour before this maplibre-gl zoom. */
 const MAX_OUTLINE_ZOOM = 9;
@@ -25,6 +25,7 @@ const LOWEST_LINE_LAYER_ID = 'area-fill';
 /** Downloaded tiles are light. At full brightness they would flash under each dark tile that is loading. */
 const DIMMED_TILE_BRIGHTNESS = 0.4;
 
+const handledFailureCountByMap = new WeakMap<MaplibreMap, number>();
 const pointListsBySource = new WeakMap<GeoJSONSource, MapLine['points'][]>();
 
 /** The layers that every map has. `applyColorScheme` gives them their colours. */
@@ -70,16 +71,15 @@ export function applyColorScheme(map: MaplibreMap, schemeName: SchemeName): void
   }
 }
 
-/** Adds, replaces or removes a raster layer. Returns false if the layer already shows `url`. */
-function setTileLayer(map: MaplibreMap, id: string, url: string | undefined, maxzoom: number): boolean {
+/** Adds, replaces or removes a raster layer, unless it already shows `url`. */
+function setTileLayer(map: MaplibreMap, id: string, url: string | undefined, maxzoom: number): void {
   const source = map.getSource<RasterTileSource>(id);
-  if (source?.serialize().tiles?.[0] === url) return false;
+  if (source?.serialize().tiles?.[0] === url) return;
   if (source) map.removeLayer(id).removeSource(id);
   if (url) {
     map.addSource(id, { type: 'raster', tiles: [url], tileSize: TILE_SIZE_POINTS, maxzoom });
     map.addLayer({ id, type: 'raster', source: id, paint: { 'raster-fade-duration': 0 } }, LOWEST_LINE_LAYER_ID);
   }
-  return true;
 }
 
 export function applyTileLayers(
@@ -89,9 +89,12 @@ export function applyTileLayers(
 ): void {
   const serverUrl = serverPathTemplate && SERVER_TILE_URL_PREFIX + serverPathTemplate;
   const offlineUrl = offlineRevision ? `${OFFLINE_TILE_URL_TEMPLATE}?revision=${offlineRevision}` : undefined;
-  const isReplaced = setTileLayer(map, 'server', serverUrl, MAX_TILE_ZOOM);
-  // A tile that failed while the device was offline is not requested again by itself.
-  if (serverUrl && !isReplaced && isOnline) map.getSource<RasterTileSource>('server')!.setTiles([serverUrl]);
+  // maplibre-gl does not request a failed tile again, and reloading one in place crashes its renderer.
+  if (isOnline && handledFailureCountByMap.get(map) !== getTileFailureCount()) {
+    if (getTileFailureCount() > 0) setTileLayer(map, 'server', undefined, MAX_TILE_ZOOM);
+    handledFailureCountByMap.set(map, getTileFailureCount());
+  }
+  setTileLayer(map, 'server', serverUrl, MAX_TILE_ZOOM);
   setTileLayer(map, 'offline', offlineUrl, MAX_OFFLINE_ZOOM);
   if (!offlineUrl) return;
 

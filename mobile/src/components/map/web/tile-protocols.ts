@@ -1,4 +1,5 @@
-import { addProtocol, AJAXError } from 'maplibre-gl';
+import { addProtocol, AJAXError, config } from 'maplibre-gl';
+import PQueue from 'p-queue';
 
 import { fetchTile } from '@/api/tiles';
 import type { Account } from '@/sync/account';
@@ -8,12 +9,25 @@ import { offlineAreaModule } from '@/sync/offline-maps/offline-area-module';
 export const SERVER_TILE_URL_PREFIX = 'server-tile://';
 export const OFFLINE_TILE_URL_TEMPLATE = 'offline-tile://{z}/{x}/{y}';
 
+// maplibre-gl has one queue for all sources, in which unanswered requests would hold back the downloaded tiles.
+config.MAX_PARALLEL_IMAGE_REQUESTS = config.MAX_PARALLEL_IMAGE_REQUESTS_PER_FRAME = Infinity;
+/** Leaves one of a browser's six connections for saves and alerts. */
+const serverTileQueue = new PQueue({ concurrency: 5 });
+let tileFailureCount = 0;
+
+/** The number of server tiles that have failed to load since the page opened. */
+export function getTileFailureCount(): number {
+  return tileFailureCount;
+}
+
 export function registerTileProtocols(account: Account): void {
   // The API client adds a timeout and `Retry-After`, and checks the connection when a tile gets no answer.
   addProtocol('server-tile', async ({ url }, { signal }) => {
     try {
-      return { data: await fetchTile(account.api, url.slice(SERVER_TILE_URL_PREFIX.length), signal) };
+      const path = url.slice(SERVER_TILE_URL_PREFIX.length);
+      return { data: await serverTileQueue.add(() => fetchTile(account.api, path, signal), { signal }) };
     } catch {
+      if (!signal.aborted) tileFailureCount++;
       // For a 404, maplibre-gl logs nothing and shows a tile of a lower zoom.
       throw new AJAXError(404, 'tile is unavailable', url, new Blob());
     }
