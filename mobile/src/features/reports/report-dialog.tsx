@@ -7,6 +7,7 @@ import { useAccountModule, useIsOffline } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { type Choice, RadioCards } from '@/components/choices';
 import { Dialog } from '@/components/dialog';
+import { DiscardDialog } from '@/components/discard-dialog';
 import { ControlledField } from '@/components/form-field';
 import { ErrorNotice } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
@@ -20,18 +21,18 @@ const REASON_CHOICES: Choice<ReportReason>[] = [
   { value: 'other', label: 'Something else' },
 ];
 
-/** Every step renders the same `Dialog` element, so that iOS never presents one modal while it dismisses another. */
 export function ReportDialog({ target, onClose }: { target: ReportTarget; onClose(): void }): ReactNode {
   const { targetType, targetId } = target;
   const reports = useAccountModule(reportsModule);
   const isOffline = useIsOffline();
-  const [step, setStep] = useState<'form' | 'discard' | 'submitted'>('form');
+  const [isSubmitted, setIsSubmitted] = useState(false);
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useForm({ resolver: zodResolver(reportDetailsSchema), defaultValues: { text: '' } });
   const { value: reason, onChange: setReason } = useController({ control: form.control, name: 'reason' }).field;
   const submission = useAsyncAction(() =>
     form.handleSubmit(async (details) => {
       await reports.submitReport({ targetType, targetId, ...details });
-      setStep('submitted');
+      setIsSubmitted(true);
     })(),
   );
   const hiding = useAsyncAction(async () => {
@@ -39,21 +40,7 @@ export function ReportDialog({ target, onClose }: { target: ReportTarget; onClos
     onClose();
   });
 
-  if (step === 'discard') {
-    return (
-      <Dialog
-        title="Discard this report?"
-        onClose={() => setStep('form')}
-        actions={[
-          { label: 'Keep writing', variant: 'outlined', onPress: () => setStep('form') },
-          { label: 'Discard', variant: 'destructive', onPress: onClose },
-        ]}
-      >
-        <AppText color="textSecondary">What you wrote has not been sent.</AppText>
-      </Dialog>
-    );
-  }
-  if (step === 'submitted') {
+  if (isSubmitted) {
     return (
       <Dialog
         title="Thanks for telling us"
@@ -74,7 +61,7 @@ export function ReportDialog({ target, onClose }: { target: ReportTarget; onClos
   return (
     <Dialog
       title={`Report ${targetType}`}
-      onClose={() => (form.getValues('text')?.trim() ? setStep('discard') : onClose())}
+      onClose={() => (form.getValues('text')?.trim() ? setIsDiscarding(true) : onClose())}
       actions={[
         { label: 'Send report', disabled: !reason, isBusy: submission.isPending, onPress: submission.runAction },
       ]}
@@ -90,6 +77,7 @@ export function ReportDialog({ target, onClose }: { target: ReportTarget; onClos
         multiline
       />
       <ErrorNotice error={submission.error} />
+{isDiscarding && <DiscardDialog message="Your report has not been sent." onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
     </Dialog>
   );
 }

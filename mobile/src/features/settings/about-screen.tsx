@@ -1,3 +1,4 @@
+import { MAP_ATTRIBUTION } from '@waypact/core';
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import type { ReactNode } from 'react';
@@ -48,7 +49,7 @@ export function AboutScreen(): ReactNode {
       </ListGroup>
       <ListGroup title="Data sources">
         <ListRow
-          label="© OpenStreetMap contributors"
+          label={MAP_ATTRIBUTION}
           description="Maps, places and routes · Open Database License"
           trailing={<Icon name="external-link" size={18} color="textSecondary" />}
           onPress={() => void openURL(OSM_COPYRIGHT_URL)}

@@ -6,7 +6,8 @@ import { useForm } from 'react-hook-form';
 import { chooseAvatar, removeAvatar, useDisplayNameMutation, useProfile } from '@/api/profile';
 import { useAccount } from '@/auth/hooks';
 import { Button } from '@/components/button';
-import { ConfirmDialog, Dialog } from '@/components/dialog';
+import { Dialog } from '@/components/dialog';
+import { DiscardDialog } from '@/components/discard-dialog';
 import { Column, Row } from '@/components/stack';
 import { ErrorNotice } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
@@ -69,15 +70,7 @@ export function ProfileDialog({ onClose }: { onClose(): void }): ReactNode {
       <DisplayNameField control={form.control} onSubmit={submitForm} />
       <ErrorNotice error={mutation.error} />
       {isDiscarding && (
-        <ConfirmDialog
-          title="Discard your new name?"
-          message="It has not been saved."
-          cancelLabel="Keep editing"
-          confirmLabel="Discard"
-          isDestructive
-          onConfirm={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
+        <DiscardDialog message="Your new name has not been saved." onDiscard={onClose} onClose={() => setIsDiscarding(false)} />
       )}
     </Dialog>
   );

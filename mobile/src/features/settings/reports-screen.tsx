@@ -24,7 +24,7 @@ function ReportedTargetRow({ target }: { target: ReportedTarget }): ReactNode {
   const { setTargetHidden } = useAccountModule(reportsModule);
   const { label, icon } = APPEARANCE_BY_TARGET_TYPE[target.targetType];
   const { targetName = label, status, isHidden } = target;
-  const actionLabel = isHidden ? 'Unhide' : 'Hide';
+  const actionLabel = isHidden ? 'Show' : 'Hide';
   return (
     <ListRow
       icon={isHidden ? 'eye-off' : icon}

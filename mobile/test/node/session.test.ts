@@ -1,0 +1,92 @@
+import { createTestPlan } from '@waypact/dev/testing/test-plans';
+import { startTcpProxy } from '@waypact/dev/testing/tcp-proxy';
+import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
+import { ApiClient, createTestUser, openTestSession } from '@waypact/dev/testing/test-users';
+import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+
+import { SessionController } from '@/auth/session-controller';
+import { PreferencesController } from '@/platform/preferences';
+import { profileModule } from '@/sync/profile-module';
+import { reportsModule } from '@/sync/reports-module';
+
+import { createMemoryServices } from '../support/memory-services';
+
+let server: TestServer;
+beforeAll(async () => void (server = await startTestServer()));
+afterAll(() => server.close());
+
+function startController(services) {
+  return new SessionController(services, new PreferencesController(services.storage), [profileModule, reportsModule]);
+}
+
+/** Signs in on a device that reaches the server through its own proxy. */
+async function openDevice(email: string) {
+  const proxy = await startTcpProxy(server.origin);
+  const entries = new Map<string, string>();
+  const services = createMemoryServices(new URL(proxy.url).origin, entries);
+  const session = startController(services);
+  const signInResponse = await openTestSession(server, email);
+  await session.startSession(signInResponse);
+  onTestFinished(async () => {
+    await session.store.getState().account?.close('suspended');
+    await proxy.close();
+  });
+  const { account } = session.store.getState();
+  await expect.poll(() => account.connection.store.getState().status).toBe('online');
+  return { proxy, entries, services, session, account, client: new ApiClient(server.origin, signInResponse.token) };
+}
+
+it('keeps unsent work after a 401, and sends it when that account, and no other, signs in again', async () => {
+  const [user, otherUser] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  const plan = await createTestPlan(user);
+  const { proxy, session, account } = await openDevice(user.email);
+  proxy.setMode('refusing');
+  await account.getModule(reportsModule).submitReport({ targetType: 'plan', targetId: plan.id, reason: 'other' });
+  await user.requestBody('POST', '/auth/logout-all');
+  proxy.setMode('forwarding');
+  await expect.poll(() => session.store.getState().closeReason).toBe('expired');
+
+  await session.startSession(await openTestSession(server, otherUser.email));
+  expect(session.store.getState().account.outbox.store.getState().entries).toEqual([]);
+  await session.startSession(await openTestSession(server, user.email));
+  const { api } = session.store.getState().account;
+  await expect.poll(async () => (await api.get('/reports')).data.items).toHaveLength(1);
+});
+
+it('ends a session that was signed out offline, after a restart of the app', async () => {
+  const { proxy, entries, services, session, account, client } = await openDevice((await createTestUser(server)).email);
+  proxy.setMode('refusing');
+  await session.signOut(account);
+  expect([...entries.keys()]).toEqual([]);
+  expect((await client.sendRequest('GET', '/account')).status).toBe(200);
+
+  startController({ ...services, serverOrigin: server.origin });
+  await expect.poll(() => services.secrets.getSecret('waypact.signed-out-tokens')).toBeNull();
+  expect((await client.sendRequest('GET', '/account')).status).toBe(401);
+});
+
+it('erases a deleted account from its other online devices', async () => {
+  const user = await createTestUser(server);
+  const { entries, session } = await openDevice(user.email);
+  await user.requestBody('DELETE', '/account');
+  await expect.poll(() => session.store.getState().closeReason).toBe('deleted');
+  expect([...entries.keys()]).toEqual([]);
+});
+
+it('erases the account when its socket is refused before the response to logout-all arrives', async () => {
+  const { entries, session, account } = await openDevice((await createTestUser(server)).email);
+  account.api.interceptors.response.use(async (response) => {
+    await expect.poll(() => session.store.getState().closeReason).toBe('expired');
+    return response;
+  });
+  await session.signOutEverywhere(account);
+  expect(session.store.getState().closeReason).toBe('signed-out');
+  expect([...entries.keys()]).toEqual([]);
+});
+
+it('shows a name that another device has saved', async () => {
+  const user = await createTestUser(server);
+  const { account } = await openDevice(user.email);
+  await user.requestBody('PATCH', '/account', { displayName: 'Renamed' });
+  await expect.poll(() => account.profile.getState().displayName).toBe('Renamed');
+});
