@@ -1,17 +1,15 @@
 import type { Database } from '@waypact/server/db/client';
 
-/** Returns the rows of every table in every schema as text, keyed by the table's qualified name. */
-export async function dumpTables({ $client: pool }: Database): Promise<Record<string, string>> {
+/** Returns the rows of each table, in any schema, whose qualified name matches `namePattern`, as text by that name. */
+export async function dumpTables({ $client: pool }: Database, namePattern = /./): Promise<Record<string, string>> {
   const { rows: tables } = await pool.query<{ name: string }>(
     `select format('%I.%I', schemaname, tablename) as name from pg_tables
     where schemaname not in ('pg_catalog', 'information_schema')`,
   );
-  const textByTable: Record<string, string> = {};
-  for (const { name } of tables) {
-    const { rows } = await pool.query(`select string_agg(r::text, E'\\n' order by r::text) as text from ${name} r`);
-    textByTable[name] = rows[0].text ?? '';
-  }
-  return textByTable;
+  const columns = tables
+    .filter(({ name }) => namePattern.test(name))
+    .map(({ name }) => `(select coalesce(string_agg(r::text, E'\\n' order by r::text), '') from ${name} r) as "${name}"`);
+  return (await pool.query(`select ${columns.join(', ')}`)).rows[0];
 }
 
 export async function findTablesContaining(db: Database, text: string): Promise<string[]> {

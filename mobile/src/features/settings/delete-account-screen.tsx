@@ -12,6 +12,7 @@ import { Page } from '@/components/page';
 import { Column } from '@/components/stack';
 import { ErrorNotice, Skeleton } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
+import { useBreakpoint } from '@/theme/breakpoints';
 
 import { OwnedPlanRow } from './owned-plan-row';
 
@@ -21,19 +22,14 @@ export function DeleteAccountScreen(): ReactNode {
   const account = useAccount();
   const session = useSessionController();
   const isOffline = useIsOffline();
+  const isWide = useBreakpoint('tablet');
   const ownedPlans = usePlans().filter(({ ownerId }) => ownerId === account.userId);
   const loadState = usePlansLoadState();
   const [confirmation, setConfirmation] = useState('');
   const deletion = useAsyncAction(() => session.deleteAccount(account));
   const isPlanListCurrent = !isOffline && !loadState.isLoading && !loadState.error;
 
-  return (
-    <Page
-      title="Delete account"
-      backHref="/settings/privacy"
-      width="form"
-      footer={
-        <>
+  const confirmationForm = (        <>
           <ErrorNotice error={deletion.error} />
           <FormField
             label={`Type ${CONFIRMATION_WORD} to confirm`}
@@ -50,8 +46,14 @@ export function DeleteAccountScreen(): ReactNode {
             isBusy={deletion.isPending}
             onPress={deletion.runAction}
           />
-        </>
-      }
+        </>);
+
+  return (
+    <Page
+      title="Delete account"
+      backHref="/settings/privacy"
+      width="form"
+footer={!isWide && confirmationForm}
     >
       <OfflineNotice message="Deleting your account needs internet." />
       <Notice
@@ -76,6 +78,7 @@ export function DeleteAccountScreen(): ReactNode {
       <AppText variant="secondary">
         Checkpoints and notes that you added to other people’s plans stay, with “Former member” in place of your name.
       </AppText>
+{isWide && confirmationForm}
     </Page>
   );
 }

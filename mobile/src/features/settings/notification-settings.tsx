@@ -10,6 +10,7 @@ import { type Preferences, usePreference } from '@/platform/preferences';
 import { openSystemSettings } from '@/platform/system-settings';
 import { useColors } from '@/theme/styles';
 
+const TRACK_ALPHA_HEX = '59';
 const PERMISSION_DESCRIPTIONS: Record<NotificationPermissionState, string | undefined> = {
   granted: undefined,
   undetermined: 'Not allowed yet. Alerts show only inside the app.',
@@ -44,7 +45,16 @@ interface SwitchRowProps {
 function SwitchRow({ name, label, description }: SwitchRowProps): ReactNode {
   const colors = useColors();
   const [isEnabled, setIsEnabled] = usePreference(name);
-  const thumbColor = Platform.OS === 'ios' ? undefined : colors.surface;
+  // iOS colours the track. Material colours the thumb, over a translucent track.
+  const materialColors = {
+    thumbColor: isEnabled ? colors.primary : colors.outline,
+    trackColor: { false: colors.divider, true: colors.primary + TRACK_ALPHA_HEX },
+  };
+  const colorProps = Platform.select<object>({
+    ios: { trackColor: { true: colors.primary } },
+    android: materialColors,
+    web: { ...materialColors, activeThumbColor: colors.primary },
+  });
   // The whole row is the touch target. Keyboards and screen readers reach the switch alone.
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={() => setIsEnabled(!isEnabled)}>
@@ -56,9 +66,7 @@ function SwitchRow({ name, label, description }: SwitchRowProps): ReactNode {
             aria-label={label}
             value={isEnabled}
             onValueChange={setIsEnabled}
-            trackColor={{ false: colors.outline, true: colors.primary }}
-            thumbColor={thumbColor}
-            {...(Platform.OS === 'web' && { activeThumbColor: thumbColor })}
+{...colorProps}
           />
         }
       />

@@ -1,4 +1,5 @@
-import { joinMetadata, MAX_PASSKEY_COUNT, type Passkey } from '@waypact/core';
+import { MAX_PASSKEY_COUNT, type Passkey } from '@waypact/core';
+import { format } from 'date-fns/format';
 import { type ReactNode, useState } from 'react';
 
 import { addPasskey, removePasskey, usePasskeys } from '@/api/passkeys';
@@ -14,25 +15,23 @@ import { EmptyState, ErrorNotice, QueryContent } from '@/components/states';
 import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
 
+const DATE_FORMAT = 'd MMM yyyy';
 const PURPOSE = 'Sign in with your face, fingerprint or screen lock, with no code to wait for.';
 const ERROR_MESSAGES = {
   passkey_invalid: "That passkey couldn't be added. Try again.",
   passkey_limit_reached: `You can have ${MAX_PASSKEY_COUNT} passkeys. Remove one first.`,
 };
 
-function formatDay(timestamp: string): string {
-  return new Date(timestamp).toLocaleDateString(undefined, { day: 'numeric', month: 'short', year: 'numeric' });
-}
-
 function PasskeyRow({ passkey: { id, name, createdAt, lastUsedAt } }: { passkey: Passkey }): ReactNode {
   const account = useAccount();
   const [isRemoving, setIsRemoving] = useState(false);
+  const lastUse = lastUsedAt ? `Last used ${format(lastUsedAt, DATE_FORMAT)}` : 'Not used yet';
   return (
     <>
       <ListRow
         icon="key"
         label={name}
-        description={joinMetadata(`Added ${formatDay(createdAt)}`, lastUsedAt && `Used ${formatDay(lastUsedAt)}`)}
+        description={`Added ${format(createdAt, DATE_FORMAT)}\n${lastUse}`}
         trailing={
           <IconButton icon="trash-2" label={`Remove ${name}`} color="textSecondary" onPress={() => setIsRemoving(true)} />
         }

@@ -41,7 +41,7 @@ export function EmailStep({
         name="email"
         label="E-mail"
         invalidMessage="Enter an e-mail address like you@example.com."
-        hint="We'll send you a code. New here? This creates your account."
+        hint="New here? The code creates your account."
         placeholder="you@example.com"
         inputMode="email"
         autoComplete="email"

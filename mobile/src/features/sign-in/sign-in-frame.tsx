@@ -1,11 +1,25 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Logo } from '@/components/logo';
 import { Page } from '@/components/page';
+import { RouteBanner } from '@/components/route-banner';
 import { Column } from '@/components/stack';
-import { SPACE } from '@/theme/tokens';
+import { useBreakpoint } from '@/theme/breakpoints';
+import { createThemedStyles } from '@/theme/styles';
+import { RADIUS, SPACE } from '@/theme/tokens';
+
+/** A trail that winds north, as artwork. */
+const ARTWORK_LINES = [
+  Array.from({ length: 120 }, (_, index) => {
+    const progress = index / 120;
+    return {
+      lat: progress + 0.03 * Math.sin(21 * progress),
+      lon: 0.45 * progress + 0.16 * Math.sin(10 * progress) + 0.03 * Math.cos(27 * progress),
+    };
+  }),
+];
 
 export function SignInFrame({
   title,
@@ -16,8 +30,10 @@ export function SignInFrame({
   message: string;
   children: ReactNode;
 }): ReactNode {
+  const styles = useStyles();
+  const isDesktop = useBreakpoint('desktop');
   return (
-    <Page width="form">
+<View style={styles.frame}>    <Page width="form">
       <Column gap={32} style={styles.content}>
         <Column gap={12}>
           <Logo size={56} />
@@ -28,8 +44,12 @@ export function SignInFrame({
         </Column>
         <Column gap={16}>{children}</Column>
       </Column>
-    </Page>
+    </Page>{isDesktop && <RouteBanner lines={ARTWORK_LINES} style={styles.artwork} />}</View>
   );
 }
 
-const styles = StyleSheet.create({ content: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE[24] } });
+const useStyles = createThemedStyles((colors) => ({
+  frame: { flex: 1, flexDirection: 'row', backgroundColor: colors.background },
+  content: { flexGrow: 1, justifyContent: 'center', paddingVertical: SPACE[24] },
+  artwork: { flex: 1, height: 'auto', margin: SPACE[16], borderRadius: RADIUS.sheet },
+}));
