@@ -24,7 +24,9 @@ afterAll(() => server.close());
 
 /** Gives `user` data of every kind, in a plan of their own and in a friend's. */
 async function createPopulatedAccount() {
-  const [user, friend, stranger] = await Promise.all(['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)));
+  const [user, friend, stranger] = await Promise.all(
+    ['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)),
+  );
   const ownPlan = await startTestTrip(user, [friend], { title: MARKUP });
   const { token: qrToken } = await user.requestBody('POST', `/plans/${ownPlan.id}/invitations`, { role: 'view' });
 
@@ -92,15 +94,26 @@ describe('export', () => {
 
     expect(readJson('profile.json')).toMatchObject({ id: user.id, email: user.email, displayName: 'Ana' });
     expect(readJson(`plans/${ownPlan.id}.json`).title).toBe(MARKUP);
-    expect(readJson('memberships.json').map(({ role }) => role).sort()).toEqual(['edit', 'owner']);
-    for (const name of ['invitations', 'blocks', 'reports', 'passkeys', 'alerts', 'positions']) {
+    expect(
+      readJson('memberships.json')
+        .map(({ role }) => role)
+        .sort(),
+    ).toEqual(['edit', 'owner']);
+    expect(
+      readJson('invitations.json')
+        .map(({ fromId }) => fromId)
+        .sort(),
+    ).toEqual([user.id, user.id, friend.id].sort());
+    for (const name of ['blocks', 'reports', 'passkeys', 'alerts', 'positions']) {
       expect(readJson(`${name}.json`), name).toHaveLength(1);
     }
     expect(listDirectory('photos')).toEqual([`photos/${photoKeys[0]}.jpg`]);
     expect(listDirectory('trips').map((filePath) => parseGpx(files[filePath]).name)).toEqual([MARKUP, MARKUP]);
     expect(listDirectory('trips').map((filePath) => filePath.split('/').length)).toEqual([2, 2]);
 
-    const archiveText = Object.values(files).map((bytes) => strFromU8(bytes)).join();
+    const archiveText = Object.values(files)
+      .map((bytes) => strFromU8(bytes))
+      .join();
     for (const secret of [friend.email, stranger.email, qrToken, ...Object.values(FRIEND_LOCATION)]) {
       expect(archiveText).not.toContain(String(secret));
     }

@@ -10,6 +10,7 @@ import { deleteMembership } from './members';
 import { getPlanAudience, lockPlans, type PlanTransaction } from './plan-access';
 import { deleteLockedPlan } from './plans';
 import { listMemberPlanIds, readProfileRow } from './profiles';
+import { endAllSessions } from './sessions';
 
 async function deleteOwnedPlan(context: ServerContext, transaction: PlanTransaction): Promise<void> {
   const { tx, plan } = transaction;
@@ -47,8 +48,11 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     await tx.delete(profiles).where(eq(profiles.id, userId));
     return rows;
   });
-  // The user joined or created a plan before the profile was locked.
-  if (!deletedRows) return deleteAccount(context, userId);
+  if (!deletedRows) {
+    // A session joined or created a plan before the profile was locked. Ending the sessions bounds the retries.
+    await endAllSessions(context, userId);
+    return deleteAccount(context, userId);
+  }
 
   context.realtime.publishUserEvent([userId], 'account:deleted', {});
   context.realtime.disconnectSessions(deletedRows.sessions.map(({ id }) => id));

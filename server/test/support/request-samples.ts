@@ -5,6 +5,7 @@ import { createPositionReport, sendTestAlert } from '@waypact/dev/testing/test-g
 import { addTestMember, createCheckpoint, createTestPlan } from '@waypact/dev/testing/test-plans';
 import { createTestSegment, createTestTrip } from '@waypact/dev/testing/test-trips';
 import type { TestUser } from '@waypact/dev/testing/test-users';
+import { onTestFinished } from 'vitest';
 
 /** Creates a plan and a trip of `owner`, and returns valid values by field name that refer to them. */
 export async function createFieldSamples(owner: TestUser, member: TestUser, planStatus: 'draft' | 'active') {
@@ -15,12 +16,14 @@ export async function createFieldSamples(owner: TestUser, member: TestUser, plan
   if (planStatus === 'active') await owner.requestBody('POST', `/plans/${planId}/start`, { lat, lon });
   const alertId = randomUUID();
   await sendTestAlert(member, planId, { id: alertId });
+  const { id: tripId } = await createTestTrip(owner, { segments: [createTestSegment({ pointCount: 1 })] });
+  // A video job for the trip would write during the next test.
+  onTestFinished(() => owner.requestBody('DELETE', `/trips/${tripId}`));
   return {
     ...createPositionReport({ lat, lon }),
     ...{ north: lat + 0.01, south: lat, east: lon + 0.01, west: lon, z: 0, x: 0, y: 0 },
     ...{ from: `${lat},${lon}`, to: `${harbour.lat},${harbour.lon}` },
-    ...{ planId, targetId: planId, alertId, userId: member.id, email: member.email },
-    tripId: (await createTestTrip(owner, { segments: [createTestSegment({ pointCount: 2 })] })).id,
+    ...{ planId, targetId: planId, alertId, tripId, userId: member.id, email: member.email },
     diff: { title: 'Renamed', added: [{ index: 0, checkpoint: createCheckpoint({ photoKeys: [randomUUID()] }) }] },
     version: 1,
     chunkIndex: 0,
