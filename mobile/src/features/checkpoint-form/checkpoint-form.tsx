@@ -13,6 +13,7 @@ import { useIsFocused } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { type ReactNode, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
+import { Platform } from 'react-native';
 
 import type { ButtonProps } from '@/components/button';
 import { Dialog } from '@/components/dialog';
@@ -35,6 +36,8 @@ import { PhotoField } from './photo-field';
 import { usePhotoEditor } from './use-photo-editor';
 
 const UNSTORABLE_TEXT_MESSAGE = "This contains a character that can't be saved.";
+/** A multiline field grows with its text on phones; a browser needs this CSS property. */
+const GROWING_FIELD_STYLE = Platform.select<object>({ web: { fieldSizing: 'content' } });
 
 function describeInvalidText(text: string, maxLength: number): string {
   return text.length > maxLength
@@ -144,6 +147,7 @@ export function CheckpointForm({
         planValue={checkpoint.notes}
         readOnly={isReadOnly}
         multiline
+        style={GROWING_FIELD_STYLE}
         placeholder={isReadOnly ? 'No notes' : 'Where to park, when to meet, what to bring'}
         hint={
           isReadOnly || !notes

@@ -2,6 +2,7 @@ import { type Coordinates, formatCoordinates } from '@waypact/core';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 
+import { useAddress } from '@/api/places';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
@@ -22,18 +23,17 @@ interface LocationFieldProps {
 export function LocationField({ control, planValue, isReadOnly }: LocationFieldProps): ReactNode {
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [pickedName, setPickedName] = useState<string>();
   const { value, onChange } = useController({ control, name: 'location' }).field;
   const coordinates = value ?? planValue;
-  const placeName = value && pickedName;
+  const { data: address } = useAddress(coordinates, true);
   return (
     <Column gap={8}>
       <AppText variant="label">Location</AppText>
       <Row gap={8} style={styles.field}>
         <Icon name="map-pin" size={18} color="primary" />
         <Column isFlexible>
-          {placeName ? <AppText>{placeName}</AppText> : null}
-          <AppText selectable variant={placeName ? 'secondary' : 'body'}>
+          {address ? <AppText>{address}</AppText> : null}
+          <AppText selectable variant={address ? 'secondary' : 'body'}>
             {formatCoordinates(coordinates)}
           </AppText>
         </Column>
@@ -56,9 +56,9 @@ export function LocationField({ control, planValue, isReadOnly }: LocationFieldP
       {isPickerOpen && !isReadOnly && (
         <LocationPicker
           initialCoordinates={coordinates}
-          onSelect={({ name, lat, lon }) => {
+          onSelect={({ lat, lon }) => {
             setIsPickerOpen(false);
-            setPickedName(name);
+
             onChange({ lat, lon });
           }}
           onClose={() => setIsPickerOpen(false)}

@@ -33,6 +33,10 @@ export function PhotoField({ plan, checkpointName, photoKeys, editor }: PhotoFie
   return (
     <Column gap={8}>
       <AppText variant="label">Photos</AppText>
+      {/* Below the tiles, the message would be out of view on a small phone. */}
+      <FieldError
+        message={freeCount < 0 ? `${PHOTO_LIMIT_MESSAGE} Remove ${-freeCount} to continue.` : editor?.errorMessage}
+      />
       <PhotoGallery
         plan={plan}
         checkpointName={checkpointName}
@@ -56,9 +60,6 @@ export function PhotoField({ plan, checkpointName, photoKeys, editor }: PhotoFie
           </>
         )}
       </PhotoGallery>
-      <FieldError
-        message={freeCount < 0 ? `${PHOTO_LIMIT_MESSAGE} Remove ${-freeCount} to continue.` : editor?.errorMessage}
-      />
       {editor && (
         <AppText variant="secondary">
           {joinMetadata(

@@ -1,4 +1,5 @@
 import { type Checkpoint, isPlanEditable, type Plan } from '@waypact/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -7,10 +8,11 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
+import { getDestinationHref } from '@/features/directions/destination';
 import { PhotoGallery } from '@/features/photos/photo-gallery';
 import { useReportActions } from '@/features/reports/use-report-actions';
 import { createThemedStyles } from '@/theme/styles';
-import { RADIUS, SPACE } from '@/theme/tokens';
+import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { useCheckpointActions } from './use-checkpoint-actions';
 
@@ -50,11 +52,12 @@ export function CheckpointCard({
   const report = useReportActions('checkpoint', id);
   const isEditable = isPlanEditable(plan);
   const name = report.isHidden ? HIDDEN_CHECKPOINT_NAME : checkpoint.name;
+  const controlsInset = { marginRight: SIZE.touchTarget * (dragHandle ? 2 : 1) };
   return (
     <View style={[styles.card, isChanged && styles.changedCard, isSelected && styles.selectedCard]}>
-      <Row style={styles.header}>
+      <View>
         {report.isHidden ? (
-          <Row isFlexible style={styles.hiddenSummary}>
+          <Row style={[styles.hiddenSummary, controlsInset]}>
             <Column isFlexible>
               <AppText color="textSecondary">{name}</AppText>
             </Column>
@@ -62,9 +65,11 @@ export function CheckpointCard({
           </Row>
         ) : (
           <TouchTarget aria-label={`Stop ${index + 1}: ${name}`} onPress={() => onOpen(id)} style={styles.summary}>
-            <AppText variant="bodyStrong">{name}</AppText>
+            <AppText variant="bodyStrong" style={controlsInset}>
+              {name}
+            </AppText>
             {notes ? (
-              <AppText variant="secondary" numberOfLines={3}>
+              <AppText variant="secondary" numberOfLines={3} style={styles.notes}>
                 {notes}
               </AppText>
             ) : null}
@@ -80,6 +85,11 @@ export function CheckpointCard({
               isEditable &&
                 !isLast && { label: 'Move down', icon: 'arrow-down', onPress: () => reorderCheckpoint(id, index + 1) },
               { label: 'Show on map', icon: 'map-pin', onPress: () => onShowOnMap(id) },
+              {
+                label: 'Directions',
+                icon: 'corner-up-right',
+                onPress: () => router.push(getDestinationHref('/directions', { ...checkpoint, name })),
+              },
               plan.checkpoints.some((savedCheckpoint) => savedCheckpoint.id === id) && report.menuAction,
               isEditable && {
                 label: 'Delete',
@@ -91,7 +101,7 @@ export function CheckpointCard({
           />
           {dragHandle}
         </Row>
-      </Row>
+      </View>
       {photoKeys.length > 0 && !report.isHidden && (
         <View style={styles.photos}>
           <PhotoGallery
@@ -129,16 +139,16 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.primary,
     pointerEvents: 'none',
   },
-  header: { alignItems: 'flex-start' },
+
   summary: {
-    flex: 1,
-    minWidth: 0,
+    gap: SPACE[4],
     minHeight: MIN_CARD_HEIGHT,
     paddingLeft: SPACE[16],
     paddingVertical: SPACE[16],
     borderRadius: RADIUS.control,
   },
   hiddenSummary: { minHeight: MIN_CARD_HEIGHT, paddingLeft: SPACE[16] },
-  controls: { height: MIN_CARD_HEIGHT },
+  notes: { marginRight: SPACE[16] },
+  controls: { position: 'absolute', top: 0, right: 0, height: MIN_CARD_HEIGHT },
   photos: { marginTop: -SPACE[4], paddingLeft: SPACE[16], paddingRight: SPACE[8], paddingBottom: SPACE[16] },
 }));

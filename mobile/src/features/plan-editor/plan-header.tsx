@@ -1,4 +1,4 @@
-import { isPlanEditable, type Plan } from '@waypact/core';
+import type { Plan } from '@waypact/core';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
@@ -23,7 +23,7 @@ interface PlanHeaderProps {
   sections: PlanSection[];
   selectedSection: PlanSection;
   onSelectSection(section: PlanSection): void;
-  onAddCheckpoint(): void;
+  onAddCheckpoint?(): void;
 }
 
 export function PlanHeader({
@@ -54,11 +54,11 @@ export function PlanHeader({
             {title}
           </AppText>
         </Column>
-        {isWide && tabs}
-        <Row>
-          {isPlanEditable(plan) && (
+        <Row gap={isWide ? 12 : undefined}>
+          {onAddCheckpoint && (
             <IconButton icon="plus" label="New checkpoint" variant="tonal" color="primary" onPress={onAddCheckpoint} />
           )}
+          {isWide && tabs}
           <PlanMenu plan={plan} title={title} />
         </Row>
       </Row>

@@ -41,11 +41,15 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
   const [viewport] = useState(() => new TimelineViewport(checkpoints.map(({ id }) => id)));
   const [selectedId, setSelectedId] = useState<string>();
   const [openDialog, setOpenDialog] = useState<{ checkpointId?: string }>();
+  const isEditable = isPlanEditable(plan);
+  const [wasEditable, setWasEditable] = useState(isEditable);
+  if (isEditable && !wasEditable) setWasEditable(true);
 
   const hasSideMap = useBreakpoint('splitView');
   const sections = SECTIONS.filter((candidate) => candidate !== 'map' || !hasSideMap);
   const section = sections.find((candidate) => candidate === requestedSection) ?? 'route';
   const isSplit = hasSideMap && section === 'route';
+  const isShowingCheckpoints = section === 'route' || section === 'map';
 
   function addCheckpoint(): void {
     if (checkpoints.length < MAX_CHECKPOINT_COUNT) setOpenDialog({});
@@ -66,6 +70,7 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
     if (checkpointId) viewport.scrollToRow(checkpointId);
   }
 
+  const readOnlyNotice = <ReadOnlyNotice plan={plan} wasEditable={wasEditable} />;
   const map = (
     <PlanMap
       plan={plan}
@@ -83,7 +88,7 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
         sections={sections}
         selectedSection={section}
         onSelectSection={selectSection}
-        onAddCheckpoint={addCheckpoint}
+        onAddCheckpoint={isEditable && isShowingCheckpoints ? addCheckpoint : undefined}
       />
       {plan.status === 'active' && (
         <ActivityBar icon="navigation" label="Trip in progress · Open" href={`/plans/${plan.id}/trip`} />
@@ -92,13 +97,15 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
         <Column isFlexible style={isSplit && styles.listPane}>
           <View style={styles.column}>
             <SyncStatusLine planId={plan.id} />
-            <ReadOnlyNotice plan={plan} isVisible={section === 'route'} />
+            {/* A loss of access must be visible at any scroll position. */}
+            {wasEditable && isShowingCheckpoints && readOnlyNotice}
           </View>
           {section === 'route' && (
             <RouteSection
               plan={plan}
               checkpoints={checkpoints}
               viewport={viewport}
+              notice={!wasEditable && readOnlyNotice}
               selectedId={isSplit ? selectedId : undefined}
               onAdd={addCheckpoint}
               onOpen={openCheckpoint}
@@ -106,7 +113,7 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
             />
           )}
           {section === 'map' && map}
-          {(section === 'people' || section === 'prep') && (
+          {!isShowingCheckpoints && (
             <ScrollView
               key={section}
               keyboardShouldPersistTaps="handled"
@@ -135,7 +142,7 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
         />
       )}
       {/* iOS presents one modal at a time. */}
-      {!openDialog && isPlanEditable(plan) && <PlanConflictDialog planId={plan.id} />}
+      {!openDialog && isEditable && <PlanConflictDialog planId={plan.id} />}
     </Page>
   );
 }

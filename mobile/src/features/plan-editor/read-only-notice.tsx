@@ -1,5 +1,5 @@
 import { isPlanEditable, type Plan } from '@waypact/core';
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { Notice } from '@/components/notice';
@@ -15,16 +15,13 @@ export function describeReadOnlyReason({ status, members, ownerId }: Plan, wasEd
 }
 
 /** Says why the plan cannot be edited. Renders nothing while it can. */
-export function ReadOnlyNotice({ plan, isVisible }: { plan: Plan; isVisible: boolean }): ReactNode {
-  const isEditable = isPlanEditable(plan);
-  const [wasEditable, setWasEditable] = useState(isEditable);
-  if (isEditable && !wasEditable) setWasEditable(true);
-  if (isEditable || !isVisible) return null;
+export function ReadOnlyNotice({ plan, wasEditable }: { plan: Plan; wasEditable: boolean }): ReactNode {
+  if (isPlanEditable(plan)) return null;
   const hasEnded = plan.status === 'ended';
   return (
     <View style={styles.frame}>
       <Notice
-        tone={wasEditable && !hasEnded ? 'warning' : 'neutral'}
+        tone={wasEditable ? 'warning' : 'neutral'}
         icon={hasEnded ? 'flag' : 'eye'}
         title={hasEnded ? 'This trip has ended' : 'View only'}
         message={describeReadOnlyReason(plan, wasEditable)}

@@ -3,7 +3,7 @@ import { lazy, type ReactNode, Suspense, useEffect, useLayoutEffect } from 'reac
 import { ScrollView, View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { useUnseenChanges } from '@/api/plans';
+import { usePlanSyncStatus, useUnseenChanges } from '@/api/plans';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -28,6 +28,8 @@ interface RouteSectionProps {
   plan: Plan;
   checkpoints: Checkpoint[];
   viewport: TimelineViewport;
+  /** Scrolls with the timeline, above it. */
+  notice?: ReactNode;
   selectedId?: string;
   onAdd(): void;
   onOpen(checkpointId: string): void;
@@ -39,6 +41,7 @@ export function RouteSection({
   plan,
   checkpoints,
   viewport,
+  notice,
   selectedId,
   onAdd,
   onOpen,
@@ -47,6 +50,8 @@ export function RouteSection({
   const styles = useStyles();
   const scrollRef = useAnimatedRef<ScrollView>();
   const { checkpointIds: changedIds } = useUnseenChanges(plan.id);
+  // The rows of a stale draft do not show the incoming changes.
+  const isDraftStale = usePlanSyncStatus(plan.id) === 'needs-review';
   const { reorderCheckpoint } = useCheckpointActions(plan.id);
   const isEditable = isPlanEditable(plan);
   const Rows = isEditable ? SortableRows : StaticRows;
@@ -65,7 +70,7 @@ export function RouteSection({
           checkpoint={checkpoint}
           index={index}
           isLast={index === checkpoints.length - 1}
-          isChanged={changedIds.has(checkpoint.id)}
+          isChanged={!isDraftStale && changedIds.has(checkpoint.id)}
           isSelected={checkpoint.id === selectedId}
           dragHandle={checkpoints.length > 1 && dragHandle}
           onOpen={onOpen}
@@ -86,32 +91,33 @@ export function RouteSection({
       onContentSizeChange={(_width, height) => viewport.setContentHeight(height)}
     >
       {checkpoints.length === 0 ? (
-        <EmptyState
-          icon="map-pin"
-          title="No checkpoints yet"
-          message={
-            isEditable
-              ? 'Search for a place or drop a pin to start the route.'
-              : 'They appear here as soon as someone adds them.'
-          }
-          action={isEditable ? { label: 'Add checkpoint', icon: 'plus', onPress: onAdd } : undefined}
-        />
+        <>
+          {notice}
+          <EmptyState
+            icon="map-pin"
+            title="No checkpoints yet"
+            message={
+              isEditable
+                ? 'Search for a place or drop a pin to start the route.'
+                : 'They appear here as soon as someone adds them.'
+            }
+            action={isEditable ? { label: 'Add checkpoint', icon: 'plus', onPress: onAdd } : undefined}
+          />
+        </>
       ) : (
         <>
-          <Row
-            gap={12}
-            canWrap
-            style={styles.header}
-            onLayout={({ nativeEvent }) => viewport.setHeaderHeight(nativeEvent.layout.height)}
-          >
-            <Column>
-              <AppText role="heading" aria-level={2} variant="bodyStrong">
-                {formatCount(checkpoints.length, 'checkpoint')}
-              </AppText>
-              <RouteTotal checkpoints={checkpoints} />
-            </Column>
-            <TravelModeControl />
-          </Row>
+          <View onLayout={({ nativeEvent }) => viewport.setHeaderHeight(nativeEvent.layout.height)}>
+            {notice}
+            <Row gap={12} canWrap style={styles.header}>
+              <Column>
+                <AppText role="heading" aria-level={2} variant="bodyStrong">
+                  {formatCount(checkpoints.length, 'checkpoint')}
+                </AppText>
+                <RouteTotal checkpoints={checkpoints} />
+              </Column>
+              <TravelModeControl />
+            </Row>
+          </View>
           <Suspense fallback={<Skeleton rowHeight={SIZE.control} />}>
             <Rows
               checkpoints={checkpoints}
