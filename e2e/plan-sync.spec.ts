@@ -134,7 +134,10 @@ test('the owner overwrites a newer version, then restores it from History', asyn
   expect(await fetchPlan()).toMatchObject({ version: 4, checkpoints: [trailhead, { ...editedHut, photoKeys: [] }] });
 });
 
-test('saves made offline survive a reload and are sent on reconnection', async ({ server, openDevice }) => {
+test('saves made offline in two tabs survive a reload and are sent once on reconnection', async ({
+  server,
+  openDevice,
+}) => {
   const { editor, planPath, fetchPlan } = await createPlanGroup(server);
   const page = await openDevice({ user: editor, path: '/plans', serviceWorkers: 'allow' });
   await expect(page.getByText('Ridge weekend')).toBeVisible();
@@ -143,10 +146,14 @@ test('saves made offline survive a reload and are sent on reconnection', async (
 
   // The plan has never been opened on this device.
   await page.goto(planPath);
+  const secondTab = await page.context().newPage();
+  await secondTab.goto(planPath);
   await selectMenuAction(page, 'Lake hut', 'Move up');
   await pressButton(page, 'Save');
-  await editNotes(page, 'Bridge', 'Closed after dark');
+  await expect(secondTab.getByText('Saved on this device')).toBeVisible();
+  await editNotes(secondTab, 'Bridge', 'Closed after dark');
   await pressButton(page, 'Save');
+  await expect(secondTab.getByText('Unsaved changes')).toBeHidden();
   await expect(page.getByText('Unsaved changes')).toBeHidden();
   await page.reload();
   await expect(page.getByText('Waiting for connection')).toBeVisible();

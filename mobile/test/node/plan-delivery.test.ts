@@ -116,6 +116,18 @@ describe('delivery', () => {
     });
   });
 
+  it('notifies no listener of a response that arrives after the account has closed', async () => {
+    const { editor, planId, fetchPlan, saveAsOwner } = await createPlanGroup(server);
+    const device = await openPlanDevice(server, editor);
+    await device.account.close('suspended');
+    const notifiedVersions = [];
+    device.plans.addPlanListener(({ version }) => notifiedVersions.push(version));
+    await saveAsOwner(0, { notes: 'late' });
+    await device.plans.storePlan(await fetchPlan(editor));
+    await device.plans.markChangesSeen(planId, 2);
+    expect(notifiedVersions).toEqual([]);
+  });
+
   it('fetches many new plans with one request', async () => {
     const user = await createTestUser(server);
     const device = await openPlanDevice(server, user);

@@ -53,18 +53,34 @@ describe('drafts', () => {
     expect(device.getRecord(planId).edits).toMatchObject({ queuedSaves: [], isReviewRequested: true });
   });
 
-  it("overwrites as the owner, and bases the next save on the overwrite's version", async () => {
-    const { owner, planId, fetchPlan, saveAsOwner } = await createPlanGroup(server);
+  it("overwrites once despite a lost response, and bases the next save on the overwrite's version", async () => {
+    const { owner, planId, planPath, fetchPlan, saveAsOwner } = await createPlanGroup(server);
     const device = await openPlanDevice(server, owner);
     await device.editCheckpoint(planId, 0, { notes: 'mine' });
     await saveAsOwner(1, { notes: 'theirs' });
     await device.waitForStatus(planId, 'needs-review');
     await device.setOnline(false);
-    await device.plans.saveDraft(planId, { isOverwrite: true });
+    await device.plans.saveDraft(planId, { overwrittenVersion: 2 });
     await device.saveCheckpoint(planId, 2, { notes: 'later' });
-    await device.setOnline(true);
+    await Promise.all([device.dropResponse(`PUT ${planPath}`), device.setOnline(true)]);
+    await device.account.outbox.flushQueues();
     await device.waitForStatus(planId, 'up-to-date');
+    expect((await fetchPlan()).version).toBe(4);
     expect(listNotes(await fetchPlan())).toEqual(['mine', '', 'later']);
+  });
+
+  it('returns a queued overwrite for review if a version that the owner has not seen precedes it', async () => {
+    const { owner, planId, fetchPlan, saveAsOwner } = await createPlanGroup(server);
+    const device = await openPlanDevice(server, owner);
+    await device.editCheckpoint(planId, 0, { notes: 'mine' });
+    await saveAsOwner(1, { notes: 'seen' });
+    await device.waitForStatus(planId, 'needs-review');
+    await device.setOnline(false);
+    await device.plans.saveDraft(planId, { overwrittenVersion: 2 });
+    await saveAsOwner(2, { notes: 'unseen' });
+    await device.setOnline(true);
+    await device.waitForStatus(planId, 'needs-review');
+    expect(listNotes(await fetchPlan())).toEqual(['', 'seen', 'unseen']);
   });
 
   it('keeps unsent work when the session expires', async () => {
@@ -188,14 +204,14 @@ describe('queued saves', () => {
 
 describe('browser tabs', () => {
   it('combines concurrent edits in one draft, and sends its save once', async () => {
-    const { editor, planId, planPath, fetchPlan } = await createPlanGroup(server);
+    const { editor, planId, fetchPlan } = await createPlanGroup(server);
     const tabs = await Promise.all(createTabStores(2).map((storage) => openPlanDevice(server, editor, { storage })));
     await Promise.all(tabs.map((tab, index) => tab.editCheckpoint(planId, index, { notes: `tab ${index}` })));
     await expect.poll(() => listNotes(tabs[0].getRecord(planId).edits.draft)).toEqual(['tab 0', 'tab 1', '']);
 
     await Promise.all(tabs.map((tab) => tab.plans.saveDraft(planId)));
     await Promise.all(tabs.map((tab) => tab.waitForStatus(planId, 'up-to-date')));
-    expect(tabs.flatMap((tab) => tab.requestLog).filter((route) => route === `PATCH ${planPath}`)).toHaveLength(1);
+    expect(tabs.flatMap((tab) => tab.requestLog).filter((route) => route === 'plan:save')).toHaveLength(1);
     expect(listNotes(await fetchPlan())).toEqual(['tab 0', 'tab 1', '']);
   });
 });

@@ -12,7 +12,7 @@ import { createMemoryServices } from './memory-services';
 export class PlanDevice {
   account: Account;
   plans: PlanModule;
-  /** Each request sent, as `GET /plans`. */
+  /** Each request sent, as `GET /plans` or a socket event's name. */
   readonly requestLog: string[] = [];
   private responseInterceptors = [];
 
@@ -40,6 +40,15 @@ export class PlanDevice {
       if (index >= 0) await this.responseInterceptors.splice(index, 1)[0].handleResponse();
       return result;
     });
+    const { connection } = this.account;
+    const requestAcknowledgement = connection.requestAcknowledgement.bind(connection);
+    connection.requestAcknowledgement = async (name, payload) => {
+      this.requestLog.push(name);
+      const acknowledgement = await requestAcknowledgement(name, payload);
+      // A fault in the response to PATCH also applies to `plan:save`, which the device tries first.
+      const hasFault = this.responseInterceptors.some(({ route }) => route === `PATCH /plans/${payload.planId}`);
+      return hasFault ? undefined : acknowledgement;
+    };
     await this.account.open([planModule]);
     this.plans = this.account.getModule(planModule);
   }

@@ -2,7 +2,6 @@ import { joinMetadata, type Plan, type PlanVersionSummary } from '@waypact/core'
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { useAccount } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
 import { Icon } from '@/components/icon';
@@ -10,11 +9,13 @@ import { Pill } from '@/components/notice';
 import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
 import { UserAvatar } from '@/components/user-avatar';
-import { describeChange, getAuthorName } from '@/features/plan-sync/change-descriptions';
+import { type ChangeDescription, useChangeDescriber } from '@/features/plan-sync/use-change-describer';
 import { ChangeList } from '@/features/plan-sync/change-list';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
 import { SPACE } from '@/theme/tokens';
 
 const MAX_LISTED_CHANGE_COUNT = 4;
+const CREATION_CHANGES: ChangeDescription[] = [{ kind: 'added', text: 'Created the plan' }];
 
 export function formatSaveTime(timestamp: string): string {
   const date = new Date(timestamp);
@@ -30,16 +31,18 @@ interface VersionCardProps {
 
 export function VersionCard({ plan, summary, onPress }: VersionCardProps): ReactNode {
   const { version, authorId, createdAt } = summary;
-  const authorName = getAuthorName(summary, useAccount().userId);
+  const { getAuthorName, describeChanges } = useChangeDescriber();
+  const { maskUser } = useHiddenContent();
+  const authorName = getAuthorName(summary);
+  const member = plan.members.find(({ userId }) => userId === authorId);
   const formerMember = { userId: authorId ?? plan.id, displayName: authorName, avatarUrl: null };
-  const changes = summary.changes.map((change) => describeChange(change));
-  if (version === 1) changes.push({ kind: 'added', text: 'Created the plan' });
+  const changes = version === 1 ? CREATION_CHANGES : describeChanges(summary.changes);
 
   return (
     <TouchTarget onPress={onPress} style={styles.target}>
       <Card>
         <Row gap={12}>
-          <UserAvatar user={plan.members.find(({ userId }) => userId === authorId) ?? formerMember} />
+          <UserAvatar user={member ? maskUser(member) : formerMember} />
           <Column isFlexible>
             <Row gap={8} canWrap>
               <AppText variant="bodyStrong">{authorName}</AppText>

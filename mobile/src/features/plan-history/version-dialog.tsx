@@ -12,7 +12,7 @@ import { View } from 'react-native';
 
 import { usePlanVersion } from '@/api/plan-versions';
 import { usePlanDraft } from '@/api/plans';
-import { useAccount, useAccountModule } from '@/auth/hooks';
+import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { Dialog } from '@/components/dialog';
 import { Notice } from '@/components/notice';
@@ -20,7 +20,9 @@ import { Column, Row } from '@/components/stack';
 import { ErrorNotice, QueryContent } from '@/components/states';
 import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
-import { getAuthorName } from '@/features/plan-sync/change-descriptions';
+import { HIDDEN_CHECKPOINT_NAME } from '@/features/plan-editor/checkpoint-card';
+import { useChangeDescriber } from '@/features/plan-sync/use-change-describer';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
 import { hasEqualContent } from '@/sync/plans/plan-edits';
 import { planModule } from '@/sync/plans/plan-module';
 import { createThemedStyles } from '@/theme/styles';
@@ -37,7 +39,7 @@ interface VersionDialogProps {
 
 /** Previews a version's checkpoints, and loads them into the draft on Restore. */
 export function VersionDialog({ plan, summary, onClose, onRestored }: VersionDialogProps): ReactNode {
-  const { userId } = useAccount();
+  const { getAuthorName } = useChangeDescriber();
   const { restoreCheckpoints } = useAccountModule(planModule);
   const { content = plan, hasUnsavedChanges } = usePlanDraft(plan.id);
   const query = usePlanVersion(plan.id, summary.version);
@@ -68,9 +70,7 @@ export function VersionDialog({ plan, summary, onClose, onRestored }: VersionDia
           : undefined
       }
     >
-      <AppText variant="secondary">
-        {joinMetadata(getAuthorName(summary, userId), formatSaveTime(summary.createdAt))}
-      </AppText>
+      <AppText variant="secondary">{joinMetadata(getAuthorName(summary), formatSaveTime(summary.createdAt))}</AppText>
       {plan.status === 'ended' && <Notice message="This trip has ended, so its plan can't be changed." />}
       {isIdentical && <Notice message="These are the checkpoints you have now." />}
       {canRestore && hasUnsavedChanges && <Notice tone="warning" message="Restoring replaces your unsaved edits." />}
@@ -81,17 +81,19 @@ export function VersionDialog({ plan, summary, onClose, onRestored }: VersionDia
         />
       )}
       <ErrorNotice error={restoration.error} />
-      <QueryContent query={query}>{(version) => <CheckpointList checkpoints={version.checkpoints} />}</QueryContent>
+      <QueryContent query={query}>{() => checkpoints && <CheckpointList checkpoints={checkpoints} />}</QueryContent>
     </Dialog>
   );
 }
 
 function CheckpointList({ checkpoints }: { checkpoints: Checkpoint[] }): ReactNode {
   const styles = useStyles();
+  const { isHidden } = useHiddenContent();
   if (checkpoints.length === 0) return <AppText color="textSecondary">This version has no checkpoints.</AppText>;
   return (
     <Column role="list" aria-label="Checkpoints in this version" tabIndex={0} gap={12}>
       {checkpoints.map(({ id, name, notes, photoKeys }, index) => {
+        const isMasked = isHidden('checkpoint', id);
         const details = joinMetadata(photoKeys.length > 0 && formatCount(photoKeys.length, 'photo'), notes);
         return (
           <Row key={id} role="listitem" gap={12}>
@@ -101,8 +103,8 @@ function CheckpointList({ checkpoints }: { checkpoints: Checkpoint[] }): ReactNo
               </AppText>
             </View>
             <Column isFlexible>
-              <AppText variant="bodyStrong">{name}</AppText>
-              {details ? (
+              <AppText variant="bodyStrong">{isMasked ? HIDDEN_CHECKPOINT_NAME : name}</AppText>
+              {details && !isMasked ? (
                 <AppText variant="secondary" numberOfLines={3}>
                   {details}
                 </AppText>

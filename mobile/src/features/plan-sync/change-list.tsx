@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { TYPOGRAPHY } from '@/theme/tokens';
 
-import type { ChangeDescription } from './change-descriptions';
+import type { ChangeDescription } from './use-change-describer';
 
 const ICON_BY_KIND: Record<ChangeDescription['kind'], IconName> = {
   retitled: 'type',

@@ -4,7 +4,7 @@ import { type ReactNode, useCallback, useEffect, useRef, useState } from 'react'
 import { AccessibilityInfo } from 'react-native';
 
 import { usePlanSyncStatus, useUnseenChanges } from '@/api/plans';
-import { useAccount, useAccountModule } from '@/auth/hooks';
+import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { IconButton } from '@/components/button';
 import { Dialog } from '@/components/dialog';
@@ -15,7 +15,7 @@ import { planModule } from '@/sync/plans/plan-module';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { describePlanChanges } from './change-descriptions';
+import { useChangeDescriber } from './use-change-describer';
 import { ChangeList } from './change-list';
 
 /** Marks the changes up to `shownVersion` as seen when the user leaves the screen. */
@@ -33,12 +33,12 @@ function useMarkSeenOnBlur(planId: string, shownVersion: number): void {
 /** Says who changed what since the user last looked. It never takes the focus. */
 export function PlanChangeNotice({ planId }: { planId: string }): ReactNode {
   const styles = useStyles();
-  const { userId } = useAccount();
+  const { describeVersions } = useChangeDescriber();
   const { markChangesSeen, setReviewRequested } = useAccountModule(planModule);
   const { versions } = useUnseenChanges(planId);
   const needsReview = usePlanSyncStatus(planId) === 'needs-review';
   const [isListOpen, setIsListOpen] = useState(false);
-  const changes = describePlanChanges([...versions].reverse(), userId);
+  const changes = describeVersions([...versions].reverse());
   const newestText = changes[0]?.text;
   const shownVersion = versions.at(-1)?.version ?? 0;
 

@@ -13,7 +13,7 @@ import { type ReactNode, useState } from 'react';
 
 import { usePlanChanges } from '@/api/plan-versions';
 import { usePlan, usePlanEdits, usePlanSyncStatus } from '@/api/plans';
-import { useAccount, useAccountModule } from '@/auth/hooks';
+import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import type { ButtonProps } from '@/components/button';
 import { Dialog } from '@/components/dialog';
@@ -26,7 +26,7 @@ import { planModule } from '@/sync/plans/plan-module';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
-import { describeChange, describePlanChanges } from './change-descriptions';
+import { useChangeDescriber } from './use-change-describer';
 import { ChangeList } from './change-list';
 import { ConflictChoicesDialog } from './conflict-choices-dialog';
 
@@ -60,7 +60,7 @@ function ReviewDialog({ plan, base, draft }: ReviewDialogProps): ReactNode {
     showToast(hasEqualContent(latest, content) ? 'Reloaded.' : 'Reloaded with your edits. Save to share them.');
   });
   const overwrite = useAsyncAction(async () => {
-    await saveDraft(plan.id, { isOverwrite: true });
+    await saveDraft(plan.id, { overwrittenVersion: plan.version });
     await markChangesSeen(plan.id, plan.version);
   });
 
@@ -106,12 +106,12 @@ function ReviewDialog({ plan, base, draft }: ReviewDialogProps): ReactNode {
 
 function IncomingChanges({ plan, base }: Omit<ReviewDialogProps, 'draft'>): ReactNode {
   const styles = useStyles();
-  const { userId } = useAccount();
+  const { describeChanges, describeVersions } = useChangeDescriber();
   const { data: versions } = usePlanChanges(plan, base.version);
   // Without the server, the device knows what changed but not by whom.
   const changes = versions
-    ? describePlanChanges(versions, userId)
-    : summarizePlanDiff(base, diffPlans(base, plan)).map((change) => describeChange(change));
+    ? describeVersions(versions)
+    : describeChanges(summarizePlanDiff(base, diffPlans(base, plan)));
   return (
     <Column style={styles.changes}>
       {changes.length > 0 ? (

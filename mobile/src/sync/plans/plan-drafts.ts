@@ -13,6 +13,7 @@ import {
   createEdits,
   getDraftBase,
   isDraftStale,
+  type QueuedSave,
   setDraft,
   UNCREATED_VERSION,
   type VersionedContent,
@@ -27,7 +28,7 @@ export interface DraftOperations {
   createPlan(content: PlanContent): Promise<string>;
   updateDraft(planId: string, computeContent: (content: PlanContent) => PlanContent): Promise<void>;
   /** Queues the draft as one version. Does nothing without a draft. */
-  saveDraft(planId: string, options?: { isOverwrite?: boolean }): Promise<void>;
+  saveDraft(planId: string, options?: Pick<QueuedSave, 'overwrittenVersion'>): Promise<void>;
   discardDraft(planId: string): Promise<void>;
   /** Replaces the draft's checkpoints. A stale draft restarts from the current version, which it is meant to undo. */
   restoreCheckpoints(planId: string, checkpoints: Checkpoint[]): Promise<void>;
@@ -64,11 +65,11 @@ export function createDraftOperations(account: Account, store: PlanStore, sender
         return { edits: setDraft(chain, computeContent(chain.draft ?? getDraftBase(chain))) };
       }),
 
-    saveDraft(planId, { isOverwrite = false } = {}) {
+    saveDraft(planId, { overwrittenVersion } = {}) {
       const record = store.getRecord(planId);
       const isOffline = account.connection.store.getState().status === 'offline';
       // The 409 is certain, so the user need not wait for a connection to review the draft.
-      if (isOffline && !isOverwrite && isDraftStale(record.edits, record.replica?.plan)) {
+      if (isOffline && !overwrittenVersion && isDraftStale(record.edits, record.replica?.plan)) {
         return setReviewRequested(planId, true);
       }
       return sender.enqueueSave(planId, ({ replica, edits }, saveId) => {
@@ -76,7 +77,7 @@ export function createDraftOperations(account: Account, store: PlanStore, sender
         // A title that was drafted before a transfer of ownership would make the server refuse every save.
         const canRename = !replica || hasPermission(replica.plan.role, 'renamePlan');
         const content = canRename ? edits.draft : { ...edits.draft, title: getDraftBase(edits).title };
-        const queuedSaves = [...edits.queuedSaves, { saveId, content, isOverwrite }];
+        const queuedSaves = [...edits.queuedSaves, { saveId, content, overwrittenVersion }];
         return { ...edits, queuedSaves, draft: undefined, isReviewRequested: false };
       });
     },

@@ -8,7 +8,8 @@ export type VersionedContent = Pick<Plan, 'version' | 'title' | 'checkpoints'>;
 export interface QueuedSave {
   saveId: string;
   content: PlanContent;
-  isOverwrite?: boolean;
+  /** Set on an overwrite: the newest version that the owner chose to replace. */
+  overwrittenVersion?: number;
 }
 
 /** The user's unsent work on a plan: a chain from `base` through `queuedSaves` to `draft`. */

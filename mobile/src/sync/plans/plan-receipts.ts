@@ -1,9 +1,8 @@
+import { RECEIPT_INTERVAL_MS } from '@waypact/core';
+
 import type { Account } from '../account';
 import { applyReceipts } from './plan-replica';
 import type { PlanStore } from './plan-store';
-
-/** A burst of versions draws one receipt per interval. */
-const RECEIPT_INTERVAL_MS = 200;
 
 /** Sends `plan:received` for each stored version that the server does not know this user to have. */
 export function startSendingReceipts(account: Account, store: PlanStore): void {

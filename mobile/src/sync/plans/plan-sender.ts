@@ -1,4 +1,12 @@
-import { diffPlans, MAX_CHECKPOINT_COUNT, type Plan, type PlanUpdate } from '@waypact/core';
+import {
+  diffPlans,
+  MAX_CHECKPOINT_COUNT,
+  type PatchPlanRequest,
+  type Plan,
+  type PlanContent,
+  type PlanUpdate,
+  type SavePlanRequest,
+} from '@waypact/core';
 import { createStore } from 'zustand/vanilla';
 
 import { hasErrorCode, type RequestError } from '@/api/client';
@@ -24,8 +32,8 @@ export function getPlanQueueName(planId: string): string {
 
 /** Sends queued saves through the outbox. The first save of a plan that awaits creation creates it. */
 export class PlanSender {
-  /** By plan ID: true if the last attempt to send failed and awaits its retry. */
-  readonly failures = createStore<Record<string, boolean>>(() => ({}));
+  /** By plan ID: the last `saveId` whose attempt failed and was left to a retry. */
+  readonly failedSaveIds = createStore<Record<string, string>>(() => ({}));
 
   constructor(
     private readonly account: Account,
@@ -92,7 +100,7 @@ export class PlanSender {
   }
 
   private async sendSave(payload: SavePayload): Promise<void> {
-    const { planId } = payload;
+    const { planId, saveId } = payload;
     const edits = await this.updateIfFirst(payload, (currentEdits) => currentEdits);
     // The save has been confirmed, reverted to a draft, or erased with its plan.
     if (!edits) return;
@@ -100,47 +108,65 @@ export class PlanSender {
     try {
       savedVersion = await this.requestSave(edits, edits.queuedSaves[0]!);
     } catch (error) {
-      this.failures.setState({ [planId]: !(error as Partial<RequestError>).isPermanent });
+      if (!(error as Partial<RequestError>).isPermanent) this.failedSaveIds.setState({ [planId]: saveId });
       throw error;
     }
     await this.updateIfFirst(payload, (currentEdits) => confirmFirstSave(currentEdits, savedVersion));
-    this.failures.setState({ [planId]: false });
     void this.receiver.refreshIfBehind(planId);
   }
 
   /** Returns the version that `saveId` created, which after a lost response may not be the plan's current one. */
-  private async requestSave(
+  private requestSave(
     { planId, base }: PlanEdits,
-    { saveId, content, isOverwrite }: QueuedSave,
+    { saveId, content, overwrittenVersion }: QueuedSave,
   ): Promise<number> {
-    const { api } = this.account;
-    const path = `/plans/${planId}`;
     const identity = { saveId, version: base.version };
-    if (base.version === UNCREATED_VERSION) {
-      try {
-        await this.fetcher.storePlan((await api.post<Plan>('/plans', { id: planId, ...content })).data);
-      } catch (error) {
-        // An earlier attempt created the plan, and another device has deleted or transferred it since.
-        if (!hasErrorCode(error, 'id_conflict')) throw error;
-      }
-      return UNCREATED_VERSION + 1;
+    if (base.version === UNCREATED_VERSION) return this.requestCreation(planId, content);
+    if (overwrittenVersion) return this.requestOverwrite(planId, { ...identity, ...content }, overwrittenVersion);
+    return this.requestPatch(planId, { ...identity, diff: diffPlans(base, content) });
+  }
+
+  private async requestCreation(planId: string, content: PlanContent): Promise<number> {
+    try {
+      await this.fetcher.storePlan((await this.account.api.post<Plan>('/plans', { id: planId, ...content })).data);
+    } catch (error) {
+      // An earlier attempt created the plan, and another device has deleted or transferred it since.
+      if (!hasErrorCode(error, 'id_conflict')) throw error;
     }
-    if (isOverwrite) {
-      const response = await api.put<Plan & { savedVersion: number }>(path, {
-        ...identity,
-        ...content,
-        overwrite: true,
-      });
-      const { savedVersion, ...plan } = response.data;
-      await this.fetcher.storePlan(plan);
-      return savedVersion;
-    }
-    const { data: update } = await api.patch<PlanUpdate>(path, { ...identity, diff: diffPlans(base, content) });
+    return UNCREATED_VERSION + 1;
+  }
+
+  private async requestOverwrite(
+    planId: string,
+    request: SavePlanRequest,
+    overwrittenVersion: number,
+  ): Promise<number> {
+    await this.fetcher.refreshPlan(planId);
+    // The owner has not seen a later version. Without `overwrite` the request gets 409, or 200 if it is a retry.
+    const overwrite = this.getStoredVersion(planId) <= overwrittenVersion;
+    const response = await this.account.api.put<Plan & { savedVersion: number }>(`/plans/${planId}`, {
+      ...request,
+      overwrite,
+    });
+    const { savedVersion, ...plan } = response.data;
+    await this.fetcher.storePlan(plan);
+    return savedVersion;
+  }
+
+  private async requestPatch(planId: string, request: PatchPlanRequest): Promise<number> {
+    const { api, connection } = this.account;
+    const acknowledgement = await connection.requestAcknowledgement('plan:save', { planId, ...request });
+    const version = acknowledgement && 'ok' in acknowledgement && acknowledgement.version;
+    // The same `saveId` makes the fallback idempotent, and its response carries the status of any rejection.
+    const update = version ? { planId, version } : (await api.patch<PlanUpdate>(`/plans/${planId}`, request)).data;
     await this.receiver.receiveUpdate(update);
     // The save stays queued until the replica has it, so that the screen never returns to the previous content.
-    const storedVersion = this.store.getRecord(planId).replica?.plan.version ?? UNCREATED_VERSION;
-    if (storedVersion < update.version) await this.fetcher.refreshPlan(planId);
+    if (this.getStoredVersion(planId) < update.version) await this.fetcher.refreshPlan(planId);
     return update.version;
+  }
+
+  private getStoredVersion(planId: string): number {
+    return this.store.getRecord(planId).replica?.plan.version ?? UNCREATED_VERSION;
   }
 
   private async handleRejection(payload: SavePayload, error: RequestError): Promise<string | undefined> {

@@ -22,7 +22,7 @@ export function createStatusOperations(
   store: PlanStore,
   { outcomes }: PlanFetcher,
   { announcedCounters }: PlanReceiver,
-  { failures }: PlanSender,
+  { failedSaveIds }: PlanSender,
 ): StatusOperations {
   return {
     getSyncStatus(planId) {
@@ -32,13 +32,14 @@ export function createStatusOperations(
       const isDraftShown = plan && isPlanEditable(plan) && edits?.draft;
       if (isDraftShown && isDraftStale(edits, plan)) return 'needs-review';
       if (connection.store.getState().status !== 'online' || outcomes.getState()[planId] === 'failed') return 'waiting';
-      if (edits?.queuedSaves.length) return failures.getState()[planId] ? 'waiting' : 'saving';
+      const nextSaveId = edits?.queuedSaves[0]?.saveId;
+      if (nextSaveId) return failedSaveIds.getState()[planId] === nextSaveId ? 'waiting' : 'saving';
       if (!plan || plan.version < (announcedCounters.getState()[planId]?.version ?? 0)) return 'updating';
       return isDraftShown ? 'unsaved' : 'up-to-date';
     },
     isPlanRemoved: (planId) => outcomes.getState()[planId] === 'removed',
     subscribeToStatus(listener) {
-      const sources = [connection.store, store.state, outcomes, announcedCounters, failures];
+      const sources = [connection.store, store.state, outcomes, announcedCounters, failedSaveIds];
       const unsubscribeFunctions = sources.map((source) => source.subscribe(listener));
       return () => unsubscribeFunctions.forEach((unsubscribe) => unsubscribe());
     },

@@ -60,8 +60,11 @@ function buildVisiblePlan({ replica, edits }: PlanRecord, profile: Profile): Pla
 export class PlanStore {
   readonly state = createStore<PlanStoreState>(() => ({ records: {}, plans: {}, isListLoaded: false }));
   private isLoadQueued = false;
+  private isClosed = false;
 
-  constructor(private readonly account: Account) {}
+  constructor(private readonly account: Account) {
+    account.addCloseHandler(() => (this.isClosed = true));
+  }
 
   async open(): Promise<void> {
     for (const prefix of [REPLICA_KEY_PREFIX, EDITS_KEY_PREFIX]) {
@@ -136,6 +139,8 @@ export class PlanStore {
 
   /** Unchanged plans, checkpoints and members keep their identity, so that their rows do not render again. */
   private publishRecords(newRecords: Record<string, PlanRecord>): void {
+    // A closed account's storage discards writes, so `newRecords` may not be stored.
+    if (this.isClosed) return;
     const previousState = this.state.getState();
     const records = replaceEqualDeep(previousState.records, newRecords);
     const plans: Record<string, Plan> = {};

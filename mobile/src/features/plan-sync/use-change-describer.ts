@@ -1,0 +1,65 @@
+import type { PlanChange, PlanVersionSummary } from '@waypact/core';
+
+import { useAccount } from '@/auth/hooks';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
+
+export interface ChangeDescription {
+  kind: PlanChange['kind'];
+  text: string;
+}
+
+interface ChangeDescriber {
+  getAuthorName(summary: PlanVersionSummary): string;
+  /** `Ana moved Lake hut to stop 2`, or `Moved Lake hut to stop 2` without an `authorName`. */
+  describeChanges(changes: PlanChange[], authorName?: string): ChangeDescription[];
+  describeVersions(versions: PlanVersionSummary[]): ChangeDescription[];
+}
+
+/** `notes`, `notes and photos`, `location, notes and photos`. */
+function joinWords(words: string[]): string {
+  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+}
+
+/** Returns a predicate, such as `moved Lake hut to stop 2`. */
+function describeAction(change: PlanChange): string {
+  switch (change.kind) {
+    case 'retitled':
+      return `renamed the plan to ${change.title}`;
+    case 'added':
+      return `added ${change.name} as stop ${change.index + 1}`;
+    case 'moved':
+      return `moved ${change.name} to stop ${change.index + 1}`;
+    case 'removed':
+      return `removed ${change.name}`;
+    case 'edited': {
+      const otherFields = joinWords(change.fields.filter((field) => field !== 'name'));
+      if (!change.fields.includes('name')) return `changed the ${otherFields} of ${change.name}`;
+      return `renamed ${change.previousName} to ${change.name}${otherFields && ` and changed its ${otherFields}`}`;
+    }
+  }
+}
+
+/** Puts changes into words, without the names of the profiles and checkpoints that the user has hidden. */
+export function useChangeDescriber(): ChangeDescriber {
+  const { userId } = useAccount();
+  const { isHidden } = useHiddenContent();
+
+  function getAuthorName({ authorId, authorName }: PlanVersionSummary): string {
+    if (authorId === userId) return 'You';
+    return authorId && authorName && !isHidden('profile', authorId) ? authorName : 'Someone';
+  }
+  function describeChanges(changes: PlanChange[], authorName?: string): ChangeDescription[] {
+    return changes.map((change) => {
+      const isSubjectHidden = change.kind !== 'retitled' && isHidden('checkpoint', change.checkpointId);
+      const action = isSubjectHidden ? `${change.kind} a hidden checkpoint` : describeAction(change);
+      const text = authorName ? `${authorName} ${action}` : action.charAt(0).toUpperCase() + action.slice(1);
+      return { kind: change.kind, text };
+    });
+  }
+  return {
+    getAuthorName,
+    describeChanges,
+    describeVersions: (versions) =>
+      versions.flatMap((summary) => describeChanges(summary.changes, getAuthorName(summary))),
+  };
+}
