@@ -1,0 +1,179 @@
+import { decodeTrackChunks, encodeTrackChunks, MAX_TRACK_POINT_COUNT, parseGpx } from '@waypact/core';
+import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
+import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
+import { createTestSegment, createTestTrip, createTripSummary } from '@waypact/dev/testing/test-trips';
+import { createTestUser, type TestUser } from '@waypact/dev/testing/test-users';
+import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+
+import { tripVideos } from '../src/db/schema/trips';
+import { iterateTripFiles } from '../src/services/trip-export';
+import { deleteUnfinishedUploads } from '../src/services/trip-tracks';
+import { deleteExpiredVideos } from '../src/services/trip-videos';
+
+const DAY_MS = 86_400_000;
+const SEGMENTS = [createTestSegment({ pointCount: 3000 }), createTestSegment({ pointCount: 2100 })];
+const CHUNKS = [...encodeTrackChunks(SEGMENTS)];
+
+let server: TestServer;
+let user: TestUser;
+
+beforeAll(async () => {
+  server = await startTestServer();
+});
+beforeEach(async () => {
+  server.clock.offsetMs = 0;
+  user = await createTestUser(server);
+});
+afterAll(() => server.close());
+
+async function getOutcome(method: string, path: string, body?: unknown, client = user) {
+  const response = await client.sendRequest(method, path, body);
+  return response.body.error?.code ?? response.status;
+}
+
+describe('upload', () => {
+  test('resumes with the missing chunks, and publishes the trip after the last one', async () => {
+    const socket = await connectTestSocket(user);
+    const summary = createTripSummary(SEGMENTS);
+    const path = `/trips/${summary.id}`;
+    expect(await user.sendRequest('POST', '/trips', summary)).toMatchObject({
+      status: 201,
+      body: { missingChunkIndexes: [0, 1, 2] },
+    });
+    await user.requestBody('PUT', `${path}/chunks/1`, CHUNKS[1]);
+    expect(await user.sendRequest('POST', '/trips', summary)).toMatchObject({
+      status: 200,
+      body: { missingChunkIndexes: [0, 2] },
+    });
+    expect(await getOutcome('GET', path)).toBe('trip_incomplete');
+    expect((await user.requestBody('GET', '/trips')).items).toEqual([]);
+
+    await Promise.all(
+      [0, 2, 2, 1, 0].map((index) => user.requestBody('PUT', `${path}/chunks/${index}`, CHUNKS[index])),
+    );
+    await socket.waitForEvent('trips:updated');
+    socket.socket.close();
+    const trip = { ...summary, ownerId: user.id, state: 'saved' };
+    expect((await user.requestBody('GET', '/trips/changes')).items).toEqual([{ tripId: trip.id, revision: 1, trip }]);
+    const chunks = await Promise.all([0, 1, 2].map((index) => user.requestBody('GET', `${path}/chunks/${index}`)));
+    expect(decodeTrackChunks(chunks)).toEqual(SEGMENTS);
+  });
+
+  test('refuses invalid summaries and chunks', async () => {
+    const summary = createTripSummary(SEGMENTS);
+    const invalidFields = [
+      { name: ' ' },
+      { name: 'x'.repeat(61) },
+      { pointCount: MAX_TRACK_POINT_COUNT + 1 },
+      { startedAt: '0000-01-01T00:00:00Z' },
+    ];
+    for (const fields of invalidFields)
+      expect(await getOutcome('POST', '/trips', { ...summary, ...fields })).toBe('invalid_input');
+    await user.requestBody('POST', '/trips', summary);
+    expect(await getOutcome('POST', '/trips', { ...summary, pointCount: 1 })).toBe('id_conflict');
+    const invalidChunk = { points: CHUNKS[2].points.with(0, [0, 100, 0, null, null, null]) };
+    for (const [index, chunk] of [
+      [0, CHUNKS[2]],
+      [3, CHUNKS[2]],
+      [2, invalidChunk],
+    ]) {
+      expect(await getOutcome('PUT', `/trips/${summary.id}/chunks/${index}`, chunk)).toBe('invalid_input');
+    }
+  });
+
+  test('undoes neither a rename nor a deletion when it is repeated', async () => {
+    const trip = await createTestTrip(user, { segments: SEGMENTS });
+    const path = `/trips/${trip.id}`;
+    await user.requestBody('PATCH', path, { name: 'Renamed' });
+    expect(await user.requestBody('POST', '/trips', trip)).toEqual({ missingChunkIndexes: [] });
+    expect(await user.requestBody('GET', path)).toMatchObject({ name: 'Renamed' });
+
+    expect([await getOutcome('DELETE', path), await getOutcome('DELETE', path)]).toEqual([204, 204]);
+    expect(await getOutcome('POST', '/trips', trip)).toBe('trip_deleted');
+    expect(await getOutcome('PUT', `${path}/chunks/0`, CHUNKS[0])).toBe('not_found');
+    expect(await getOutcome('GET', `${path}/chunks/0`)).toBe('not_found');
+    const { items } = await user.requestBody('GET', '/trips/changes?afterRevision=2');
+    expect(items).toEqual([{ tripId: trip.id, revision: 3, trip: null }]);
+  });
+
+  test('starts again after an unfinished one has expired', async () => {
+    const [summary, completeTrip] = [createTripSummary(SEGMENTS), await createTestTrip(user)];
+    await user.requestBody('POST', '/trips', summary);
+    server.clock.advanceTime(31 * DAY_MS);
+    await deleteUnfinishedUploads(server.context);
+    server.clock.offsetMs = 0;
+    expect(await getOutcome('POST', '/trips', summary)).toBe(201);
+    expect(await getOutcome('GET', `/trips/${completeTrip.id}`)).toBe(200);
+  });
+});
+
+test('lists and exports more than one page of trips with the same time and name', async () => {
+  const segments = [createTestSegment({ pointCount: 2 })];
+  for (let index = 0; index < 101; index++) await createTestTrip(user, { name: index % 2 ? 'Loop' : 'loop', segments });
+  const firstPage = await user.requestBody('GET', '/trips');
+  const secondPage = await user.requestBody('GET', `/trips?cursor=${firstPage.nextCursor}`);
+  expect(new Set([...firstPage.items, ...secondPage.items].map(({ id }) => id)).size).toBe(101);
+  expect(secondPage.nextCursor).toBeNull();
+  expect(await getOutcome('GET', '/trips?cursor=x')).toBe('invalid_input');
+
+  const fileNames = new Set();
+  for await (const { fileName, gpx } of iterateTripFiles(server.context, user.id)) {
+    fileNames.add(fileName.toLowerCase());
+    expect(parseGpx(Buffer.from(gpx)).segments).toEqual(segments);
+  }
+  expect(fileNames.size).toBe(101);
+});
+
+test('renders a 15-second H.264 video once, and serves ranges of it', { timeout: 240_000 }, async () => {
+  const path = `/trips/${(await createTestTrip(user)).id}/video`;
+  expect(await user.requestBody('PUT', path, {})).toEqual({ status: 'queued', progress: 0 });
+  expect(await getOutcome('GET', `${path}.mp4`)).toBe('video_not_ready');
+  const getStatus = async () => (await user.requestBody('GET', path)).status;
+  await expect.poll(getStatus, { timeout: 200_000, interval: 500 }).toMatch(/ready|failed/);
+  expect(await user.requestBody('PUT', path, {})).toEqual({ status: 'ready', progress: 1 });
+
+  const mp4 = await user.requestBody<Buffer>('GET', `${path}.mp4`);
+  const headerOffset = mp4.lastIndexOf('mvhd');
+  const [timescale, duration] = [16, 20].map((offset) => mp4.readUInt32BE(headerOffset + offset));
+  expect(duration / timescale).toBeCloseTo(15, 1);
+  expect(mp4.includes('avc1')).toBe(true);
+
+  const fetchRange = (range) =>
+    fetch(`${server.origin}/api${path}.mp4`, { headers: { authorization: `Bearer ${user.token}`, range } });
+  const response = await fetchRange('bytes=4-7');
+  expect([response.status, response.headers.get('content-range'), await response.text()]).toEqual([
+    206,
+    `bytes 4-7/${mp4.length}`,
+    'ftyp',
+  ]);
+  expect((await fetchRange(`bytes=${mp4.length}-`)).status).toBe(416);
+
+  // The state that a server process leaves when it dies during a render.
+  await server.context.db.update(tripVideos).set({ status: 'rendering' });
+  server.clock.advanceTime(2 * DAY_MS);
+  expect(await getStatus()).toBe('failed');
+  await deleteExpiredVideos(server.context);
+  expect(await getOutcome('GET', path)).toBe('not_found');
+});
+
+test('returns 404 on every route for another user', async () => {
+  const otherUser = await createTestUser(server);
+  const trip = await createTestTrip(user, { segments: SEGMENTS });
+  await user.requestBody('PUT', `/trips/${trip.id}/video`, {});
+  const requests = [
+    ['GET', ''],
+    ['PATCH', '', { name: 'Mine' }],
+    ['DELETE', ''],
+    ['GET', '/chunks/0'],
+    ['PUT', '/chunks/0', CHUNKS[0]],
+    ['PUT', '/video', {}],
+    ['GET', '/video'],
+    ['GET', '/video.mp4'],
+  ];
+  for (const [method, suffix, body] of requests) {
+    expect(await getOutcome(method, `/trips/${trip.id}${suffix}`, body, otherUser)).toBe('not_found');
+  }
+  for (const path of ['/trips', '/trips/changes']) expect((await otherUser.requestBody('GET', path)).items).toEqual([]);
+  expect(await otherUser.requestBody('POST', '/trips', trip)).toEqual({ missingChunkIndexes: [0, 1, 2] });
+  expect(await user.requestBody('GET', `/trips/${trip.id}`)).toEqual(trip);
+});
