@@ -39,7 +39,7 @@ export function AvatarGroup({ users, maxCount = 4, size = 28 }: AvatarGroupProps
   );
 }
 
-const OVERLAP = 6;
+const OVERLAP = 5;
 
 const useStyles = createThemedStyles((colors) => ({
   group: { paddingLeft: OVERLAP },

@@ -1,15 +1,14 @@
 import { formatPublicId } from '@waypact/core';
-import { setStringAsync } from 'expo-clipboard';
 import { router, useFocusEffect } from 'expo-router';
 import { type ReactNode, useCallback, useState } from 'react';
 
 import { useProfile } from '@/api/profile';
 import { Button } from '@/components/button';
+import { copyPublicId } from '@/components/copy-public-id';
 import { FadeIn } from '@/components/fade-in';
 import { OfflineNotice } from '@/components/offline-notice';
 import { Page } from '@/components/page';
 import { EmptyState, QueryContent } from '@/components/states';
-import { showToast } from '@/components/toast';
 import { useServices } from '@/platform/services';
 
 import { InvitationCard } from './invitation-card';
@@ -19,7 +18,7 @@ import { useInbox } from './use-inbox';
 
 export function InboxScreen(): ReactNode {
   const { query, invitations } = useInbox();
-  const publicId = formatPublicId(useProfile().publicId);
+  const { publicId } = useProfile();
   return (
     <Page
       title="Invites"
@@ -33,12 +32,12 @@ export function InboxScreen(): ReactNode {
             <EmptyState
               icon="mail"
               title="No invitations"
-              message={`Friends can invite you with your ID, ${publicId}, or show you their plan's QR code.`}
+              message="Give friends your ID, or scan their plan's QR code."
               action={{
-                label: 'Copy my ID',
+                label: `Copy ID ${formatPublicId(publicId)}`,
                 icon: 'copy',
                 variant: 'outlined',
-                onPress: async () => showToast((await setStringAsync(publicId)) ? 'ID copied' : "Couldn't copy the ID"),
+                onPress: () => copyPublicId(publicId),
               }}
             />
           ) : (

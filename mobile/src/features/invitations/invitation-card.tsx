@@ -14,8 +14,7 @@ import { Column, Row } from '@/components/stack';
 import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
 import { UserAvatar } from '@/components/user-avatar';
-import { ReportDialog } from '@/features/reports/report-dialog';
-import { useHiddenContent } from '@/features/reports/use-hidden-content';
+import { useReportActions } from '@/features/reports/use-report-actions';
 
 import { BlockDialog } from './block-dialog';
 import { useExpiryLabel } from './invitation-expiry';
@@ -37,9 +36,8 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
   const { id, planId, fromId, ownerName, title, role } = invitation;
   const account = useAccount();
   const expiryLabel = useExpiryLabel(invitation);
-  const { isReported, hideContent } = useHiddenContent();
-  const [openDialog, setOpenDialog] = useState<'block' | 'report'>();
-  const closeDialog = (): void => setOpenDialog(undefined);
+  const reportActions = useReportActions('plan', planId);
+  const [isBlocking, setIsBlocking] = useState(false);
   const acceptance = useAsyncAction(() =>
     acceptInvitation(account, id).then(() => router.push(`/plans/${planId}`), showAnswerError),
   );
@@ -56,10 +54,8 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         <ActionMenu
           title={title}
           actions={[
-            isReported('plan', planId)
-              ? { label: 'Hide', icon: 'eye-off', onPress: () => void hideContent('plan', planId) }
-              : { label: 'Report', icon: 'flag', onPress: () => setOpenDialog('report') },
-            { label: 'Block sender', icon: 'slash', isDestructive: true, onPress: () => setOpenDialog('block') },
+            reportActions.menuAction,
+            { label: 'Block sender', icon: 'slash', isDestructive: true, onPress: () => setIsBlocking(true) },
           ]}
         />
       </Row>
@@ -83,10 +79,8 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
           style={styles.answer}
         />
       </Row>
-      {openDialog === 'block' && <BlockDialog userId={fromId} displayName={ownerName} onClose={closeDialog} />}
-      {openDialog === 'report' && (
-        <ReportDialog target={{ targetType: 'plan', targetId: planId }} onClose={closeDialog} />
-      )}
+      {isBlocking && <BlockDialog userId={fromId} displayName={ownerName} onClose={() => setIsBlocking(false)} />}
+      {reportActions.dialog}
     </Card>
   );
 }

@@ -15,8 +15,7 @@ import { ErrorNotice } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
 import { BlockDialog } from '@/features/invitations/block-dialog';
 import { ROLE_CHOICES } from '@/features/invitations/role-choices';
-import { ReportDialog } from '@/features/reports/report-dialog';
-import { useHiddenContent } from '@/features/reports/use-hidden-content';
+import { useReportActions } from '@/features/reports/use-report-actions';
 
 const MEMBER_ERROR_MESSAGES: ErrorMessages = {
   user_not_found: 'This person is no longer in the plan.',
@@ -37,8 +36,9 @@ export function MemberActions({ plan, member, hasOpenQrCodes, onAccessChanged }:
   const { userId, displayName } = member;
   const account = useAccount();
   const isBlocked = useProfile().blockedIds.includes(userId);
-  const [openDialog, setOpenDialog] = useState<'transfer' | 'remove' | 'block' | 'report'>();
+  const [openDialog, setOpenDialog] = useState<'transfer' | 'remove' | 'block'>();
   const closeDialog = (): void => setOpenDialog(undefined);
+  const reportActions = useReportActions('profile', userId);
   const unblocking = useAsyncAction(() => unblockUser(account, userId));
   const roleChange = useAsyncAction(async (role: GrantableRole) => {
     if (role === member.role) return;
@@ -62,7 +62,7 @@ export function MemberActions({ plan, member, hasOpenQrCodes, onAccessChanged }:
         {hasPermission(plan.role, 'transferOwnership') && (
           <ListRow label="Make owner" icon="key" trailing={null} onPress={() => setOpenDialog('transfer')} />
         )}
-        <ReportRow userId={userId} onReport={() => setOpenDialog('report')} />
+        <ListRow {...reportActions.menuAction} trailing={null} />
         <ListRow
           label={isBlocked ? 'Unblock' : 'Block'}
           icon="slash"
@@ -113,23 +113,7 @@ export function MemberActions({ plan, member, hasOpenQrCodes, onAccessChanged }:
         </ConfirmDialog>
       )}
       {openDialog === 'block' && <BlockDialog userId={userId} displayName={displayName} onClose={closeDialog} />}
-      {openDialog === 'report' && (
-        <ReportDialog target={{ targetType: 'profile', targetId: userId }} onClose={closeDialog} />
-      )}
+      {reportActions.dialog}
     </Column>
   );
-}
-
-/** Offers Report; for a reported profile, Hide; for a hidden one, Show. */
-function ReportRow({ userId, onReport }: { userId: string; onReport(): void }): ReactNode {
-  const { isReported, isHidden, hideContent, unhideContent } = useHiddenContent();
-  if (isHidden('profile', userId)) {
-    return <ListRow label="Show profile" icon="eye" trailing={null} onPress={() => unhideContent('profile', userId)} />;
-  }
-  if (isReported('profile', userId)) {
-    return (
-      <ListRow label="Hide profile" icon="eye-off" trailing={null} onPress={() => hideContent('profile', userId)} />
-    );
-  }
-  return <ListRow label="Report" icon="flag" trailing={null} onPress={onReport} />;
 }

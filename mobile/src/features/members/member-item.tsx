@@ -23,38 +23,34 @@ export function MemberItem({ isExpanded, onToggle, ...actionsProps }: MemberItem
   const { plan, member } = actionsProps;
   const profile = useProfile();
   const isSelf = member.userId === profile.id;
+  const isBlocked = profile.blockedIds.includes(member.userId);
   const isOutdated = !isSelf && member.deliveredVersion < plan.version;
 
   const summary = (
     <>
-      <UserAvatar user={member} />
-      <Column gap={4} isFlexible>
+      <Row gap={12}>
+        <UserAvatar user={member} size={AVATAR_SIZE} />
         {/* The pill moves to a line of its own where the name needs the width. */}
-        <Row gap={4} canWrap>
+        <Row gap={4} canWrap isFlexible>
           <Column style={styles.identity}>
             <AppText variant="bodyStrong">{member.displayName}</AppText>
             <AppText variant="secondary">
-              {isSelf
-                ? 'You'
-                : joinMetadata(
-                    formatPublicId(member.publicId),
-                    profile.blockedIds.includes(member.userId) && 'Blocked',
-                  )}
+              {isSelf ? 'You' : joinMetadata(formatPublicId(member.publicId), isBlocked && 'Blocked')}
             </AppText>
           </Column>
           <RolePill role={member.role} />
         </Row>
-        {isOutdated && (
-          <AppText variant="caption" color="warning">
-            {"Hasn't received the latest version"}
-          </AppText>
-        )}
-      </Column>
-      <View style={styles.chevron}>
-        {!isSelf && (
-          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={CHEVRON_SIZE} color="textSecondary" />
-        )}
-      </View>
+        <View style={styles.chevron}>
+          {!isSelf && (
+            <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={CHEVRON_SIZE} color="textSecondary" />
+          )}
+        </View>
+      </Row>
+      {isOutdated && (
+        <AppText variant="caption" color="warning" style={styles.receipt}>
+          {"Hasn't received the latest version"}
+        </AppText>
+      )}
     </>
   );
 
@@ -77,16 +73,12 @@ export function MemberItem({ isExpanded, onToggle, ...actionsProps }: MemberItem
 }
 
 const ROW_HEIGHT = 64;
+const AVATAR_SIZE = 40;
 const CHEVRON_SIZE = 18;
 
 const styles = StyleSheet.create({
-  summary: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACE[12],
-    minHeight: ROW_HEIGHT,
-    paddingVertical: SPACE[8],
-  },
+  summary: { justifyContent: 'center', minHeight: ROW_HEIGHT, paddingVertical: SPACE[8] },
+  receipt: { marginTop: SPACE[4], marginLeft: AVATAR_SIZE + SPACE[12] },
   identity: { flexGrow: 1, maxWidth: '100%' },
   chevron: { width: CHEVRON_SIZE, marginLeft: -SPACE[4] },
 });

@@ -1,4 +1,4 @@
-import { formatCount, hasPermission, type Plan } from '@waypact/core';
+import { formatCount, hasPermission, isPlanEditable, joinMetadata, type Plan } from '@waypact/core';
 import { type ReactNode, useState } from 'react';
 
 import { useSentInvitations } from '@/api/invitations';
@@ -27,6 +27,13 @@ export function PeopleSection({ plan }: { plan: Plan }): ReactNode {
   const query = useSentInvitations(plan.id, canInvite);
   const invitations = useUnexpiredInvitations(canInvite ? query.data : undefined);
   const qrInvitations = invitations.filter(({ token }) => token);
+  const idInvitations = invitations.filter(({ invitee }) => invitee);
+  const editorCount = members.filter(({ role }) => isPlanEditable({ role, status: plan.status })).length;
+  const accessDetails = joinMetadata(
+    members.length > 1 && `${editorCount || 'No one'} can change it`,
+    idInvitations.length > 0 && `${idInvitations.length} invited`,
+    qrInvitations.length > 0 && formatCount(qrInvitations.length, 'open QR code'),
+  );
   const [expandedUserId, setExpandedUserId] = useState<string>();
   const [hasRevocationNotice, setHasRevocationNotice] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -39,6 +46,12 @@ export function PeopleSection({ plan }: { plan: Plan }): ReactNode {
 
   return (
     <Column gap={16}>
+      <Column>
+        <AppText variant="bodyStrong">
+          {members.length > 1 ? `${members.length} people` : 'Only you'} can see this plan
+        </AppText>
+        {accessDetails ? <AppText variant="secondary">{accessDetails}</AppText> : null}
+      </Column>
       {isCreationQueued(plan) && (
         <Notice icon="upload-cloud" message="You can invite friends as soon as this plan has been saved online." />
       )}
@@ -60,7 +73,7 @@ export function PeopleSection({ plan }: { plan: Plan }): ReactNode {
         />
       )}
 
-      <ListGroup title={formatCount(members.length, 'person', 'people')}>
+      <ListGroup title="Members">
         {members.map((member) => (
           <MemberItem
             key={member.userId}
@@ -74,7 +87,7 @@ export function PeopleSection({ plan }: { plan: Plan }): ReactNode {
         ))}
       </ListGroup>
 
-      <PendingInvitations invitations={invitations.filter(({ invitee }) => invitee)} />
+      <PendingInvitations invitations={idInvitations} />
       {canInvite && query.isLoading && <Skeleton rowCount={1} rowHeight={64} />}
       {canInvite && !query.data && (
         <ErrorNotice

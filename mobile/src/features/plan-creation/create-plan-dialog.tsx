@@ -1,10 +1,11 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { type Checkpoint, formatCount, MAX_NAME_LENGTH, planContentSchema } from '@waypact/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { useAccountModule } from '@/auth/hooks';
 import { Dialog } from '@/components/dialog';
+import { DiscardDialog } from '@/components/discard-dialog';
 import { ControlledField } from '@/components/form-field';
 import { ErrorNotice } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
@@ -29,6 +30,7 @@ export function CreatePlanDialog({
 }: CreatePlanDialogProps): ReactNode {
   const plans = useAccountModule(planModule);
   const form = useForm({ resolver: zodResolver(formSchema), defaultValues: { title: initialTitle } });
+  const [isDiscarding, setIsDiscarding] = useState(false);
   const creation = useAsyncAction(async (title: string) => {
     const planId = await plans.createPlan({ title, checkpoints });
     onClose();
@@ -39,7 +41,7 @@ export function CreatePlanDialog({
   return (
     <Dialog
       title="New plan"
-      onClose={onClose}
+      onClose={() => (form.getValues('title') === initialTitle ? onClose() : setIsDiscarding(true))}
       actions={[
         { label: 'Cancel', variant: 'outlined', onPress: onClose },
         { label: 'Create', isBusy: creation.isPending, onPress: submitForm },
@@ -61,6 +63,13 @@ export function CreatePlanDialog({
         onSubmitEditing={() => submitForm()}
       />
       <ErrorNotice error={creation.error} />
+      {isDiscarding && (
+        <DiscardDialog
+          message="The plan hasn't been created yet."
+          onDiscard={onClose}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
     </Dialog>
   );
 }

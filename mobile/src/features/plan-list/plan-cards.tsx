@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePlanEdits, usePlanSyncStatus, useUnseenChanges } from '@/api/plans';
+import { useAccount } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { AvatarGroup } from '@/components/avatar-group';
 import { Button } from '@/components/button';
@@ -15,15 +16,15 @@ import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
 import { useCurrentTime } from '@/components/use-current-time';
 import { useVisibleMembers } from '@/features/members/use-visible-members';
+import { describePlanChanges } from '@/features/plan-sync/change-descriptions';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
-/** What needs the user's attention: their own unsent work, and others' changes that they have not seen. */
-function PlanMarks({ plan }: { plan: Plan }): ReactNode {
-  const syncStatus = usePlanSyncStatus(plan.id);
-  const edits = usePlanEdits(plan.id);
-  const { hasUnseenChanges } = useUnseenChanges(plan.id);
+/** The user's own work that the server does not have yet. */
+function UnsentWorkMarks({ planId }: { planId: string }): ReactNode {
+  const syncStatus = usePlanSyncStatus(planId);
+  const edits = usePlanEdits(planId);
   const isWaiting = syncStatus === 'waiting' && Boolean(edits?.queuedSaves.length);
-  if (!edits?.draft && !isWaiting && !hasUnseenChanges) return null;
+  if (!edits?.draft && !isWaiting) return null;
   return (
     <Row gap={8} canWrap>
       {syncStatus === 'needs-review' ? (
@@ -32,17 +33,35 @@ function PlanMarks({ plan }: { plan: Plan }): ReactNode {
         edits?.draft && <Pill label="Unsaved changes" icon="edit-3" tone="warning" />
       )}
       {isWaiting && <Pill label="Waiting for connection" icon="cloud-off" />}
-      {hasUnseenChanges && <Pill label="Updated" icon="refresh-cw" tone="primary" />}
     </Row>
   );
 }
 
-function PlanDetails({ plan, titleVariant }: { plan: Plan; titleVariant: 'header' | 'bodyStrong' }): ReactNode {
+/** Summarizes the changes that the user has not seen, newest first. */
+function UpdatedMark({ planId }: { planId: string }): ReactNode {
+  const { userId } = useAccount();
+  const { hasUnseenChanges, versions } = useUnseenChanges(planId);
+  if (!hasUnseenChanges) return null;
+  const changes = describePlanChanges([...versions].reverse(), userId);
+  return (
+    <Row gap={8}>
+      <Pill label="Updated" icon="refresh-cw" tone="primary" />
+      <Column isFlexible>
+        <AppText variant="secondary">
+          {joinMetadata(changes[0]?.text, changes.length > 1 && formatCount(changes.length - 1, 'more change'))}
+        </AppText>
+      </Column>
+    </Row>
+  );
+}
+
+function PlanDetails({ plan }: { plan: Plan }): ReactNode {
   const members = useVisibleMembers(plan);
+  const isActive = plan.status === 'active';
   return (
     <Column gap={8}>
       <Column>
-        <AppText variant={titleVariant}>{plan.title}</AppText>
+        <AppText variant={isActive ? 'header' : 'bodyStrong'}>{plan.title}</AppText>
         <AppText variant="secondary">
           {joinMetadata(
             formatCount(plan.checkpoints.length, 'checkpoint'),
@@ -52,7 +71,7 @@ function PlanDetails({ plan, titleVariant }: { plan: Plan; titleVariant: 'header
       </Column>
       <Row gap={4} canWrap style={styles.membership}>
         <RolePill role={plan.role} />
-        <AvatarGroup users={members} {...(titleVariant === 'header' ? { maxCount: 5 } : { maxCount: 3, size: 24 })} />
+        <AvatarGroup users={members} maxCount={isActive ? 5 : 3} />
       </Row>
     </Column>
   );
@@ -65,10 +84,11 @@ export function PlanCard({ plan }: { plan: Plan }): ReactNode {
         <Row gap={12}>
           <RouteBanner lines={[plan.checkpoints]} hasPointMarkers style={styles.thumbnail} />
           <Column isFlexible>
-            <PlanDetails plan={plan} titleVariant="bodyStrong" />
+            <PlanDetails plan={plan} />
           </Column>
         </Row>
-        <PlanMarks plan={plan} />
+        <UnsentWorkMarks planId={plan.id} />
+        <UpdatedMark planId={plan.id} />
       </Card>
     </TouchTarget>
   );
@@ -88,8 +108,9 @@ export function ActivePlanCard({ plan }: { plan: Plan }): ReactNode {
               plan.startedAt && `Started ${formatAge(currentTime - Date.parse(plan.startedAt))}`,
             )}
           </AppText>
-          <PlanDetails plan={plan} titleVariant="header" />
-          <PlanMarks plan={plan} />
+          <PlanDetails plan={plan} />
+          <UnsentWorkMarks planId={plan.id} />
+          <UpdatedMark planId={plan.id} />
         </Column>
       </TouchTarget>
       <Button

@@ -1,6 +1,10 @@
+jest.mock('expo-camera', () => ({
+  CameraView: (props) => require('react').createElement('CameraView', { ...props, testID: 'camera-view' }),
+}));
+
 export function createPeopleTestServices() {
   return {
-    linkSharing: { shareLink: jest.fn(async () => 'share-sheet') },
+    linkSharing: { shareLink: async () => 'share-sheet' },
     qrScanner: { prepareScanner: async () => 'granted' },
   };
 }
