@@ -8,14 +8,14 @@ import { readRegion } from '@waypact/server/db/regions';
 import { importRegion } from '@waypact/server/geo/import/import-region';
 import { getRegionsDirectory } from '@waypact/server/geo/region-files';
 
-import { generateDemoRegionXml } from './generate';
+import { generateDemoRegion } from './generate';
 import { computeSourceHash } from './source-hash';
 
 /** Writes the demo region into `directory`, and returns the file's path. */
 export async function writeDemoExtract(directory: string): Promise<string> {
   const extractPath = path.join(directory, 'demo-region.osm');
   await mkdir(directory, { recursive: true });
-  await writeFile(extractPath, generateDemoRegionXml());
+  await writeFile(extractPath, generateDemoRegion().serializeXml());
   return extractPath;
 }
 

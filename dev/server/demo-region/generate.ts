@@ -50,8 +50,8 @@ function addPlaces(document: OsmDocument, houses: House[]): void {
   }
 }
 
-/** Returns the demo region as OpenStreetMap XML. The result is the same on every call. */
-export function generateDemoRegionXml(): string {
+/** The result is the same on every call. */
+export function generateDemoRegion(): OsmDocument {
   const document = new OsmDocument();
 
   const [lake, island, tarn] = [layout.LAKE_SHORE, layout.ISLAND_SHORE, layout.TARN_SHORE].map((shore) =>
@@ -116,5 +116,5 @@ export function generateDemoRegionXml(): string {
     roads.map(({ points }) => points),
     houses.map(({ center }) => center),
   );
-  return document.serializeXml();
+  return document;
 }

@@ -5,9 +5,14 @@ import { convertToCoordinates, REGION_EXTENT } from './local-plane';
 
 export type Tags = Record<string, string>;
 
-interface OsmElement {
+/** A node, way or relation. Keys that start with `$` are XML attributes. */
+export interface OsmElement {
   $id: number;
-  tag?: { $k: string; $v: string }[];
+  $lat?: number;
+  $lon?: number;
+  nd?: { $ref: number }[];
+  member?: { $type: string; $ref: number; $role: string }[];
+  tag: { $k: string; $v: string }[];
 }
 
 export function parseTags(name: string, queryString: string): Tags {
@@ -20,7 +25,7 @@ function createTagElements(tags: Tags): OsmElement['tag'] {
 
 /** Builds OpenStreetMap XML. Ways that have a point in common share its node, and so are connected. */
 export class OsmDocument {
-  private readonly elements: Record<'node' | 'way' | 'relation', OsmElement[]> = { node: [], way: [], relation: [] };
+  readonly elements: Record<'node' | 'way' | 'relation', OsmElement[]> = { node: [], way: [], relation: [] };
   private readonly nodeIdsByPosition = new Map<string, number>();
 
   addNode(point: Point, tags: Tags = {}): number {
@@ -32,7 +37,7 @@ export class OsmDocument {
     const nodeReferences = points.map((point) => {
       const position = point.join();
       if (!this.nodeIdsByPosition.has(position)) this.nodeIdsByPosition.set(position, this.addNode(point));
-      return { $ref: this.nodeIdsByPosition.get(position) };
+      return { $ref: this.nodeIdsByPosition.get(position)! };
     });
     return this.addElement('way', { nd: nodeReferences }, tags);
   }
@@ -63,7 +68,7 @@ export class OsmDocument {
     });
   }
 
-  private addElement(type: keyof typeof this.elements, content: object, tags: Tags): number {
+  private addElement(type: keyof typeof this.elements, content: Partial<OsmElement>, tags: Tags): number {
     return this.elements[type].push({ $id: this.elements[type].length + 1, ...content, tag: createTagElements(tags) });
   }
 }

@@ -12,7 +12,7 @@ import { defineTagTable } from './tag-table';
 
 const OTHER_NAME_KEYS = ['name:en', 'int_name', 'alt_name', 'short_name', 'official_name', 'loc_name'];
 const ADDRESS_IMPORTANCE = 0.05;
-const NOTABILITY_IMPORTANCE = 0.1;
+const NOTABILITY_IMPORTANCE = 0.2;
 /** A place of this importance describes its surroundings where there is no street. */
 const LANDMARK_IMPORTANCE = 0.5;
 const STREET_SAMPLE_SPACING_M = 40;

@@ -1,5 +1,5 @@
 import { execFile } from 'node:child_process';
-import { readdir, writeFile } from 'node:fs/promises';
+import { writeFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
@@ -34,12 +34,8 @@ export async function buildRoutingGraph(extractPath: string, regionDirectory: st
       const cause =
         signal === 'SIGKILL'
           ? 'The routing build was killed, possibly for lack of memory'
-          : 'The extract is truncated or corrupt';
+          : 'The extract is truncated or corrupt, or has no roads';
       throw new ConfigurationError(`${cause} (${program}: ${reason}).`);
     });
   }
-
-  const graphFileNames = await readdir(getRegionPath(regionDirectory, 'routingGraph'), { recursive: true });
-  if (!graphFileNames.some((name) => name.endsWith('.gph')))
-    throw new ConfigurationError('The extract has no roads or paths. It may be truncated.');
 }
