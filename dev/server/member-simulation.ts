@@ -10,6 +10,7 @@ import {
   type Route,
 } from '@waypact/core';
 
+import { formatRoutePath } from '../testing/geo-client';
 import type { ApiClient } from '../testing/test-users';
 
 interface SimulationOptions {
@@ -24,11 +25,8 @@ const SPEED_FACTOR_PER_MEMBER = 0.7;
 
 /** Returns the drive, else the walk, else no points, which makes the leg a straight line. */
 async function fetchLegPoints(member: ApiClient, from: Coordinates, to: Coordinates): Promise<Coordinates[]> {
-  for (const mode of ['drive', 'walk']) {
-    const { status, body } = await member.sendRequest<Route>(
-      'GET',
-      `/route?mode=${mode}&from=${from.lat},${from.lon}&to=${to.lat},${to.lon}`,
-    );
+  for (const mode of ['drive', 'walk'] as const) {
+    const { status, body } = await member.sendRequest<Route>('GET', formatRoutePath(mode, from, to));
     if (status === 200) return decodePolyline(body.polyline);
   }
   return [];
