@@ -38,6 +38,7 @@ jest.mock('@iternio/react-native-auto-play', () => ({
   setIconFont: jest.fn(),
   useSafeAreaInsets: () => ({ top: 0, right: 0, bottom: 0, left: 0 }),
 }));
+jest.mock('react-native-maps', () => require('../support/native-map-mock'));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, MAX: 7 },
   setNotificationHandler: jest.fn(),

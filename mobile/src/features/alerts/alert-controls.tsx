@@ -24,8 +24,8 @@ import { SosButton } from './sos-button';
 
 interface AlertControlsProps {
   status: OwnAlertStatus | undefined;
-  /** The buttons grow into tiles where the parent has the height. */
-  isExpanded?: boolean;
+  /** `tiles` and `stacked-tiles` fill the parent's free height. */
+  layout?: 'buttons' | 'tiles' | 'stacked-tiles';
   onSend(kind: AlertKind): Promise<void>;
 }
 
@@ -48,7 +48,7 @@ function SafeStatus({ status }: { status: OwnAlertStatus }): ReactNode {
   );
 }
 
-export function AlertControls({ status, isExpanded, onSend }: AlertControlsProps): ReactNode {
+export function AlertControls({ status, layout = 'buttons', onSend }: AlertControlsProps): ReactNode {
   const styles = useStyles();
   const { runAction: sendAlert, error } = useAsyncAction(onSend);
   const statusTitle = status && getStatusTitle(status);
@@ -64,7 +64,7 @@ export function AlertControls({ status, isExpanded, onSend }: AlertControlsProps
   }
 
   return (
-    <Column gap={8} style={isExpanded && styles.expanded}>
+    <Column gap={8} style={layout !== 'buttons' && styles.expanded}>
       {error ? <Notice tone="error" message="Not sent: this device couldn't store the alert. Try again." /> : null}
       <View aria-live="polite">
         {status?.kind === 'safe' ? (
@@ -75,7 +75,7 @@ export function AlertControls({ status, isExpanded, onSend }: AlertControlsProps
           </AppText>
         )}
       </View>
-      <View style={styles.buttons}>
+      <View style={[styles.buttons, layout === 'stacked-tiles' && styles.stacked]}>
         <SosButton style={styles.tile} onSend={() => sendAlert('sos')} />
         <View style={styles.safeFrame}>
           <TouchTarget
@@ -95,10 +95,10 @@ export function AlertControls({ status, isExpanded, onSend }: AlertControlsProps
 }
 
 const MIN_TILE_HEIGHT = 64;
-const MAX_EXPANDED_HEIGHT = 240;
 
 const useStyles = createThemedStyles((colors) => ({
-  expanded: { flexGrow: 1, maxHeight: MAX_EXPANDED_HEIGHT },
+  expanded: { flexGrow: 1 },
+  stacked: { flexDirection: 'column', minHeight: 3 * MIN_TILE_HEIGHT },
   buttons: { flexGrow: 1, flexDirection: 'row', gap: SPACE[8] },
   tile: {
     flexGrow: 1,
@@ -109,6 +109,6 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: MIN_TILE_HEIGHT,
     borderRadius: RADIUS.card,
   },
-  safeFrame: { flex: 2 },
+  safeFrame: { flex: 2, minHeight: MIN_TILE_HEIGHT },
   safe: { backgroundColor: colors.primary },
 }));

@@ -36,7 +36,7 @@ function BannerText({
   children: ReactNode;
 }): ReactNode {
   return (
-    <AppText variant={variant} color="onEmergency" maxFontSizeMultiplier={1.4}>
+    <AppText variant={variant} color="onEmergency" maxFontSizeMultiplier={1.4} style={useStyles().text}>
       {children}
     </AppText>
   );
@@ -88,11 +88,13 @@ function IncomingSos({ alert, onOpen }: { alert: IncomingAlert; onOpen?(): void 
         <Icon name="alert-triangle" size={26} color="onEmergency" />
         <Column isFlexible>
           <BannerText variant="section">{getSosTitle(alert)}</BannerText>
-          <BannerText variant="label">
-            {coordinates ? joinMetadata(formatCoordinates(coordinates), distanceLabel) : 'Position unknown'}
-          </BannerText>
-          <BannerText>{joinMetadata(alert.planTitle, ageLabel)}</BannerText>
-          <BannerText>{EMERGENCY_SERVICES_NOTICE}</BannerText>
+          <Row canWrap style={styles.lines}>
+            <BannerText variant="label">
+              {coordinates ? joinMetadata(formatCoordinates(coordinates), distanceLabel) : 'Position unknown'}
+            </BannerText>
+            <BannerText>{joinMetadata(alert.planTitle, ageLabel)}</BannerText>
+            <BannerText>{EMERGENCY_SERVICES_NOTICE}</BannerText>
+          </Row>
         </Column>
       </Row>
       <Row gap={8} canWrap style={styles.actions}>
@@ -117,10 +119,11 @@ function OwnSos({ status, onOpen }: { status: OwnAlertStatus; onOpen?(): void })
             </AppText>
           </Row>
         </Row>
-        <BannerText>{describeSosProgress(status)}</BannerText>
-        <BannerText variant="caption">
-          {DELIVERY_NOTICE} {EMERGENCY_SERVICES_NOTICE}
-        </BannerText>
+        <Row canWrap style={styles.lines}>
+          <BannerText variant="label">{describeSosProgress(status)}</BannerText>
+          <BannerText variant="caption">{EMERGENCY_SERVICES_NOTICE}</BannerText>
+          <BannerText variant="caption">{DELIVERY_NOTICE}</BannerText>
+        </Row>
       </Column>
       {onOpen && (
         <IconButton icon="chevron-right" label={`Open ${status.planTitle}`} color="onEmergency" onPress={onOpen} />
@@ -183,6 +186,8 @@ const useStyles = createThemedStyles((colors) => ({
   scrollArea: { flexGrow: 0 },
   item: { paddingHorizontal: SPACE[16], borderBottomWidth: 1, borderBottomColor: colors.scrim },
   expanded: { paddingVertical: SPACE[12] },
+  lines: { columnGap: SPACE[16] },
+  text: { maxWidth: '100%' },
   strip: { minHeight: SIZE.touchTarget, paddingRight: SPACE[4] },
   // Beside the actions, the details take nearly all free space; once wrapped, the actions fill their own row.
   details: { flexGrow: 100, flexBasis: MIN_DETAILS_WIDTH, flexShrink: 1, alignItems: 'flex-start' },

@@ -30,7 +30,15 @@ const RING_PROPS = {
 const RING_LENGTH = 2 * Math.PI * RING_PROPS.r;
 const RING_FRAME_INTERVAL_MS = 25;
 
-const HINT_BY_PHASE = { idle: 'Hold for 2 s', holding: 'Keep holding', cancelled: 'Hold longer', completed: 'Let go' };
+const HINT_BY_PHASE = {
+  idle: 'Hold for 2 s',
+  holding: 'Keep holding',
+  cancelled: 'Hold longer',
+  completed: 'Let go',
+  released: 'Hold for 2 s',
+};
+type HoldPhase = keyof typeof HINT_BY_PHASE;
+const PHASE_AFTER_RELEASE: Partial<Record<HoldPhase, HoldPhase>> = { holding: 'cancelled', completed: 'released' };
 
 function ProgressArc(): ReactNode {
   const [startTime] = useState(Date.now);
@@ -57,11 +65,11 @@ export function SosDialog({ onSend, onClose }: { onSend(): unknown; onClose(): v
 /** Sends after a hold. Activated by a keyboard or a screen reader, it asks for confirmation instead. */
 export function SosButton({ onSend, style }: { onSend(): unknown; style: StyleProp<ViewStyle> }): ReactNode {
   const colors = useColors();
-  const [phase, setPhase] = useState<keyof typeof HINT_BY_PHASE>('idle');
+  const [phase, setPhase] = useState<HoldPhase>('idle');
   const [isDialogOpen, setIsDialogOpen] = useState(false);
 
   useEffect(() => {
-    if (phase === 'idle' || phase === 'holding') return;
+    if (phase !== 'cancelled' && phase !== 'released') return;
     const timer = setTimeout(() => setPhase('idle'), HINT_DURATION_MS);
     return () => clearTimeout(timer);
   }, [phase]);
@@ -84,7 +92,7 @@ export function SosButton({ onSend, style }: { onSend(): unknown; style: StylePr
       playSosHaptic();
       onSend();
     })
-    .onFinalize(() => setPhase((currentPhase) => (currentPhase === 'holding' ? 'cancelled' : currentPhase)));
+    .onFinalize(() => setPhase((currentPhase) => PHASE_AFTER_RELEASE[currentPhase] ?? currentPhase));
 
   return (
     <>

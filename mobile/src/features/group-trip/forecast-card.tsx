@@ -28,13 +28,17 @@ const CONDITIONS: { maxCode: number; label: string; icon: IconName }[] = [
   { maxCode: 89, label: 'Snow showers', icon: 'cloud-snow' },
   { maxCode: Infinity, label: 'Thunderstorm', icon: 'cloud-lightning' },
 ];
+const DAYTIME_HOURS = { start: 6, end: 20 };
 const LATER_HOUR_INDEXES = [2, 4, 6, 8];
 const HOUR_MS = 3_600_000;
 const FORECAST_HEIGHT = 116;
 const MIN_CARD_WIDTH = 280;
 
-function getCondition({ weatherCode }: ForecastHour): (typeof CONDITIONS)[number] {
-  return CONDITIONS.find(({ maxCode }) => weatherCode <= maxCode)!;
+function getCondition({ weatherCode, time }: ForecastHour): (typeof CONDITIONS)[number] {
+  const condition = CONDITIONS.find(({ maxCode }) => weatherCode <= maxCode)!;
+  const localHour = new Date(time).getHours();
+  const isNight = localHour < DAYTIME_HOURS.start || localHour >= DAYTIME_HOURS.end;
+  return isNight && condition.icon === 'sun' ? { ...condition, icon: 'moon' } : condition;
 }
 
 export function ForecastMessage({

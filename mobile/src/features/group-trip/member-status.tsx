@@ -1,4 +1,5 @@
 import { formatCoordinates, joinMetadata, type Member, type Plan } from '@waypact/core';
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
 import { useAccount } from '@/auth/hooks';
@@ -9,6 +10,7 @@ import { ListRow } from '@/components/list';
 import { Pill } from '@/components/notice';
 import { Column, Row } from '@/components/stack';
 import { UserAvatar } from '@/components/user-avatar';
+import { getDestinationHref } from '@/features/directions/destination';
 import { useDistanceLabel } from '@/features/member-markers/use-distance-label';
 import { type MemberLocation, useMemberLocations } from '@/features/member-markers/use-member-locations';
 import { useVisibleMembers } from '@/features/members/use-visible-members';
@@ -26,6 +28,8 @@ interface MemberListDialogProps {
   onSelect(userId: string): void;
   onClose(): void;
 }
+
+export const MEMBER_LIST_TITLE = 'People on this trip';
 
 function describeProgress({ checkpoints }: Plan, { nextCheckpointId }: MemberLocation): string | undefined {
   if (nextCheckpointId === null) return 'Finished';
@@ -52,7 +56,7 @@ export function MemberListDialog({ plan, ownStatusLabel, onSelect, onClose }: Me
   const { userId, services } = useAccount();
   const locations = useMemberLocations(plan.id);
   return (
-    <Dialog title="People on this trip" onClose={onClose}>
+    <Dialog title={MEMBER_LIST_TITLE} onClose={onClose}>
       <Column>
         {useVisibleMembers(plan).map((member) =>
           member.userId === userId ? (
@@ -84,14 +88,19 @@ export function MemberListDialog({ plan, ownStatusLabel, onSelect, onClose }: Me
 export function FocusedMember({ location, onClose }: { location: MemberLocation; onClose(): void }): ReactNode {
   const { member, coordinates, statusLabel } = location;
   return (
-    <Row gap={12}>
-      <UserAvatar user={member} />
+    <Row gap={8}>
       <Column isFlexible>
         <AppText variant="bodyStrong">{joinMetadata(member.displayName, useDistanceLabel(coordinates))}</AppText>
         <AppText variant="caption" selectable>
           {joinMetadata(formatCoordinates(coordinates), statusLabel)}
         </AppText>
       </Column>
+      <IconButton
+        icon="corner-up-right"
+        label={`Directions to ${member.displayName}`}
+        variant="filled"
+        onPress={() => router.push(getDestinationHref('/directions', { ...coordinates, name: member.displayName }))}
+      />
       <IconButton icon="x" label="Back to my route" variant="tonal" onPress={onClose} />
     </Row>
   );

@@ -5,7 +5,7 @@ import { useStore } from 'zustand';
 
 import { useAccount } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { ConfirmDialog } from '@/components/dialog';
 import { LocationDeniedNotice } from '@/components/location-denied-notice';
 import { Notice } from '@/components/notice';
@@ -17,6 +17,7 @@ import { participationModule } from '@/sync/group-trips/participation-module';
 import type { TripViewState } from '@/sync/group-trips/trip-view-model';
 import { locationModule } from '@/sync/location/location-module';
 
+import { MEMBER_LIST_TITLE } from './member-status';
 import { enterTrip, WARNING_MESSAGE, WARNING_TITLE } from './trip-entry';
 
 /** Joins after the warning, for a member who came here without passing through Prep. */
@@ -31,7 +32,7 @@ export function JoinTripButton({ plan }: { plan: Plan }): ReactNode {
 
   return (
     <>
-      <Button label="Join trip" icon="navigation" onPress={() => setIsDialogOpen(true)} />
+      <Button label="Join trip" icon="navigation" style={styles.growing} onPress={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <ConfirmDialog
           title={WARNING_TITLE}
@@ -45,14 +46,14 @@ export function JoinTripButton({ plan }: { plan: Plan }): ReactNode {
   );
 }
 
-/** The travel mode, and starting and stopping the sharing of the user's position. */
-export function SharingControls({
-  plan,
-  state: { phase, isSharing },
-}: {
+interface SharingControlsProps {
   plan: Plan;
   state: TripViewState;
-}): ReactNode {
+  onOpenMembers(): void;
+}
+
+/** The travel mode, the sharing of the user's position, and the way to the others' positions. */
+export function SharingControls({ plan, state: { phase, isSharing }, onOpenMembers }: SharingControlsProps): ReactNode {
   const account = useAccount();
   const { store: locationStore } = account.getModule(locationModule);
   const permission = useStore(locationStore, (location) => location.permission);
@@ -60,8 +61,9 @@ export function SharingControls({
   const toggle = useAsyncAction(() =>
     isSharing ? account.getModule(participationModule).stopSharing(plan.id) : enterTrip(account, plan),
   );
-  if (phase === 'inactive') return null;
-  if (phase === 'unacknowledged') return <JoinTripButton plan={plan} />;
+  if (phase === 'inactive') {
+    return <Button label={MEMBER_LIST_TITLE} icon="users" variant="outlined" size="compact" onPress={onOpenMembers} />;
+  }
 
   return (
     <>
@@ -76,14 +78,19 @@ export function SharingControls({
             <TravelModeControl />
           </Column>
         )}
-        <Button
-          label={isSharing ? 'Stop sharing' : 'Join trip'}
-          variant={isSharing ? 'outlined' : 'filled'}
-          size="compact"
-          style={styles.growing}
-          disabled={toggle.isPending}
-          onPress={toggle.runAction}
-        />
+        {phase === 'unacknowledged' ? (
+          <JoinTripButton plan={plan} />
+        ) : (
+          <Button
+            label={isSharing ? 'Stop sharing' : 'Join trip'}
+            variant={isSharing ? 'text' : 'filled'}
+            size="compact"
+            style={styles.growing}
+            disabled={toggle.isPending}
+            onPress={toggle.runAction}
+          />
+        )}
+        <IconButton icon="users" label={MEMBER_LIST_TITLE} variant="tonal" onPress={onOpenMembers} />
       </Row>
       {isSharing && permission === 'while-using' && account.services.location.supportsBackground && (
         <AppText variant="caption" color="warning">

@@ -7,7 +7,8 @@ import { IconButton } from '@/components/button';
 import { LocateButton, useFollowCamera } from '@/components/map/follow-camera';
 import { MapCard, MapHeader, MapScreenLayout } from '@/components/map/map-screen-layout';
 import type { MapCamera } from '@/components/map/types';
-import { Row } from '@/components/stack';
+import { useMeasuredSize } from '@/components/map/use-measured-size';
+import { Column } from '@/components/stack';
 import { AlertControls } from '@/features/alerts/alert-controls';
 import { ManeuverCard } from '@/features/guidance/maneuver-card';
 import { type MemberLocation, useMemberLocations } from '@/features/member-markers/use-member-locations';
@@ -22,6 +23,9 @@ import { TripProgress } from './trip-progress';
 import { TripRouteGuard } from './trip-route-guard';
 import { useTripMapContent } from './use-trip-map-content';
 import { useTripViewModel } from './use-trip-view-model';
+
+/** With less, as below an SOS banner on a small phone, the map and the alert buttons need the space. */
+const MIN_HEIGHT_WITH_MANEUVER = 540;
 
 function describeSharing({ isSharing, fix }: TripViewState, isOffline: boolean): string {
   if (!isSharing) return 'Not sharing your position';
@@ -57,6 +61,8 @@ function TripMap({ plan }: { plan: Plan }): ReactNode {
     focusedLocation?.coordinates ?? (subject === 'self' ? state.fix : undefined),
   ).camera;
   const camera = followCamera ?? (subject === 'none' ? undefined : createGroupCamera(plan, state, locations));
+  const [size, handleLayout] = useMeasuredSize();
+  const isManeuverShown = !focusedLocation && (size?.height ?? Infinity) >= MIN_HEIGHT_WITH_MANEUVER;
   useKeepScreenAwake();
 
   function moveCamera(nextSubject: typeof subject, nextFocusedUserId?: string): void {
@@ -66,7 +72,7 @@ function TripMap({ plan }: { plan: Plan }): ReactNode {
   }
 
   return (
-    <>
+    <Column isFlexible onLayout={handleLayout}>
       <MapScreenLayout
         {...mapContent}
         camera={camera && { ...camera, key: `${requestCount}/${camera.key}` }}
@@ -84,31 +90,16 @@ function TripMap({ plan }: { plan: Plan }): ReactNode {
                 </>
               }
             />
-            {state.nextCheckpoint && !focusedLocation && (
+            {state.nextCheckpoint && isManeuverShown && (
               <ManeuverCard guidance={state.guidance} destinationName={state.nextCheckpoint.name} />
             )}
           </>
         }
         controls={
-          !focusedLocation && (
-            <Row gap={8}>
-              <IconButton
-                icon="users"
-                label="People on this trip"
-                variant="floating"
-                onPress={() => setIsMemberListOpen(true)}
-              />
-              {subject === 'self' ? (
-                <IconButton
-                  icon="maximize"
-                  label="Show everyone"
-                  variant="floating"
-                  onPress={() => moveCamera('group')}
-                />
-              ) : (
-                <LocateButton onPress={() => moveCamera('self')} />
-              )}
-            </Row>
+          subject === 'self' || focusedLocation ? (
+            <IconButton icon="maximize" label="Show everyone" variant="floating" onPress={() => moveCamera('group')} />
+          ) : (
+            <LocateButton onPress={() => moveCamera('self')} />
           )
         }
         bottom={
@@ -120,7 +111,7 @@ function TripMap({ plan }: { plan: Plan }): ReactNode {
             ) : (
               <>
                 <TripProgress plan={plan} state={state} />
-                <SharingControls plan={plan} state={state} />
+                <SharingControls plan={plan} state={state} onOpenMembers={() => setIsMemberListOpen(true)} />
               </>
             )}
           </MapCard>
@@ -134,7 +125,7 @@ function TripMap({ plan }: { plan: Plan }): ReactNode {
           onClose={() => setIsMemberListOpen(false)}
         />
       )}
-    </>
+    </Column>
   );
 }
 

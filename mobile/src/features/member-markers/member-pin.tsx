@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Row } from '@/components/stack';
 import { type AvatarUser, UserAvatar } from '@/components/user-avatar';
 import { createThemedStyles } from '@/theme/styles';
 import { FONTS, RADIUS, SPACE } from '@/theme/tokens';
@@ -16,55 +17,47 @@ export interface MemberPinProps extends AvatarUser {
 
 const AVATAR_SIZE = 34;
 const RING_WIDTH = 3;
-const MAX_LABEL_WIDTH = 160;
+const MAX_NAME_WIDTH = 120;
+/** Within the padding that the camera keeps around fitted points. */
+const HALF_HEIGHT = 48;
 
-/** An avatar with a label above it and a tip that points at the position. */
+/** The centre lies on the position, with the avatar above it and the label below it. */
 export function MemberPin({ name, statusLabel, isOffline, hasOpenSos, ...user }: MemberPinProps): ReactNode {
   const styles = useStyles();
   const ringStyle = hasOpenSos ? styles.sos : isOffline && styles.offline;
+  const statusColor = isOffline ? 'warning' : 'textSecondary';
   return (
     <View style={styles.pin}>
-      <View style={[styles.label, hasOpenSos && styles.sos]}>
+      <View style={[styles.ring, ringStyle]}>
+        <View style={[styles.tip, ringStyle]} />
+        <UserAvatar user={user} size={AVATAR_SIZE} />
+      </View>
+      <Row gap={4} style={[styles.label, hasOpenSos && styles.sos]}>
         <AppText
           variant="caption"
           color={hasOpenSos ? 'onEmergency' : 'textPrimary'}
           numberOfLines={1}
           allowFontScaling={false}
-          isCentered
           style={styles.name}
         >
           {joinMetadata(hasOpenSos && 'SOS', name)}
         </AppText>
         <AppText
           variant="caption"
-          color={hasOpenSos ? 'onEmergency' : isOffline ? 'warning' : 'textSecondary'}
+          color={hasOpenSos ? 'onEmergency' : statusColor}
           numberOfLines={1}
           allowFontScaling={false}
-          isCentered
         >
           {statusLabel}
         </AppText>
-      </View>
-      <View style={[styles.ring, ringStyle]}>
-        <View style={[styles.tip, ringStyle]} />
-        <UserAvatar user={user} size={AVATAR_SIZE} />
-      </View>
+      </Row>
     </View>
   );
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  // The padding holds the tip, and gives the shadows room within the marker's bitmap on Android.
-  pin: { alignItems: 'center', gap: 2, padding: SPACE[4], paddingBottom: SPACE[8] },
-  label: {
-    maxWidth: MAX_LABEL_WIDTH,
-    paddingHorizontal: SPACE[8],
-    paddingVertical: 2,
-    borderRadius: RADIUS.input,
-    backgroundColor: colors.surface,
-    boxShadow: colors.floatingShadow,
-  },
-  name: { fontFamily: FONTS.semibold },
+  // The padding gives the shadows room within the marker's bitmap on Android.
+  pin: { alignItems: 'center', gap: SPACE[16], height: 2 * HALF_HEIGHT, paddingTop: 2, paddingHorizontal: SPACE[4] },
   ring: {
     alignItems: 'center',
     padding: RING_WIDTH,
@@ -80,6 +73,14 @@ const useStyles = createThemedStyles((colors) => ({
     backgroundColor: colors.onEmergency,
     transform: [{ rotate: '45deg' }],
   },
+  label: {
+    paddingHorizontal: SPACE[8],
+    paddingVertical: 2,
+    borderRadius: RADIUS.round,
+    backgroundColor: colors.surface,
+    boxShadow: colors.floatingShadow,
+  },
+  name: { maxWidth: MAX_NAME_WIDTH, fontFamily: FONTS.semibold },
   offline: { backgroundColor: colors.outline },
   sos: { backgroundColor: colors.emergency },
 }));

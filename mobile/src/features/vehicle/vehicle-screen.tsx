@@ -19,6 +19,8 @@ import { useLandscapeLock } from '@/platform/orientation';
 import { createThemedStyles } from '@/theme/styles';
 import { SIZE, SPACE } from '@/theme/tokens';
 
+const MIN_HEIGHT_WITH_STACKED_TILES = 600;
+
 function VehicleDisplay({ plan }: { plan: Plan }): ReactNode {
   const styles = useStyles();
   const { width, height } = useWindowDimensions();
@@ -27,6 +29,7 @@ function VehicleDisplay({ plan }: { plan: Plan }): ReactNode {
   const { camera, isFollowing, startFollowing, stopFollowing } = useFollowCamera(state.fix);
   // A browser cannot lock the orientation.
   const isLandscape = width > height;
+  const tileLayout = height >= MIN_HEIGHT_WITH_STACKED_TILES ? 'stacked-tiles' : 'tiles';
   useLandscapeLock();
   useKeepScreenAwake();
 
@@ -60,7 +63,7 @@ function VehicleDisplay({ plan }: { plan: Plan }): ReactNode {
           {state.phase === 'unacknowledged' && <JoinTripButton plan={plan} />}
         </ScrollView>
         <AlertControls
-          isExpanded={isLandscape}
+          layout={isLandscape ? tileLayout : 'buttons'}
           status={state.ownAlertStatus}
           onSend={(kind) => viewModel.sendAlert(kind)}
         />

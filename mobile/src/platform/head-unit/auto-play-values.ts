@@ -11,14 +11,13 @@ import {
   type TripPoint,
   TurnType,
 } from '@iternio/react-native-auto-play';
-import type { Maneuver, UnitSystem } from '@waypact/core';
+import { formatDistance, type Maneuver, type UnitSystem } from '@waypact/core';
 
 import { COLORS_BY_SCHEME } from '@/theme/tokens';
 
 import type { HeadUnitAction, HeadUnitGuidance } from './types';
 
-const FEET_PER_METER = 1 / 0.3048;
-const FEET_PER_MILE = 5280;
+const UNIT_BY_SYMBOL: Record<string, Distance['unit']> = { m: 'meters', km: 'kilometers', ft: 'feet', mi: 'miles' };
 /** A head unit draws white text on the card in both colour schemes. */
 const CARD_COLOR = COLORS_BY_SCHEME.light.primary;
 
@@ -37,16 +36,10 @@ const TYPES_BY_MANEUVER = {
   arrive: { maneuverType: ManeuverType.Arrive },
 } as const satisfies Record<Maneuver, object>;
 
+/** Derived from the formatted distance, so that the head unit shows the same unit and rounding as the phone. */
 function convertDistance(distanceM: number, units: UnitSystem): Distance {
-  if (units === 'metric') {
-    return distanceM < 1000
-      ? { value: Math.round(distanceM), unit: 'meters' }
-      : { value: Math.round(distanceM / 100) / 10, unit: 'kilometers' };
-  }
-  const distanceFt = distanceM * FEET_PER_METER;
-  return distanceFt < FEET_PER_MILE / 10
-    ? { value: Math.round(distanceFt), unit: 'feet' }
-    : { value: Math.round((10 * distanceFt) / FEET_PER_MILE) / 10, unit: 'miles' };
+  const [amount, symbol] = formatDistance(distanceM, units).replaceAll(',', '').split(' ');
+  return { value: Number(amount), unit: UNIT_BY_SYMBOL[symbol!]! };
 }
 
 /** The estimates for the next `distanceM` of the route. */
