@@ -21,8 +21,8 @@ export function createInviteLink(serverOrigin: string, token: string): string {
 
 /** Returns the fragment of an HTTPS or `waypact:` invite link, and undefined for any other `url`. */
 function getInviteLinkFragment(url: string): string | undefined {
-  const [address, fragment = ''] = url.split('#');
-  if (!address) return undefined;
+  const [address, fragment] = url.split('#');
+  if (!address || !fragment) return undefined;
   const { hostname, path } = parse(address);
   // In `waypact://join`, the first segment parses as the host.
   return (path || hostname) === LINK_PATH ? fragment : undefined;
