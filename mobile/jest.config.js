@@ -19,6 +19,8 @@ function createProject(platform) {
     resolver: 'react-native-worklets/jest/resolver',
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/test/support/native-mocks.ts'],
+    // `renderRouter` enables fake timers, and p-queue advances through `queueMicrotask`.
+    fakeTimers: { doNotFake: ['queueMicrotask'] },
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transformIgnorePatterns: [
       packagePattern.replace('(?!(', `(?!(${UNTRANSPILED_PACKAGES.join('|')}|`),

@@ -52,7 +52,8 @@ export const COLORS_BY_SCHEME: Record<SchemeName, Colors> = {
     onEmergency: '#FFFFFF',
     scrim: 'rgba(0, 0, 0, 0.62)',
     cardShadow: 'inset 0 1px 0 rgba(255, 255, 255, 0.06)',
-    floatingShadow: 'inset 0 1px 0 rgba(255, 255, 255, 0.08), 0 6px 20px rgba(0, 0, 0, 0.45)',
+    floatingShadow:
+      '0 0 0 1px rgba(255, 255, 255, 0.12), inset 0 1px 0 rgba(255, 255, 255, 0.08), 0 6px 20px rgba(0, 0, 0, 0.45)',
   },
 };
 
