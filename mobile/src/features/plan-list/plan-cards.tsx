@@ -16,7 +16,7 @@ import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
 import { useCurrentTime } from '@/components/use-current-time';
 import { useVisibleMembers } from '@/features/members/use-visible-members';
-import { describePlanChanges } from '@/features/plan-sync/change-descriptions';
+import { describePlanChanges } from '';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
 /** The user's own work that the server does not have yet. */
