@@ -4,7 +4,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePlanEdits, usePlanSyncStatus, useUnseenChanges } from '@/api/plans';
-import { useAccount } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { AvatarGroup } from '@/components/avatar-group';
 import { Button } from '@/components/button';
@@ -16,7 +15,7 @@ import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
 import { useCurrentTime } from '@/components/use-current-time';
 import { useVisibleMembers } from '@/features/members/use-visible-members';
-import { describePlanChanges } from '';
+import { useChangeDescriber } from '@/features/plan-sync/use-change-describer';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
 /** The user's own work that the server does not have yet. */
@@ -39,10 +38,10 @@ function UnsentWorkMarks({ planId }: { planId: string }): ReactNode {
 
 /** Summarizes the changes that the user has not seen, newest first. */
 function UpdatedMark({ planId }: { planId: string }): ReactNode {
-  const { userId } = useAccount();
+  const { describeVersions } = useChangeDescriber();
   const { hasUnseenChanges, versions } = useUnseenChanges(planId);
   if (!hasUnseenChanges) return null;
-  const changes = describePlanChanges([...versions].reverse(), userId);
+  const changes = describeVersions([...versions].reverse());
   return (
     <Row gap={8}>
       <Pill label="Updated" icon="refresh-cw" tone="primary" />
