@@ -46,7 +46,8 @@ export function useChangeDescriber(): ChangeDescriber {
 
   function getAuthorName({ authorId, authorName }: PlanVersionSummary): string {
     if (authorId === userId) return 'You';
-    return authorId && authorName && !isHidden('profile', authorId) ? authorName : 'Someone';
+    if (!authorId) return 'Former member';
+    return authorName && !isHidden('profile', authorId) ? authorName : 'Someone';
   }
   function describeChanges(changes: PlanChange[], authorName?: string): ChangeDescription[] {
     return changes.map((change) => {
