@@ -1,7 +1,8 @@
 import { useMutation } from '@tanstack/react-query';
 import type { Invitation } from '@waypact/core';
-import { lazy, type ReactNode, Suspense, useState } from 'react';
+import { type ComponentType, lazy, type ReactNode, Suspense, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { QRCodeProps } from 'react-native-qrcode-svg';
 
 import { revokeInvitation } from '@/api/invitations';
 import { useAccount } from '@/auth/hooks';
@@ -19,7 +20,14 @@ import { RADIUS } from '@/theme/tokens';
 import { useExpiryLabel } from './invitation-expiry';
 import { createInviteLink } from './invite-links';
 
-const QrCodeSvg = lazy(() => import('react-native-qrcode-svg'));
+function QrCodeLoadFailure(): ReactNode {
+  return <AppText variant="caption">Reload the page when you are online to see the code.</AppText>;
+}
+
+// On web the chunk can fail to load, which must not take down the People section.
+const QrCodeSvg = lazy<ComponentType<QRCodeProps>>(() =>
+  import('react-native-qrcode-svg').catch(() => ({ default: QrCodeLoadFailure })),
+);
 
 const THUMBNAIL_SIZE = 88;
 const FULL_SIZE = 272;

@@ -1,0 +1,226 @@
+import { router } from 'expo-router';
+import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
+import { Platform, Share } from 'react-native';
+
+import {
+  extractInvitationToken,
+  readPendingToken,
+  redirectSystemPath,
+  storePendingToken,
+} from '@/features/invitations/invite-links';
+import { linkSharing } from '@/platform/link-sharing/link-sharing';
+import { planModule } from '@/sync/plans/plan-module';
+
+import { createMemoryServices } from '../support/memory-services';
+import { renderApp, TEST_PROFILE } from '../support/render-app';
+
+const TOKEN = 'Ab-_'.repeat(8);
+const PLAN_ID = '00000000-0000-4000-8000-0000000000f1';
+const PEOPLE_URL = `/plans/${PLAN_ID}?section=people`;
+const MEMBER_FIELDS = { avatarUrl: null, joinedAt: TEST_PROFILE.createdAt, deliveredVersion: 0 };
+const ANA = { ...MEMBER_FIELDS, userId: TEST_PROFILE.id, publicId: TEST_PROFILE.publicId, displayName: 'Ana' };
+const BEN = {
+  ...MEMBER_FIELDS,
+  userId: '00000000-0000-4000-8000-0000000000b2',
+  publicId: 'BEN23456',
+  displayName: 'Ben',
+};
+const INVITATION = {
+  id: '00000000-0000-4000-8000-0000000000e1',
+  planId: PLAN_ID,
+  fromId: BEN.userId,
+  toId: ANA.userId,
+  role: 'view',
+  state: 'pending',
+  expiresAt: new Date(Date.now() + 7 * 86_400_000).toISOString(),
+  title: 'Ridge weekend',
+  ownerName: 'Ben',
+};
+const QR_INVITATION = { ...INVITATION, fromId: ANA.userId, toId: null, token: TOKEN };
+
+function createPlan(role, fields = {}) {
+  return {
+    id: PLAN_ID,
+    title: 'Ridge weekend',
+    ownerId: role === 'owner' ? ANA.userId : BEN.userId,
+    version: 1,
+    stateVersion: 1,
+    status: 'draft',
+    startedAt: null,
+    endedAt: null,
+    startLocation: null,
+    updatedAt: TEST_PROFILE.createdAt,
+    updatedBy: BEN.userId,
+    warningAcceptedAt: null,
+    role,
+    checkpoints: [
+      { id: '00000000-0000-4000-8000-0000000000c1', name: 'Lake hut', lat: 47.1, lon: 9.5, notes: '', photoKeys: [] },
+    ],
+    members: [
+      { ...ANA, role },
+      { ...BEN, role: role === 'owner' ? 'edit' : 'owner' },
+    ],
+    ...fields,
+  };
+}
+
+function renderWithPlan(url, plan, options = {}) {
+  return renderApp(url, { ...options, prepareAccount: (account) => account.getModule(planModule).storePlan(plan) });
+}
+
+async function pressButton(name) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+describe('Plans', () => {
+  it('lists the plan in progress with its role, and marks an unsaved draft', async () => {
+    const plan = createPlan('edit', { status: 'active', startedAt: new Date().toISOString() });
+    const { account } = await renderWithPlan('/plans', plan);
+    expect(await screen.findByText('Open group trip')).toBeOnTheScreen();
+    expect(screen.getByText('1 checkpoint · 2 people')).toBeOnTheScreen();
+    expect(screen.getByText('Can edit')).toBeOnTheScreen();
+    await act(() => account.getModule(planModule).updateDraft(PLAN_ID, (content) => ({ ...content, checkpoints: [] })));
+    expect(await screen.findByText('Unsaved changes')).toBeOnTheScreen();
+  });
+
+  it('creates a plan from the empty state, and refuses a blank title', async () => {
+    const { account } = await renderApp('/plans', { responses: { 'GET /plans': { items: [] } } });
+    await pressButton('Create plan');
+    fireEvent.changeText(screen.getByLabelText('Title'), '  ');
+    await pressButton('Create');
+    expect(await screen.findByText('Enter a title of up to 60 characters.')).toBeOnTheScreen();
+    fireEvent.changeText(screen.getByLabelText('Title'), ' Lake day ');
+    await pressButton('Create');
+    await screen.findByRole('tab', { name: 'People' });
+    expect(Object.values(account.getModule(planModule).store.getState().plans)).toMatchObject([{ title: 'Lake day' }]);
+  });
+});
+
+describe('People', () => {
+  const responses = { [`GET /plans/${PLAN_ID}/invitations`]: { items: [QR_INVITATION] } };
+
+  it('encodes only the token in the QR code, and shares it as a fragment', async () => {
+    const shareSpy = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+    await renderWithPlan(PEOPLE_URL, createPlan('owner'), { responses, services: { linkSharing } });
+    await pressButton('Share link');
+    await waitFor(() => expect(screen.UNSAFE_getAllByProps({ value: TOKEN })).not.toHaveLength(0));
+    const expectedContent = { [Platform.OS === 'ios' ? 'url' : 'message']: `http://localhost/join#${TOKEN}` };
+    await waitFor(() => expect(shareSpy).toHaveBeenCalledWith(expectedContent));
+    expect(screen.getByText("Hasn't received the latest version")).toBeOnTheScreen();
+  });
+
+  it('keeps the role and shows an error when a demotion does not reach the server', async () => {
+    await renderWithPlan(PEOPLE_URL, createPlan('owner'), { responses });
+    fireEvent.press(await screen.findByText('Ben'));
+    fireEvent.press(screen.getAllByRole('radio', { name: /View only/ }).at(-1));
+    expect(await screen.findByText(/the change isn't confirmed/)).toBeOnTheScreen();
+    expect(screen.getAllByRole('radio', { name: /Can edit/ }).at(-1)).toBeChecked();
+  });
+
+  it("removes the owner's controls and the stored QR token after a transfer", async () => {
+    const entries = new Map();
+    const readStorage = () => [...entries.values()].join();
+    await renderWithPlan(PEOPLE_URL, createPlan('owner'), {
+      responses: { ...responses, [`POST /plans/${PLAN_ID}/transfer`]: createPlan('edit', { stateVersion: 2 }) },
+      services: createMemoryServices('http://localhost', entries),
+    });
+    await waitFor(() => expect(readStorage()).toContain(TOKEN));
+    fireEvent.press(await screen.findByText('Ben'));
+    await pressButton('Make owner');
+    await pressButton('Transfer ownership');
+    expect(await screen.findByText('Only the owner, Ben, can invite people or change roles.')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('User ID')).toBeNull();
+    expect(screen.queryByText('Remove from plan')).toBeNull();
+    await waitFor(() => expect(readStorage()).not.toContain(TOKEN));
+  });
+
+  it('leaves a plan and returns to the list', async () => {
+    const { account } = await renderWithPlan(PEOPLE_URL, createPlan('view'), {
+      responses: { [`DELETE /plans/${PLAN_ID}/members/${ANA.userId}`]: undefined },
+    });
+    await pressButton('Leave plan');
+    await pressButton('Leave');
+    expect(await screen.findByRole('heading', { name: 'Plans' })).toBeOnTheScreen();
+    expect(account.getModule(planModule).store.getState().plans).toEqual({});
+  });
+});
+
+describe('Invites', () => {
+  it('counts the unexpired invitations, and removes a declined one', async () => {
+    let items = [INVITATION, { ...INVITATION, id: PLAN_ID, expiresAt: TEST_PROFILE.createdAt }];
+    await renderApp('/invites', {
+      responses: {
+        'GET /invitations': () => ({ items }),
+        [`POST /invitations/${INVITATION.id}/decline`]: () => void (items = []),
+      },
+    });
+    expect(await screen.findByLabelText('Invites, 1 pending')).toBeOnTheScreen();
+    expect(await screen.findByText('Expires in 7 days')).toBeOnTheScreen();
+    await pressButton('Decline');
+    expect(await screen.findByText('No invitations')).toBeOnTheScreen();
+  });
+
+  it('explains an unrelated code without sending it, and previews a token', async () => {
+    const previewInvitation = jest.fn(() => ({ title: 'Ridge weekend', ownerName: 'Ben', role: 'edit' }));
+    await renderApp('/scan', { responses: { 'POST /invitations/preview': previewInvitation } });
+    const camera = await screen.findByTestId('camera-view');
+    fireEvent(camera, 'barcodeScanned', { data: 'WIFI:S:Lake hut;P:secret;;' });
+    expect(await screen.findByText(/isn't a Waypact invitation/)).toBeOnTheScreen();
+    expect(previewInvitation).not.toHaveBeenCalled();
+    fireEvent(camera, 'barcodeScanned', { data: TOKEN });
+    expect(await screen.findByText('Ben invites you to')).toBeOnTheScreen();
+    expect(screen.queryByTestId('camera-view')).toBeNull();
+  });
+
+  it('explains a denied camera and offers the system settings', async () => {
+    await renderApp('/scan', { services: { qrScanner: { prepareScanner: async () => 'denied' } } });
+    expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
+    expect(screen.getByText('Open settings')).toBeOnTheScreen();
+  });
+});
+
+describe('invite links', () => {
+  const responses = { 'POST /invitations/preview': { title: 'Ridge weekend', ownerName: 'Ben', role: 'view' } };
+
+  it('offers the invitation after signing in', async () => {
+    const { session } = await renderApp(`/join#${TOKEN}`, { isSignedIn: false, responses });
+    await screen.findByLabelText('E-mail');
+    await act(() => session.startSession({ token: 'test-token', profile: TEST_PROFILE }));
+    expect(await screen.findByText('Ben invites you to')).toBeOnTheScreen();
+  });
+
+  it('offers the invitation in a running app, and forgets it once dismissed', async () => {
+    const { services } = await renderApp('/invites', { responses });
+    await screen.findByText('Scan QR');
+    act(() => router.navigate(`/join#${TOKEN}`));
+    await pressButton('Not now');
+    expect(screen.getAllByLabelText('Invites', { includeHiddenElements: true })).toHaveLength(1);
+    expect(await readPendingToken(services.storage)).toBeUndefined();
+  });
+
+  it('explains a truncated link', async () => {
+    await renderApp(`/join#${TOKEN.slice(1)}`, { isSignedIn: false });
+    expect(await screen.findByText('This link is incomplete')).toBeOnTheScreen();
+  });
+
+  it('forgets a link 30 minutes after it was opened', async () => {
+    const { storage } = createMemoryServices('http://localhost');
+    jest.useFakeTimers();
+    await storePendingToken(storage, TOKEN);
+    jest.setSystemTime(Date.now() + 30 * 60_000);
+    expect(await readPendingToken(storage)).toBeUndefined();
+  });
+
+  it.each(['https://trips.example.org/join', 'waypact://join', 'waypact:///join'])(
+    'keeps the fragment of %s',
+    (url) => {
+      expect(redirectSystemPath({ path: `${url}#${TOKEN}` })).toBe(`/join#${TOKEN}`);
+      expect(extractInvitationToken(` ${url}#${TOKEN}\n`)).toBe(TOKEN);
+    },
+  );
+
+  it.each(['', '#', 'waypact://plans', `https://trips.example.org/menu?a=%#${TOKEN}`])('ignores %j', (url) => {
+    expect(redirectSystemPath({ path: url })).toBe(url);
+    expect(extractInvitationToken(url)).toBeUndefined();
+  });
+});
