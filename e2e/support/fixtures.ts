@@ -1,4 +1,4 @@
-import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
+import { type BrowserContextOptions, expect, type Locator, type Page, test as baseTest } from '@playwright/test';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { openTestSession } from '@waypact/dev/testing/test-users';
 
@@ -26,6 +26,10 @@ export async function signIn(page: Page, server: TestServer, email: string) {
   await codeField.waitFor();
   await codeField.fill(server.mailServer.getLastCode(email));
   await codeField.waitFor({ state: 'detached' });
+}
+
+export function getButton(container: Page | Locator, name: string | RegExp) {
+  return container.getByRole('button', { name, exact: true });
 }
 
 export function openTab(page: Page, label: 'Map' | 'Plans' | 'Trips' | 'Invites' | 'Settings') {
