@@ -155,7 +155,7 @@ test('a failed upload does not delay the save, and its placeholder fills in', as
   await expect(getButton(viewerPage, `Photo 2 of ${harbour.name}. Photo hidden`)).toBeVisible();
 });
 
-test('the open form keeps typed text through a version, a demotion and a promotion', async ({ openDevice, server }) => {
+test('the open form keeps typed text through a version, a reload and a demotion', async ({ openDevice, server }) => {
   const { owner, plan, path } = await createPlan(server);
   const editor = await addMember(server, owner, plan, 'edit');
   const page = await openDevice({ user: editor, path });
@@ -171,6 +171,8 @@ test('the open form keeps typed text through a version, a demotion and a promoti
   await expect(notesField).toBeFocused();
   await page.keyboard.press('Escape');
   await getButton(page, 'Keep them').click();
+  await page.reload();
+  await expect(notesField).toHaveValue('Bring towels');
 
   await owner.requestBody('PATCH', `${path}/members/${editor.id}`, { role: 'view' });
   await expect(notesField).not.toBeEditable();

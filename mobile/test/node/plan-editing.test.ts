@@ -2,7 +2,7 @@ import { MAX_CHECKPOINT_COUNT } from '@waypact/core';
 import { createCheckpoint } from '@waypact/dev/testing/test-plans';
 import { describe, expect, it, vi } from 'vitest';
 
-import { applyCheckpointEdits, EMPTY_EDITS, hasEdits } from '@/features/checkpoint-form/checkpoint-edits';
+import { applyCheckpointEdits, EMPTY_EDITS, hasEdits } from '@/sync/checkpoint-forms/checkpoint-edits';
 import { insertCheckpoint, moveCheckpoint } from '@/features/plan-editor/checkpoint-operations';
 import { TimelineViewport } from '@/features/plan-editor/timeline-viewport';
 

@@ -10,8 +10,7 @@ import {
 } from '@waypact/core';
 import { setStringAsync } from 'expo-clipboard';
 import { useIsFocused } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useEffect, useEffectEvent, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { Platform } from 'react-native';
 
@@ -21,15 +20,15 @@ import { DiscardDialog } from '@/components/discard-dialog';
 import { Notice } from '@/components/notice';
 import { ErrorNotice } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
-import { useUnloadPrompt } from '@/platform/unload-prompt';
-
 import {
   applyCheckpointEdits,
   type CheckpointEdits,
   checkpointEditsSchema,
   EMPTY_EDITS,
   hasEdits,
-} from './checkpoint-edits';
+} from '@/sync/checkpoint-forms/checkpoint-edits';
+import { SIZE } from '@/theme/tokens';
+
 import { CheckpointTextField } from './checkpoint-text-field';
 import { LocationField } from './location-field';
 import { PhotoField } from './photo-field';
@@ -49,12 +48,15 @@ interface CheckpointFormProps {
   plan: Plan;
   /** The latest known state of the checkpoint. It may change while the form is open. */
   checkpoint: Checkpoint;
+  /** The state of a form that was interrupted. */
+  restoredForm?: { checkpoint: Checkpoint; edits: CheckpointEdits };
   /** `deleted`: an incoming version removed the checkpoint while the form was open. */
   status: 'new' | 'existing' | 'deleted';
   /** Shown if the plan becomes read-only while the form holds edits. */
   readOnlyReason: string;
   /** Set if the checkpoint cannot be added, to say why. */
   limitMessage?: string;
+  onEditsChange(edits: CheckpointEdits): void;
   onSubmit(edits: CheckpointEdits): Promise<void>;
   onClose(): void;
 }
@@ -62,15 +64,17 @@ interface CheckpointFormProps {
 export function CheckpointForm({
   plan,
   checkpoint,
+  restoredForm,
   status,
   readOnlyReason,
   limitMessage,
+  onEditsChange,
   onSubmit,
   onClose,
 }: CheckpointFormProps): ReactNode {
   const form = useForm<CheckpointEdits>({
     resolver: zodResolver(checkpointEditsSchema),
-    defaultValues: EMPTY_EDITS,
+    defaultValues: restoredForm?.edits ?? EMPTY_EDITS,
     mode: 'onChange',
   });
   const edits = useWatch({ control: form.control }) as CheckpointEdits;
@@ -84,9 +88,10 @@ export function CheckpointForm({
 
   const isReadOnly = !isPlanEditable(plan);
   const isDirty = hasEdits(edits) || photoEditor.isPreparing;
-  const { name, notes, lat, lon, photoKeys } = applyCheckpointEdits(checkpoint, edits);
-  useUnloadPrompt(isDirty);
-  usePreventRemove(isDirty, () => setIsConfirmingDiscard(true));
+  const initialCheckpoint = restoredForm?.checkpoint ?? checkpoint;
+  const { name, notes, photoKeys } = applyCheckpointEdits(checkpoint, edits);
+  const reportEdits = useEffectEvent(onEditsChange);
+  useEffect(() => reportEdits(edits), [edits]);
   // An SOS banner or a notification can open another screen. The edits stay in `form` meanwhile.
   if (!useIsFocused()) return null;
 
@@ -135,16 +140,26 @@ export function CheckpointForm({
         name="name"
         label="Name"
         planValue={checkpoint.name}
+        initialPlanValue={initialCheckpoint.name}
+        // A read-only field has no caret to scroll a long name with.
+        multiline={isReadOnly}
+        style={isReadOnly && [GROWING_FIELD_STYLE, { minHeight: SIZE.touchTarget }]}
         readOnly={isReadOnly}
         returnKeyType="done"
         invalidMessage={name.trim() ? describeInvalidText(name.trim(), MAX_NAME_LENGTH) : 'Enter a name.'}
       />
-      <LocationField control={form.control} planValue={{ lat, lon }} isReadOnly={isReadOnly} />
+      <LocationField
+        control={form.control}
+        planValue={checkpoint}
+        initialPlanValue={initialCheckpoint}
+        isReadOnly={isReadOnly}
+      />
       <CheckpointTextField
         control={form.control}
         name="notes"
         label="Notes"
         planValue={checkpoint.notes}
+        initialPlanValue={initialCheckpoint.notes}
         readOnly={isReadOnly}
         multiline
         style={GROWING_FIELD_STYLE}

@@ -3,8 +3,8 @@ import { type Control, useController } from 'react-hook-form';
 
 import { FormField } from '@/components/form-field';
 import { Column } from '@/components/stack';
+import type { CheckpointEdits } from '@/sync/checkpoint-forms/checkpoint-edits';
 
-import type { CheckpointEdits } from './checkpoint-edits';
 import { FieldConflictNotice } from './field-conflict-notice';
 
 interface CheckpointTextFieldProps extends ComponentProps<typeof FormField> {
@@ -12,6 +12,7 @@ interface CheckpointTextFieldProps extends ComponentProps<typeof FormField> {
   name: 'name' | 'notes';
   /** The value in the plan, which an incoming version can change. */
   planValue: string;
+  initialPlanValue: string;
   invalidMessage: string;
 }
 
@@ -20,6 +21,7 @@ export function CheckpointTextField({
   control,
   name,
   planValue,
+  initialPlanValue,
   invalidMessage,
   ...fieldProps
 }: CheckpointTextFieldProps): ReactNode {
@@ -37,7 +39,13 @@ export function CheckpointTextField({
         errorMessage={fieldState.invalid ? invalidMessage : undefined}
         {...fieldProps}
       />
-      <FieldConflictNotice fieldName={name} planValue={planValue} editedValue={value} onRevert={() => onChange(null)} />
+      <FieldConflictNotice
+        fieldName={name}
+        planValue={planValue}
+        initialPlanValue={initialPlanValue}
+        editedValue={value}
+        onRevert={() => onChange(null)}
+      />
     </Column>
   );
 }

@@ -7,6 +7,8 @@ import { Notice } from '@/components/notice';
 interface FieldConflictNoticeProps {
   fieldName: CheckpointField;
   planValue: string;
+  /** Differs from the first `planValue` if the plan changed while the form was stored. */
+  initialPlanValue: string;
   /** `null` while the field is untouched. */
   editedValue: string | null;
   onRevert(): void;
@@ -16,10 +18,11 @@ interface FieldConflictNoticeProps {
 export function FieldConflictNotice({
   fieldName,
   planValue,
+  initialPlanValue,
   editedValue,
   onRevert,
 }: FieldConflictNoticeProps): ReactNode {
-  const [baseValue, setBaseValue] = useState(planValue);
+  const [baseValue, setBaseValue] = useState(initialPlanValue);
   if (editedValue === null && baseValue !== planValue) setBaseValue(planValue);
   if (editedValue === null || planValue === baseValue || planValue.trim() === editedValue.trim()) return null;
   return (

@@ -8,19 +8,20 @@ import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
 import { LocationPicker } from '@/features/location-picker/location-picker';
+import type { CheckpointEdits } from '@/sync/checkpoint-forms/checkpoint-edits';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import type { CheckpointEdits } from './checkpoint-edits';
 import { FieldConflictNotice } from './field-conflict-notice';
 
 interface LocationFieldProps {
   control: Control<CheckpointEdits>;
   planValue: Coordinates;
+  initialPlanValue: Coordinates;
   isReadOnly: boolean;
 }
 
-export function LocationField({ control, planValue, isReadOnly }: LocationFieldProps): ReactNode {
+export function LocationField({ control, planValue, initialPlanValue, isReadOnly }: LocationFieldProps): ReactNode {
   const styles = useStyles();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { value, onChange } = useController({ control, name: 'location' }).field;
@@ -50,6 +51,7 @@ export function LocationField({ control, planValue, isReadOnly }: LocationFieldP
       <FieldConflictNotice
         fieldName="location"
         planValue={formatCoordinates(planValue)}
+        initialPlanValue={formatCoordinates(initialPlanValue)}
         editedValue={value && formatCoordinates(value)}
         onRevert={() => onChange(null)}
       />
@@ -73,7 +75,7 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZE.control,
     paddingLeft: SPACE[16],
     paddingRight: SPACE[8],
-    paddingVertical: SPACE[4],
+    paddingVertical: SPACE[8],
     borderRadius: RADIUS.input,
     backgroundColor: colors.surfaceVariant,
   },

@@ -4,9 +4,8 @@ import type { UseFormReturn } from 'react-hook-form';
 
 import { useAccountModule } from '@/auth/hooks';
 import { useServices } from '@/platform/services';
+import type { CheckpointEdits } from '@/sync/checkpoint-forms/checkpoint-edits';
 import { photoModule } from '@/sync/photos/photo-module';
-
-import type { CheckpointEdits } from './checkpoint-edits';
 
 export const PHOTO_LIMIT_MESSAGE = `A checkpoint can have ${MAX_CHECKPOINT_PHOTO_COUNT} photos.`;
 const FAILURE_MESSAGE = "A file couldn't be added. Check that it is a photo and that this device has free space.";

@@ -1,9 +1,12 @@
 import { type Checkpoint, isPlanEditable, MAX_CHECKPOINT_COUNT, type Plan } from '@waypact/core';
 import { type ReactNode, useEffect, useState } from 'react';
 
+import { useAccountModule } from '@/auth/hooks';
 import { CheckpointForm } from '@/features/checkpoint-form/checkpoint-form';
 import { LocationPicker } from '@/features/location-picker/location-picker';
 import { useServices } from '@/platform/services';
+import { hasEdits } from '@/sync/checkpoint-forms/checkpoint-edits';
+import { checkpointFormModule } from '@/sync/checkpoint-forms/checkpoint-form-module';
 
 import { CHECKPOINT_LIMIT_MESSAGE } from './checkpoint-operations';
 import { describeReadOnlyReason } from './read-only-notice';
@@ -28,12 +31,15 @@ export function CheckpointDialog({
 }: CheckpointDialogProps): ReactNode {
   const { generateId } = useServices();
   const { editCheckpoint } = useCheckpointActions(plan.id);
+  const forms = useAccountModule(checkpointFormModule);
+  const [restoredForm] = useState(() => forms.getForm(plan.id));
   // Outlives the checkpoint's deletion by an incoming version, so that the form keeps what was typed.
-  const [subject, setSubject] = useState<{ checkpoint: Checkpoint; index: number }>();
+  const [subject, setSubject] = useState<{ checkpoint: Checkpoint; index: number } | undefined>(restoredForm);
   const index = checkpoints.findIndex(({ id }) => id === (checkpointId ?? subject?.checkpoint.id));
   const checkpoint = checkpoints[index];
   if (checkpoint && (checkpoint !== subject?.checkpoint || index !== subject.index)) setSubject({ checkpoint, index });
 
+  const isNew = checkpointId === undefined;
   const isPickerForbidden = !subject && !isPlanEditable(plan);
   useEffect(() => {
     if (isPickerForbidden) onClose();
@@ -41,7 +47,7 @@ export function CheckpointDialog({
 
   if (!subject) {
     return (
-      checkpointId === undefined && (
+      isNew && (
         <LocationPicker
           nearbyPoints={checkpoints}
           onSelect={({ name, lat, lon }) =>
@@ -59,14 +65,22 @@ export function CheckpointDialog({
     <CheckpointForm
       plan={plan}
       checkpoint={subject.checkpoint}
-      status={checkpointId === undefined ? 'new' : checkpoint ? 'existing' : 'deleted'}
+      status={isNew ? 'new' : checkpoint ? 'existing' : 'deleted'}
       readOnlyReason={describeReadOnlyReason(plan, true)}
       limitMessage={!checkpoint && checkpoints.length >= MAX_CHECKPOINT_COUNT ? CHECKPOINT_LIMIT_MESSAGE : undefined}
+      restoredForm={restoredForm}
+      onEditsChange={(edits) => {
+        if (hasEdits(edits)) void forms.storeForm({ ...subject, planId: plan.id, isNew, edits });
+        else void forms.deleteForm(plan.id);
+      }}
       onSubmit={async (edits) => {
         await editCheckpoint(subject.checkpoint, subject.index, edits);
         if (!checkpoint) onAdded(subject.checkpoint.id);
       }}
-      onClose={onClose}
+      onClose={() => {
+        void forms.deleteForm(plan.id);
+        onClose();
+      }}
     />
   );
 }

@@ -4,6 +4,7 @@ import { type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { usePlanDraft, useUnseenChanges } from '@/api/plans';
+import { useAccountModule } from '@/auth/hooks';
 import { ActivityBar } from '@/components/activity-bar';
 import { Page } from '@/components/page';
 import { Column } from '@/components/stack';
@@ -13,6 +14,7 @@ import { PeopleSection } from '@/features/members/people-section';
 import { PlanChangeNotice } from '@/features/plan-sync/plan-change-notice';
 import { PlanConflictDialog } from '@/features/plan-sync/plan-conflict-dialog';
 import { SyncStatusLine } from '@/features/plan-sync/sync-status-line';
+import { checkpointFormModule } from '@/sync/checkpoint-forms/checkpoint-form-module';
 import { useBreakpoint } from '@/theme/breakpoints';
 import { createThemedStyles } from '@/theme/styles';
 import { SIZE, SPACE } from '@/theme/tokens';
@@ -40,7 +42,11 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
   const { hasUnseenChanges } = useUnseenChanges(plan.id);
   const [viewport] = useState(() => new TimelineViewport(checkpoints.map(({ id }) => id)));
   const [selectedId, setSelectedId] = useState<string>();
-  const [openDialog, setOpenDialog] = useState<{ checkpointId?: string }>();
+  const forms = useAccountModule(checkpointFormModule);
+  const [openDialog, setOpenDialog] = useState<{ checkpointId?: string } | undefined>(() => {
+    const storedForm = forms.getForm(plan.id);
+    return storedForm && { checkpointId: storedForm.isNew ? undefined : storedForm.checkpoint.id };
+  });
   const isEditable = isPlanEditable(plan);
   const [wasEditable, setWasEditable] = useState(isEditable);
   if (isEditable && !wasEditable) setWasEditable(true);

@@ -1,4 +1,4 @@
-import { computeDistanceM, type Coordinates, formatDistance, formatDuration, joinMetadata } from '@waypact/core';
+import { computeDistanceM, type Coordinates, formatDistance, joinMetadata } from '@waypact/core';
 import type { ReactNode } from 'react';
 
 import { hasErrorCode } from '@/api/client';
@@ -6,6 +6,7 @@ import { useRoute } from '@/api/routes';
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
+import { formatTravelTime } from '@/features/guidance/route-summary';
 import { usePreference } from '@/platform/preferences';
 
 function describeMissingRoute(error: unknown): string | undefined {
@@ -27,7 +28,7 @@ export function RouteLeg({ from, to }: { from: Coordinates; to: Coordinates }): 
       <Column isFlexible>
         <AppText variant="secondary" color={color}>
           {route
-            ? joinMetadata(`${formatDuration(route.durationSec)} ${mode}`, formatDistance(route.distanceM, units))
+            ? joinMetadata(`${formatTravelTime(route.durationSec)} ${mode}`, formatDistance(route.distanceM, units))
             : joinMetadata(
                 describeMissingRoute(error),
                 `${formatDistance(computeDistanceM(from, to), units)} in a straight line`,

@@ -1,7 +1,8 @@
-import { type Checkpoint, formatDistance, formatDuration, joinMetadata } from '@waypact/core';
+import { type Checkpoint, formatDistance, joinMetadata } from '@waypact/core';
 import type { ReactNode } from 'react';
 
 import { AppText } from '@/components/app-text';
+import { formatTravelTime } from '@/features/guidance/route-summary';
 import { usePreference } from '@/platform/preferences';
 
 import { useLegRoutes } from './use-leg-routes';
@@ -14,6 +15,8 @@ export function RouteTotal({ checkpoints }: { checkpoints: Checkpoint[] }): Reac
   const durationSec = routes.reduce((sum, route) => sum + route.durationSec, 0);
   const distanceM = routes.reduce((sum, route) => sum + route.distanceM, 0);
   return (
-    <AppText variant="secondary">{joinMetadata(formatDuration(durationSec), formatDistance(distanceM, units))}</AppText>
+    <AppText variant="secondary">
+      {joinMetadata(formatTravelTime(durationSec), formatDistance(distanceM, units))}
+    </AppText>
   );
 }

@@ -4,7 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { describeError } from '@/api/error-messages';
 import { useAccountModule } from '@/auth/hooks';
 import { showToast } from '@/components/toast';
-import { applyCheckpointEdits, type CheckpointEdits } from '@/features/checkpoint-form/checkpoint-edits';
+import { applyCheckpointEdits, type CheckpointEdits } from '@/sync/checkpoint-forms/checkpoint-edits';
 import { planModule } from '@/sync/plans/plan-module';
 
 import { CHECKPOINT_LIMIT_MESSAGE, insertCheckpoint, moveCheckpoint, removeCheckpoint } from './checkpoint-operations';
