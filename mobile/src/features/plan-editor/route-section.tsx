@@ -1,5 +1,5 @@
 import { type Checkpoint, formatCount, isPlanEditable, MAX_CHECKPOINT_COUNT, type Plan } from '@waypact/core';
-import { lazy, type ReactNode, Suspense, useEffect, useLayoutEffect } from 'react';
+import { type ReactNode, Suspense, useEffect, useLayoutEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
@@ -15,14 +15,12 @@ import { SIZE, SPACE } from '@/theme/tokens';
 
 import { CheckpointCard } from './checkpoint-card';
 import { CHECKPOINT_LIMIT_MESSAGE } from './checkpoint-operations';
+import { EditableRows } from './editable-rows';
+import { RouteTotal } from './route-total';
 import { StaticRows } from './static-rows';
 import { CARD_INDENT, TimelineRow } from './timeline-row';
 import type { TimelineViewport } from './timeline-viewport';
 import { useCheckpointActions } from './use-checkpoint-actions';
-import { RouteTotal } from './route-total';
-
-// If the connection drops before the library has loaded, each row's menu can still reorder.
-const SortableRows = lazy(() => import('./sortable-rows').catch(() => ({ default: StaticRows })));
 
 interface RouteSectionProps {
   plan: Plan;
@@ -54,7 +52,7 @@ export function RouteSection({
   const isDraftStale = usePlanSyncStatus(plan.id) === 'needs-review';
   const { reorderCheckpoint } = useCheckpointActions(plan.id);
   const isEditable = isPlanEditable(plan);
-  const Rows = isEditable ? SortableRows : StaticRows;
+  const Rows = isEditable ? EditableRows : StaticRows;
 
   useEffect(
     () => viewport.attachScrollView((y) => scrollRef.current?.scrollTo({ y, animated: false })),

@@ -1,0 +1,1 @@
+export { default as EditableRows } from './sortable-rows';
