@@ -4,7 +4,7 @@ import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, test } from './support/fixtures';
+import { expect, getButton, test } from './support/fixtures';
 
 const { harbour, museum, castle, inn } = DEMO_PLACES;
 const NOTES = 'Meet by the ticket office at 9. Parking behind the boathouse is free until noon.';
@@ -30,10 +30,6 @@ async function addMember(server, owner, plan, role) {
   const member = await createTestUser(server, 'Ben');
   await addTestMember(owner, plan.id, member, role);
   return member;
-}
-
-function getButton(page, name) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 function getField(page, name) {
