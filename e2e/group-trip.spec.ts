@@ -6,7 +6,7 @@ import { addTestMember, createCheckpoint, createTestPlan } from '@waypact/dev/te
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, moveDevice, test } from './support/fixtures';
+import { expect, getButton, moveDevice, test } from './support/fixtures';
 
 const { townSquare, station, museum, castle } = DEMO_PLACES;
 const EMERGENCY_SERVICES_NOTICE = 'Emergency services are not contacted';
@@ -17,10 +17,6 @@ function createUsers(server, ...names: string[]) {
 
 function createContent() {
   return { title: 'Lakeside day out', checkpoints: [museum, castle].map((place) => createCheckpoint(place)) };
-}
-
-function getButton(page, name: string) {
-  return page.getByRole('button', { name, exact: true });
 }
 
 function getOwnSos(page: Page) {

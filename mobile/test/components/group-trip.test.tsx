@@ -1,3 +1,6 @@
+// Registers the map mocks before the head unit's surface imports the map.
+import '../support/registry/map';
+
 import { randomUUID } from 'node:crypto';
 
 import { HybridAutoPlay, ManeuverType, MapTemplate, TurnType } from '@iternio/react-native-auto-play';
@@ -38,7 +41,6 @@ jest.mock('@iternio/react-native-auto-play', () => ({
   setIconFont: jest.fn(),
   useSafeAreaInsets: () => ({ top: 0, right: 0, bottom: 0, left: 0 }),
 }));
-jest.mock('react-native-maps', () => require('../support/native-map-mock'));
 jest.mock('expo-notifications', () => ({
   AndroidImportance: { DEFAULT: 5, MAX: 7 },
   setNotificationHandler: jest.fn(),
@@ -127,12 +129,6 @@ async function pressControl(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
-function measureMap(view = screen) {
-  return act(async () =>
-    fireEvent(view.getByTestId('map'), 'layout', { nativeEvent: { layout: { width: 800, height: 480 } } }),
-  );
-}
-
 it('prepares and starts a trip', async () => {
   const hours = [
     { time: getTimestamp(), temperatureC: 14, weatherCode: 61, windSpeedKmh: 9, precipitationProbability: 80 },
@@ -167,9 +163,8 @@ it('shows the age of a fix on the server clock, skips with undo, and queues an S
     responses: { [`GET ${PLAN_PATH}/positions`]: { items: [position], serverTime: getTimestamp(clockErrorSec) } },
   });
   await act(async () => account.connection.store.setState({ status: 'online' }));
-  await measureMap();
   expect(await screen.findByLabelText('Ben · offline · 5 min ago')).toBeOnTheScreen();
-  expect(await screen.findByText('Turn right onto Quay Road')).toBeOnTheScreen();
+  expect(await screen.findByText(/^4 min · 1\.9 km · Arrive/)).toBeOnTheScreen();
 
   await pressControl('Skip');
   expect(await screen.findByRole('heading', { name: 'Lake hut' })).toBeOnTheScreen();
@@ -212,7 +207,6 @@ it('presents the trip on a head unit, where a second tap sends the SOS', async (
   const [{ component: Surface, headerActions }] = MapTemplate.mock.lastCall;
   const template = MapTemplate.mock.results[0].value;
   const surface = render(<Surface />);
-  await measureMap(surface);
   expect(surface.getByLabelText('Checkpoint 1: Harbour')).toBeTruthy();
   await waitFor(() =>
     expect(template.updateManeuvers.mock.lastCall[0]).toMatchObject([

@@ -1,5 +1,5 @@
 import { type ReactNode, useEffect, useState } from 'react';
-import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { Pressable, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, PointerType } from 'react-native-gesture-handler';
 import Svg, { Circle } from 'react-native-svg';
 
@@ -7,7 +7,6 @@ import { AppText } from '@/components/app-text';
 import { ConfirmDialog } from '@/components/dialog';
 import { Icon } from '@/components/icon';
 import { Column } from '@/components/stack';
-import { TouchTarget } from '@/components/touch-target';
 import { useCurrentTime } from '@/components/use-current-time';
 import { playLightHaptic } from '@/platform/haptics';
 import { playSosHaptic } from '@/platform/sos-haptics';
@@ -98,7 +97,8 @@ export function SosButton({ onSend, style }: { onSend(): unknown; style: StylePr
     <>
       <GestureDetector gesture={holdGesture}>
         <View collapsable={false} style={styles.frame}>
-          <TouchTarget
+          {/* The ring is the press feedback; `TouchTarget` would dim it. */}
+          <Pressable
             aria-label="SOS"
             accessibilityHint="Asks before it alerts your group"
             accessibilityActions={[{ name: 'activate' }]}
@@ -123,7 +123,7 @@ export function SosButton({ onSend, style }: { onSend(): unknown; style: StylePr
                 {HINT_BY_PHASE[phase]}
               </AppText>
             </Column>
-          </TouchTarget>
+          </Pressable>
         </View>
       </GestureDetector>
       {isDialogOpen && <SosDialog onSend={onSend} onClose={() => setIsDialogOpen(false)} />}

@@ -11,8 +11,8 @@ import { locationModule } from '@/sync/location/location-module';
 import { MemberPin, type MemberPinProps } from './member-pin';
 import { useMemberLocations } from './use-member-locations';
 
-/** Above the checkpoints and the user's own position. */
-const Z_INDEX = { member: 6, sos: 7 };
+/** Above the checkpoints. Only an SOS covers the user's own position. */
+const Z_INDEX = { member: 4, sos: 7 };
 
 function createMemberMarker(coordinates: MapMarker['coordinates'], pinProps: MemberPinProps): MapMarker {
   const { userId, name, statusLabel, hasOpenSos } = pinProps;
@@ -21,7 +21,6 @@ function createMemberMarker(coordinates: MapMarker['coordinates'], pinProps: Mem
     coordinates,
     label: joinMetadata(name, hasOpenSos && 'SOS', statusLabel),
     content: <MemberPin {...pinProps} />,
-    anchor: 'bottom',
     zIndex: hasOpenSos ? Z_INDEX.sos : Z_INDEX.member,
   };
 }
