@@ -1,5 +1,5 @@
 import { type Coordinates, MAX_OFFLINE_ZOOM, MAX_TILE_ZOOM, TILE_SIZE_PX } from '@waypact/core';
-import { memo, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { Fragment, memo, type ReactNode, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, {
   type LatLng,
@@ -108,15 +108,11 @@ export function MapSurface({
       // Apple's map never sets `isGesture`.
       onRegionChangeStart={(_region, { isGesture }) => isGesture && onGestureStart()}
       onPanDrag={Platform.OS === 'ios' ? onGestureStart : undefined}
+      onTouchStart={({ nativeEvent }) => nativeEvent.touches.length > 1 && onGestureStart()}
       onDoublePress={onGestureStart}
       onRegionChangeComplete={onMoveEnd}
     >
-      <TileOverlays />
-      {LINE_STYLES.flatMap(({ kind }) =>
-        lines
-          .filter((line) => line.kind === kind && line.points.length > 1)
-          .map(({ id, points }) => <LineOverlay key={id} kind={kind} points={points} />),
-      )}
+      <MapOverlays lines={lines} />
       {markers.map((marker) => (
         <MarkerOverlay key={marker.id} {...marker} />
       ))}
@@ -124,21 +120,27 @@ export function MapSurface({
   );
 }
 
-function TileOverlays(): ReactNode {
+/** iOS stacks overlays in mounting order, so each layer's key includes what mounts the layers below it. */
+function MapOverlays({ lines }: Pick<MapSurfaceProps, 'lines'>): ReactNode {
   const { serverOrigin } = useServices();
   const { tileStore } = useAccountModule(offlineAreaModule);
   const { serverPathTemplate, offlineRevision, isOnline } = useTileLayers();
   const isDark = useSchemeName() === 'dark';
+  const [connection, setConnection] = useState({ isOnline, count: 0 });
+  if (connection.isOnline !== isOnline) setConnection({ isOnline, count: connection.count + Number(isOnline) });
+
   const urlTemplate = `${serverOrigin}/api${serverPathTemplate ?? ''}`;
   // Downloaded tiles are light, and would flash under each dark tile that is loading.
   const hasOfflineLayer = offlineRevision !== '' && !(isDark && isOnline);
-  // An overlay never repeats a failed request, and iOS stacks overlays in mounting order, so both mount together.
-  const layerKey = `${urlTemplate}/${offlineRevision}/${isOnline}`;
+  // Android's tile requests have no timeout, and must not occupy the threads that read downloaded tiles.
+  const hasServerLayer = serverPathTemplate !== undefined && (isOnline || !hasOfflineLayer);
+  // Mounting the layer again after a reconnection repeats its failed requests.
+  const serverLayerKey = `${urlTemplate}/${offlineRevision}/${connection.count}`;
   return (
     <>
       {hasOfflineLayer && (
         <UrlTile
-          key={`offline/${layerKey}`}
+          key={offlineRevision}
           urlTemplate={urlTemplate}
           tileCachePath={tileStore.directoryUri}
           offlineMode
@@ -148,15 +150,22 @@ function TileOverlays(): ReactNode {
         />
       )}
       {/* No `tileCachePath`: that cache is never evicted, and iOS would store error responses in it. */}
-      {serverPathTemplate && (
+      {hasServerLayer && (
         <UrlTile
-          key={`server/${layerKey}`}
+          key={serverLayerKey}
           urlTemplate={urlTemplate}
           tileSize={TILE_SIZE_PX}
           maximumNativeZ={MAX_TILE_ZOOM}
           zIndex={2}
         />
       )}
+      <Fragment key={`${serverLayerKey}/${hasOfflineLayer}`}>
+        {LINE_STYLES.flatMap(({ kind }) =>
+          lines
+            .filter((line) => line.kind === kind && line.points.length > 1)
+            .map(({ id, points }) => <LineOverlay key={id} kind={kind} points={points} />),
+        )}
+      </Fragment>
     </>
   );
 }

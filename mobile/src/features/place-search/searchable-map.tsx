@@ -20,6 +20,7 @@ import { SearchResults } from './search-results';
 import { useSearch } from './use-search';
 
 const FOLLOW_ZOOM = 15;
+const OUTLINE_ZOOM = 5;
 const ZOOM_BY_CATEGORY = new Map([
   ['city', 13],
   ['town', 14],
@@ -64,9 +65,16 @@ export function SearchableMap({
   const [text, setText] = useState('');
   const [mapCenter, setMapCenter] = useState<Coordinates>();
 
-  // The web has no detailed map outside the region, so it goes there only on request.
-  const isFixOnMap = Platform.OS !== 'web' || (fix && region && containsPoint(region.bounds, fix));
-  const follow = useFollowCamera(isLocateRequested || isFixOnMap ? fix : undefined, FOLLOW_ZOOM);
+  /** Outside the region, the web has only the world outline. */
+  function hasDetailedMap(point: Coordinates): boolean {
+    return Platform.OS !== 'web' || (region !== undefined && containsPoint(region.bounds, point));
+  }
+
+  const isFixOnMap = fix !== undefined && hasDetailedMap(fix);
+  const follow = useFollowCamera(
+    isLocateRequested || isFixOnMap ? fix : undefined,
+    isFixOnMap ? FOLLOW_ZOOM : OUTLINE_ZOOM,
+  );
   const searchOrigin = mapCenter ?? fix ?? region?.center;
   const search = useSearch(text, searchOrigin);
 
@@ -90,7 +98,7 @@ export function SearchableMap({
 
   function selectPlace(place: Place): void {
     const nextPin = place.category === 'coordinates' ? { lat: place.lat, lon: place.lon } : place;
-    showPin(nextPin, ZOOM_BY_CATEGORY.get(place.category) ?? STREET_ZOOM);
+    showPin(nextPin, hasDetailedMap(place) ? (ZOOM_BY_CATEGORY.get(place.category) ?? STREET_ZOOM) : OUTLINE_ZOOM);
   }
 
   function handleMapPress(coordinates: Coordinates): void {
