@@ -8,12 +8,12 @@ import { createTestTrip } from '@waypact/dev/testing/test-trips';
 import { ApiClient, createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, openTab, test } from './support/fixtures';
+import { expect, getButton, openTab, test } from './support/fixtures';
 
 const MARKUP_NAME = '<img src=x onerror=alert(1)> Ana & Ruiz';
 
 function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return getButton(page, name).last().click();
 }
 
 async function signOut(page: Page) {
@@ -80,7 +80,13 @@ test('a passkey is added, signs in, and stops working once removed', async ({ op
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('WebAuthn.enable');
   await devTools.send('WebAuthn.addVirtualAuthenticator', {
-    options: { protocol: 'ctap2', transport: 'internal', hasResidentKey: true, hasUserVerification: true, isUserVerified: true },
+    options: {
+      protocol: 'ctap2',
+      transport: 'internal',
+      hasResidentKey: true,
+      hasUserVerification: true,
+      isUserVerified: true,
+    },
   });
   await pressButton(page, 'Add a passkey');
   await expect(page.getByText(/^Added /)).toBeVisible();
@@ -104,7 +110,10 @@ test('a passkey is added, signs in, and stops working once removed', async ({ op
 });
 
 test('the profile and preferences take effect and survive a reload', async ({ openDevice, server }) => {
-  const [user, blockedUser] = await Promise.all([createTestUser(server, 'Ana Ruiz'), createTestUser(server, 'Max Power')]);
+  const [user, blockedUser] = await Promise.all([
+    createTestUser(server, 'Ana Ruiz'),
+    createTestUser(server, 'Max Power'),
+  ]);
   await Promise.all([createTestTrip(user), user.requestBody('PUT', `/blocks/${blockedUser.id}`)]);
   const page = await openDevice({ user, path: '/settings', permissions: ['clipboard-read', 'clipboard-write'] });
   await page.getByText('Your ID').waitFor();
@@ -159,7 +168,10 @@ test('a reported plan stays visible until it is hidden, and can be shown again',
   const planCard = page.getByRole('button', { name: /^Cheap watches/ });
   await expect(planCard).toBeVisible();
 
-  for (const [action, expectedCardCount] of [['Hide', 0], ['Show', 1]] as const) {
+  for (const [action, expectedCardCount] of [
+    ['Hide', 0],
+    ['Show', 1],
+  ] as const) {
     await openTab(page, 'Settings');
     await pressButton(page, 'Reported and hidden');
     await pressButton(page, `${action} Cheap watches`);
