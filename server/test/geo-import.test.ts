@@ -147,9 +147,17 @@ describe('after npm run geo:import with a relative path', () => {
     await expect(importContent(SECOND_EXTRACT.xml).finally(releaseLock)).rejects.toThrow('Another import');
   });
 
-  it('switches to the next import without failing a search, and deletes the previous files', async () => {
+  it('switches to the next import after a long reader, without failing a search', async () => {
+    const reader = await server.context.db.$client.connect();
+    await reader.query('begin; lock table places in access share mode');
     let isImporting = true;
     const completion = importContent(SECOND_EXTRACT.xml).finally(() => (isImporting = false));
+    const countWaitingLocks = async () =>
+      (await reader.query(`select from pg_locks where relation = 'places'::regclass and not granted`)).rowCount;
+    await expect.poll(countWaitingLocks, { timeout: 20_000 }).toBe(1);
+    expect(await fetchPlaces(user, FIRST_EXTRACT.streetName)).toHaveLength(1);
+    await reader.query('commit').finally(() => reader.release());
+
     const statuses = new Set();
     await expect
       .poll(async () => statuses.add((await user.sendRequest('GET', '/search?q=harbor')).status) && isImporting, {

@@ -4,6 +4,7 @@ import { defineStatement } from './statement';
 /** Bounds the rows that one search reads, however common its words are. */
 const MAX_SCANNED_ROW_COUNT = 5000;
 const MAX_CANDIDATE_COUNT = 40;
+const MAX_CORRECTION_COUNT = 8;
 
 /** Web Mercator coordinates, with the scale of the projection there. */
 export interface ProjectedPosition {
@@ -95,27 +96,25 @@ export function findPlaces(
   );
 }
 
-/** Returns the indexed words that are one typo away from `word`, closest first. */
+/** Returns the indexed words that are one typo away from `word`, or whose start is. The closest come first. */
 export async function findSimilarWords(db: Queryable, word: string): Promise<string[]> {
-  // One typo, a transposition included, leaves intact the letters before the middle one or those after it.
+  // One typo leaves intact the letters before the middle one, or those after it.
   const letters = [...word];
   const middleIndex = Math.floor(letters.length / 2);
-  // Not a prepared statement: LIKE uses an index only if the planner sees the pattern.
+  const halves = [letters.slice(0, middleIndex), letters.slice(middleIndex + 1).reverse()];
+  // Not a prepared statement: LIKE uses an index only if the planner sees the pattern. Levenshtein counts a
+  // transposition as two edits, so two are allowed where the letters are the same, and in long words.
   const { rows } = await db.$client.query<{ word: string }>(
-    `select word from place_words
-     where (word like $2 or reverse(word) like $3)
-       and abs(length(word) - length($1)) <= 1
-       and levenshtein_less_equal(word, $1, 2) <= case
-         when length($1) > 7 or string_to_array(word, null) @> string_to_array($1, null) then 2 else 1 end
-     order by levenshtein(word, $1), place_count desc limit 6`,
-    [
-      word,
-      `${letters.slice(0, middleIndex).join('')}%`,
-      `${letters
-        .slice(middleIndex + 1)
-        .reverse()
-        .join('')}%`,
-    ],
+    `select word from (
+       select *, word as compared from place_words
+       where (word like $2 or reverse(word) like $3) and abs(length(word) - length($1)) <= 1
+       union all
+       select *, left(word, length($1)) from place_words where word like $2 and length($1) > 5 and length(word) > length($1)
+     ) candidates
+     where levenshtein_less_equal(compared, $1, 2) <= case
+       when length($1) > 7 or string_to_array(compared, null) @> string_to_array($1, null) then 2 else 1 end
+     order by word <> compared, levenshtein(compared, $1), place_count desc limit ${MAX_CORRECTION_COUNT}`,
+    [word, ...halves.map((half) => `${half.join('')}%`)],
   );
   return rows.map((row) => row.word);
 }

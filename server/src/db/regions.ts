@@ -1,3 +1,5 @@
+import { setTimeout } from 'node:timers/promises';
+
 import type { Region } from '@waypact/core';
 import { getTableName } from 'drizzle-orm';
 
@@ -7,6 +9,9 @@ import { addressPoints, places, placeWords, regions } from './schema/geo';
 const SEARCH_TABLE_NAMES = [places, placeWords, addressPoints].map(getTableName);
 const STAGING_SCHEMA = 'region_import';
 const BATCH_ROW_COUNT = 5000;
+const LOCK_TIMEOUT_MS = 1500;
+const LOCK_RETRY_DELAY_MS = 3000;
+const LOCK_NOT_AVAILABLE_CODE = '55P03';
 
 export async function readRegion(db: Queryable): Promise<Region | undefined> {
   const [row] = await db.select().from(regions);
@@ -61,10 +66,26 @@ async function stageSearchTables(tx: Queryable, rows: SearchRows): Promise<void>
   for (const name of SEARCH_TABLE_NAMES) await tx.$client.query(`analyze ${STAGING_SCHEMA}.${name}`);
 }
 
+/** Searches queue behind a waiting lock, so the wait for a long reader, such as a backup, is split into attempts. */
+async function lockSearchTables({ $client }: Queryable): Promise<void> {
+  await $client.query(`set local lock_timeout = ${LOCK_TIMEOUT_MS}; savepoint before_lock`);
+  for (;;) {
+    try {
+      await $client.query(`lock table ${SEARCH_TABLE_NAMES.join()}`);
+      return;
+    } catch (error) {
+      if ((error as { code?: string }).code !== LOCK_NOT_AVAILABLE_CODE) throw error;
+      await $client.query('rollback to savepoint before_lock');
+      await setTimeout(LOCK_RETRY_DELAY_MS);
+    }
+  }
+}
+
 /** Replaces the region and its search tables in one transaction, which blocks searches only for the final swap. */
 export function replaceRegion(db: Database, region: Region, rows: SearchRows): Promise<void> {
   return runTransaction(db, async (tx) => {
     await stageSearchTables(tx, rows);
+    await lockSearchTables(tx);
     for (const name of SEARCH_TABLE_NAMES)
       await tx.$client.query(`drop table public.${name}; alter table ${STAGING_SCHEMA}.${name} set schema public`);
     await tx.$client.query(`drop schema ${STAGING_SCHEMA} cascade`);

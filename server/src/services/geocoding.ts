@@ -13,14 +13,18 @@ import { parseCoordinates } from '../geo/search/coordinates';
 import { removeDuplicatePlaces } from '../geo/search/duplicates';
 import { splitWords } from '../geo/search/words';
 import { getRegion } from './region';
+import { defineWorkQueue } from './work-queue';
 
 const MAX_RESULT_COUNT = 10;
 /** Longer text is truncated, not refused: it is usually a paste. */
 const MAX_TEXT_LENGTH = 200;
 const MAX_WORD_COUNT = 10;
-const MIN_CORRECTED_WORD_LENGTH = 4;
+const MIN_DISTINCTIVE_WORD_LENGTH = 4;
 const MAX_ADDRESS_DISTANCE_M = 80;
 const MAX_VICINITY_DISTANCE_M = 600;
+
+// Leaves most of the connection pool to saves and alerts.
+const runSearchTask = defineWorkQueue({ name: 'search', concurrency: 3, maxWaitingCount: 512 });
 
 function projectPosition(coordinates: Coordinates): ProjectedPosition {
   const [x, y] = projectCoordinates(coordinates);
@@ -35,21 +39,31 @@ export async function findAddress(context: ServerContext, coordinates: Coordinat
   return nearest.distanceM > MAX_ADDRESS_DISTANCE_M ? `Near ${nearest.address}` : nearest.address;
 }
 
-/** Yields interpretations of `words`, strictest first. */
-async function* iterateInterpretations({ db }: ServerContext, words: string[]): AsyncGenerator<SearchTerm[]> {
+/** Excludes numbers, and most abbreviations and articles. */
+function isDistinctiveWord(word: string): boolean {
+  return word.length >= MIN_DISTINCTIVE_WORD_LENGTH && !/^\d/.test(word);
+}
+
+/** Yields interpretations of `text`, strictest first. */
+async function* iterateInterpretations({ db }: ServerContext, text: string): AsyncGenerator<SearchTerm[]> {
+  const words = splitWords(text).slice(0, MAX_WORD_COUNT);
+  if (words.length === 0) return;
   // The user may still be typing the last word.
   yield words.map((word, index) => (index === words.length - 1 ? { prefix: word } : { words: [word] }));
 
   const correctedTerms = [];
-  for (const word of words) {
-    const isCorrectable = word.length >= MIN_CORRECTED_WORD_LENGTH && !/^\d/.test(word);
-    correctedTerms.push({ prefix: word, words: isCorrectable ? await findSimilarWords(db, word) : [] });
-  }
+  for (const word of words)
+    correctedTerms.push({ prefix: word, words: isDistinctiveWord(word) ? await findSimilarWords(db, word) : [] });
   yield correctedTerms;
 
-  // An unmapped house number or postcode still finds the street.
-  const textTerms = correctedTerms.filter(({ prefix }) => !/^\d/.test(prefix));
-  if (textTerms.length > 0 && textTerms.length < words.length) yield textTerms;
+  const partialInterpretations = [
+    // A pasted address ends in a postcode or country, which the index lacks.
+    correctedTerms.slice(0, splitWords(text.split(',')[0]!).length),
+    // An unmapped house number, or an abbreviation such as "Rd", still finds the street.
+    correctedTerms.filter(({ prefix }) => !/^\d/.test(prefix)),
+    correctedTerms.filter(({ prefix }) => isDistinctiveWord(prefix)),
+  ];
+  yield* partialInterpretations.filter((terms) => terms.length > 0 && terms.length < words.length);
 }
 
 export async function searchPlaces(context: ServerContext, searchText: string, origin?: Coordinates): Promise<Place[]> {
@@ -69,12 +83,12 @@ export async function searchPlaces(context: ServerContext, searchText: string, o
     ];
   }
 
-  const words = splitWords(text).slice(0, MAX_WORD_COUNT);
-  if (words.length === 0) return [];
-  for await (const terms of iterateInterpretations(context, words)) {
-    const rows = await findPlaces(context.db, terms, text.length, origin && projectPosition(origin));
-    const places = rows.map(({ x, y, ...fields }) => ({ ...fields, ...unprojectPoint([x, y]) }));
-    if (places.length > 0) return removeDuplicatePlaces(places).slice(0, MAX_RESULT_COUNT);
-  }
-  return [];
+  return runSearchTask(context, async () => {
+    for await (const terms of iterateInterpretations(context, text)) {
+      const rows = await findPlaces(context.db, terms, text.length, origin && projectPosition(origin));
+      const places = rows.map(({ x, y, ...fields }) => ({ ...fields, ...unprojectPoint([x, y]) }));
+      if (places.length > 0) return removeDuplicatePlaces(places).slice(0, MAX_RESULT_COUNT);
+    }
+    return [];
+  });
 }

@@ -48,6 +48,7 @@ export async function importRegion(
     await buildRegion(sourcePath, regionDirectory, onProgress);
     onProgress?.('Loading the search index');
     const region = await activateRegion(db, regionDirectory);
+    for (const entry of ['places', 'addressPoints'] as const) await rm(getRegionPath(regionDirectory, entry));
     if (previousRegion) {
       onProgress?.('Waiting for running servers to switch');
       await setTimeout(2 * REGION_REFRESH_INTERVAL_MS);

@@ -22,7 +22,7 @@ export const findPlaceType = defineTagTable<PlaceType>({
 
   'natural=peak,volcano': [0.6, 'peak', 12, 'triangle'],
   'natural=saddle mountain_pass=yes': [0.45, 'hamlet', 14],
-  'water=river,canal,stream waterway=riverbank': [0.3],
+  'water=river,canal,stream waterway=riverbank': undefined,
   'water=lake,pond natural=water,bay,strait,glacier landuse=reservoir': [0.55, 'lake', 17],
   'waterway=waterfall': [0.5, 'outdoor', 13, 'waterfall'],
   'natural=beach leisure=beach_resort': [0.5, 'outdoor', 14, 'beach'],

@@ -23,8 +23,11 @@ function formatAddress(streetAddress: string, locality: string | undefined): str
 /** Returns a row of `places`, with its `merge_key`. */
 export function createPlaceRow(place: IndexedPlace): object {
   const { name, otherNames = [], category, importance, point, streetAddress, locality } = place;
+  const nameWords = splitWords(name);
+  // "Monte-Carlo" is also typed as one word.
+  const compoundName = nameWords.length === 2 && category !== 'address' ? nameWords.join('') : '';
   const textByWeight = {
-    A: [name, ...otherNames].join(' '),
+    A: [name, compoundName, ...otherNames].join(' '),
     // Nobody searches for these two by category, and "street" would match every road.
     B: ['street', 'address'].includes(category) ? '' : category,
     C: streetAddress ?? '',

@@ -9,9 +9,12 @@ export interface TagMatch<Entry> {
 /**
  * Returns a function that finds the first entry of `table` that matches a feature's tags. A table key lists
  * selectors, separated by spaces: `natural=wood,scrub` matches those values, and `shop=*` any value but `no`.
+ * An undefined entry excludes its features from the later entries.
  */
-export function defineTagTable<Entry>(table: Record<string, Entry>): (tags: Tags) => TagMatch<Entry> | undefined {
-  const rowsByTag = new Map<string, Map<string, { entry: Entry; index: number }>>();
+export function defineTagTable<Entry>(
+  table: Record<string, Entry | undefined>,
+): (tags: Tags) => TagMatch<Entry> | undefined {
+  const rowsByTag = new Map<string, Map<string, { entry?: Entry; index: number }>>();
   Object.entries(table).forEach(([selectors, entry], index) => {
     for (const selector of selectors.split(' ')) {
       const [key, values] = selector.split('=') as [string, string];
@@ -21,13 +24,13 @@ export function defineTagTable<Entry>(table: Record<string, Entry>): (tags: Tags
   });
 
   return (tags) => {
-    let match: (TagMatch<Entry> & { index: number }) | undefined;
+    let match: (Partial<TagMatch<Entry>> & { index: number }) | undefined;
     for (const key in tags) {
       const value = tags[key]!;
       const rows = rowsByTag.get(key);
       const row = rows?.get(value) ?? rows?.get('*');
       if (row && value !== 'no' && (!match || row.index < match.index)) match = { ...row, key, value };
     }
-    return match;
+    return match?.entry === undefined ? undefined : (match as TagMatch<Entry>);
   };
 }

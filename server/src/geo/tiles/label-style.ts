@@ -110,7 +110,7 @@ export function createLabelLayers(theme: TileTheme, zoom: number): StyleLayer[] 
         placement: 'line',
         spacing: 260,
         'repeat-distance': 90,
-        'max-char-angle-delta': 24,
+        'max-char-angle-delta': 20,
         margin: 2,
       }),
     ],
