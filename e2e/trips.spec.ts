@@ -7,13 +7,9 @@ import { createTestSegment, createTestTrip, offsetCoordinates } from '@waypact/d
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, moveDevice, test } from './support/fixtures';
+import { expect, getButton, moveDevice, test } from './support/fixtures';
 
 const ORIGIN = DEMO_PLACES.townSquare;
-
-function getButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 async function moveNorth(page: Page, northM: number, expectedDistance: string) {
   await moveDevice(page, offsetCoordinates(ORIGIN, northM));

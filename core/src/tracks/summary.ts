@@ -1,6 +1,5 @@
 import { formatDuration } from '../format/quantities';
 import { encodePolyline } from '../geo/polyline';
-import type { Coordinates } from '../schemas/common';
 import { MAX_NAME_LENGTH } from '../schemas/limits';
 import { MAX_PREVIEW_POINT_COUNT, type TripSummary } from '../schemas/trips';
 import { downsampleTrack } from './downsampling';

@@ -1,5 +1,6 @@
 import { downsampleTrack } from '@waypact/core';
 import { type ReactNode, useEffect, useMemo, useRef } from 'react';
+import { useStore } from 'zustand';
 
 import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
@@ -8,6 +9,7 @@ import { LocateButton, useFollowCamera } from '@/components/map/follow-camera';
 import { MapCard, MapHeader, MapScreenLayout } from '@/components/map/map-screen-layout';
 import { createOwnPositionMarker } from '@/components/map/markers';
 import { createTrackLines } from '@/features/trips/track-map';
+import { useServices } from '@/platform/services';
 import { isLocationPermitted, locationModule } from '@/sync/location/location-module';
 import { useOwnLocation } from '@/sync/location/use-own-location';
 import { recorderModule } from '@/sync/trips/recorder-module';
@@ -36,7 +38,9 @@ export function RecordingScreen(): ReactNode {
   const recording = useRecording();
   const { permission, fix, requestPermission } = useOwnLocation();
   const { camera, isFollowing, startFollowing, stopFollowing } = useFollowCamera(fix);
-  const segments = recording?.segments;
+  // The screen stays mounted while the phone is locked, where redrawing the track would only use the battery.
+  const isForeground = useStore(useServices().lifecycle, (state) => state.isForeground);
+  const segments = isForeground ? recording?.segments : undefined;
   const lines = useMemo(() => createTrackLines(downsampleTrack(segments ?? [])), [segments]);
   useRecordingStart(isLocationPermitted(permission));
 

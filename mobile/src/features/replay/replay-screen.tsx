@@ -30,6 +30,8 @@ import { usePlayback } from './use-playback';
 const SPEED_CHOICES = [1, 2, 4, 8].map((speed) => ({ value: speed, label: `${speed}×` }));
 /** The played line is sent to the map at most this often; only the marker moves on every frame. */
 const LINE_UPDATE_INTERVAL_MS = 250;
+/** On a long trip, more updates would each add less than a pixel. */
+const MAX_LINE_UPDATE_COUNT = 10_000;
 
 export function ReplayScreen(): ReactNode {
   return (
@@ -59,7 +61,8 @@ function Replay({ trip, segments }: { trip: TripSummary; segments: TrackSegments
   const isFinished = offsetMs >= durationMs;
 
   const camera = useMemo(() => ({ key: 'track', fitPoints: timeline.displaySegments.flat() }), [timeline]);
-  const lineOffsetMs = isFinished ? offsetMs : offsetMs - (offsetMs % (LINE_UPDATE_INTERVAL_MS * speed));
+  const lineStepMs = Math.max(LINE_UPDATE_INTERVAL_MS * speed, durationMs / MAX_LINE_UPDATE_COUNT);
+  const lineOffsetMs = isPlaying ? offsetMs - (offsetMs % lineStepMs) : offsetMs;
   const lines = useMemo(
     () => [
       ...createTrackLines(timeline.displaySegments, 'muted'),

@@ -33,6 +33,8 @@ export function TripListScreen(): ReactNode {
   return (
     <Page title="Trips" isScrollable={false} isRefreshing={isSyncing && trips.length > 0} actions={<GpxImportButton />}>
       <FlashList
+        // FlashList keeps the grid's row heights when `numColumns` changes.
+        key={String(isWide)}
         data={trips}
         numColumns={isWide ? 2 : 1}
         renderItem={renderTrip}
