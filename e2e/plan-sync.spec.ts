@@ -9,8 +9,12 @@ import { waitForServiceWorker } from './support/service-worker';
 
 const DELIVERY_TIMEOUT_MS = 5000;
 
+function getButton(page: Page, name: string) {
+  return page.getByRole('button', { name, exact: true });
+}
+
 function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return getButton(page, name).click();
 }
 
 async function selectMenuAction(page: Page, subjectName: string, actionName: string) {
@@ -44,7 +48,7 @@ test('acceptance check 6: Plan sync', async ({ server, openDevice }) => {
   await pressButton(editorPage, 'Save');
   await expectCheckpointOrder(viewerPage, ['Trailhead', 'Lake hut', 'Bridge'], { timeout: DELIVERY_TIMEOUT_MS });
   expect((await fetchPlan()).version).toBe(2);
-  await expect(viewerPage.getByText('Ben moved Lake hut to stop 2')).toBeVisible();
+  await expect(getButton(viewerPage, 'Ben moved Lake hut to stop 2')).toBeVisible();
   await expect(viewerPage.getByText('Changed', { exact: true })).toHaveCount(1);
   await expect(editorPage.getByText('Delivered to 1 of 2')).toBeVisible();
   await auditScreen(viewerPage, 'plan-change-notice');
@@ -63,7 +67,7 @@ test('acceptance check 6: Plan sync', async ({ server, openDevice }) => {
     await expect(editorPage.getByText('Delivered to 1 of 2')).toBeVisible();
     await expect(editorPage.getByText("Hasn't received the latest version")).toHaveCount(1);
     await viewerPage.getByText('Updated', { exact: true }).click();
-    await expect(viewerPage.getByText('Ben removed Bridge')).toBeVisible();
+    await expect(getButton(viewerPage, 'Ben removed Bridge')).toBeVisible();
   });
 });
 
@@ -78,8 +82,10 @@ test('a stale save offers Reload, which merges both sides and asks about each co
   await saveAsOwner(0, { notes: 'Meet at 9, by the kiosk', name: 'Car park' });
   const plan = await fetchPlan();
   await saveTestPlan(owner, plan, { checkpoints: plan.checkpoints.toSpliced(1, 1) });
-  await expect(page.getByText('Ana removed Bridge')).toBeVisible();
+  await expect(getButton(page, 'Ana removed Bridge See 1 more change')).toBeVisible();
   await expect(page.getByText('Needs review')).toBeVisible();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Review your edits to Ridge weekend');
   await expectCheckpointOrder(page, ['Trailhead', 'Bridge', 'Lake hut']);
 
   await pressButton(page, 'Save');
