@@ -72,9 +72,12 @@ export function CheckpointForm({
   onSubmit,
   onClose,
 }: CheckpointFormProps): ReactNode {
+  const initialEdits = restoredForm?.edits ?? EMPTY_EDITS;
+  // If the app stopped during a submission, the draft has these photos, and discarding must not cancel their uploads.
+  const addedPhotoKeys = initialEdits.addedPhotoKeys.filter((photoKey) => !checkpoint.photoKeys.includes(photoKey));
   const form = useForm<CheckpointEdits>({
     resolver: zodResolver(checkpointEditsSchema),
-    defaultValues: restoredForm?.edits ?? EMPTY_EDITS,
+    defaultValues: { ...initialEdits, addedPhotoKeys },
     mode: 'onChange',
   });
   const edits = useWatch({ control: form.control }) as CheckpointEdits;

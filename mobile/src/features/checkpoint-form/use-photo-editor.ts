@@ -39,8 +39,8 @@ export function usePhotoEditor(planId: string, { getValues, setValue }: UseFormR
   async function storePhoto(uri: string): Promise<void> {
     if (isDiscardedRef.current) return;
     const photoKey = await photos.addPhoto(planId, uri);
-    setValue('addedPhotoKeys', [...getValues('addedPhotoKeys'), photoKey]);
-    if (isDiscardedRef.current) discardPhotos();
+    if (isDiscardedRef.current) await photos.uploads.cancelUpload({ planId, photoKey });
+    else setValue('addedPhotoKeys', [...getValues('addedPhotoKeys'), photoKey]);
   }
 
   async function addPhotos(source: PhotoSource, maxCount: number): Promise<void> {

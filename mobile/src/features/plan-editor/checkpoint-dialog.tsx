@@ -77,10 +77,7 @@ export function CheckpointDialog({
         await editCheckpoint(subject.checkpoint, subject.index, edits);
         if (!checkpoint) onAdded(subject.checkpoint.id);
       }}
-      onClose={() => {
-        void forms.deleteForm(plan.id);
-        onClose();
-      }}
+      onClose={() => void forms.deleteForm(plan.id).finally(onClose)}
     />
   );
 }
