@@ -99,6 +99,7 @@ export function SosButton({ onSend, style }: { onSend(): unknown; style: StylePr
         <View collapsable={false} style={styles.frame}>
           {/* The ring is the press feedback; `TouchTarget` would dim it. */}
           <Pressable
+            role="button"
             aria-label="SOS"
             accessibilityHint="Asks before it alerts your group"
             accessibilityActions={[{ name: 'activate' }]}
