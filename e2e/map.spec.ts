@@ -1,17 +1,12 @@
-import type { Page } from '@playwright/test';
 import { decodePolyline, formatCoordinates, formatDistance, type Plan, type Route } from '@waypact/core';
 import { DEMO_PLACES } from '@waypact/dev/server/demo-region/places';
 import { addTestMember, createTestPlan } from '@waypact/dev/testing/test-plans';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, moveDevice, test } from './support/fixtures';
+import { expect, getButton, moveDevice, test } from './support/fixtures';
 
 const { townSquare, castle, harbour, island } = DEMO_PLACES;
-
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
 
 test('searches for a place, previews the route, reroutes and arrives', async ({ server, openDevice }) => {
   const user = await createTestUser(server, 'Ana');
