@@ -25,7 +25,7 @@ interface QueuedPosition {
   report?: PositionReport;
 }
 
-export const MOVING_REPORT_INTERVAL_MS = 15_000;
+const MOVING_REPORT_INTERVAL_MS = 15_000;
 export const HEARTBEAT_INTERVAL_MS = 60_000;
 const MIN_MOVEMENT_M = 5;
 const ALERT_COLLECTION_INTERVAL_MS = 15_000;
