@@ -85,7 +85,7 @@ it('keeps the newest fix of concurrent and late reports', async () => {
     sendTestPosition(outsider, planId),
   ]);
   expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204, 404]);
-  expect((await sendTestPosition(viewer, planId, { lat: 2, recordedAt: '0000-01-01T00:00:00Z' })).status).toBe(204);
+  expect((await sendTestPosition(viewer, planId, { lat: 2, recordedAt: getTimestamp(-3_600_000) })).status).toBe(204);
   expect(await listTestPositions(owner, planId)).toMatchObject([{ lat: 9 }]);
 });
 
