@@ -156,9 +156,10 @@ test('a removal closes the plan and erases it from online and offline devices', 
   const plan = await startTestTrip(ana, [ben], { checkpoints: [createCheckpoint({ photoKeys: [photoKey] })] });
   await uploadLandscapePhoto(ana, plan.id, photoKey);
   await sendTestPosition(ana, plan.id, { lat: 47.061234 });
+  await sendTestPosition(ben, plan.id);
   const planDataPattern = new RegExp([plan.title, 'Lake hut', photoKey, '47.061234'].join('|'));
   const [anaPage, onlinePage] = await Promise.all([
-    openDevice({ user: ana, path: getPeoplePath(plan) }),
+    openDevice({ user: ana }),
     openDevice({ user: ben, path: `/plans/${plan.id}` }),
   ]);
   const offlinePage = await openDevice({ user: ben, path: '/plans' });
@@ -168,11 +169,20 @@ test('a removal closes the plan and erases it from online and offline devices', 
   await offlinePage.context().setOffline(true);
   await expect(offlinePage.getByText("You're offline")).toBeVisible();
 
+  const benMarker = anaPage.getByLabel(/^Ben · /);
+  await expect(benMarker).toHaveCount(1);
+  await openTab(anaPage, 'Plans');
+  await anaPage.getByText('1 checkpoint · 2 people').click();
+  await anaPage.getByRole('tab', { name: 'People' }).click();
   await getMemberItem(anaPage, 'Ben').getByRole('button').click();
   await getButton(anaPage, 'Remove from plan').click();
   await getButton(anaPage, 'Remove').click();
   await expect(anaPage.getByText('Ben was removed.')).toBeVisible();
   await expect(onlinePage.getByText('This plan is no longer available')).toBeVisible();
+  await getButton(anaPage, 'Back').click();
+  await openTab(anaPage, 'Map');
+  await expect(anaPage.getByTestId('map').locator('canvas')).toBeVisible();
+  await expect(benMarker).toHaveCount(0);
 
   await offlinePage.context().setOffline(false);
   await expect(offlinePage.getByText('No plans yet')).toBeVisible();

@@ -68,7 +68,7 @@ export function PeopleSection({ plan }: { plan: Plan }): ReactNode {
         <Notice
           tone="warning"
           title="QR codes and links were revoked"
-          message="This stops anyone from using one to get their access back. Show a new code to invite others."
+          message="No one can use them to regain access. Show a new code to invite others."
           action={<IconButton icon="x" label="Dismiss" color="warning" onPress={() => setHasRevocationNotice(false)} />}
         />
       )}
