@@ -201,9 +201,10 @@ describe('socket events', () => {
 
   test.each(CLIENT_EVENT_ROWS.map((row) => [row.name, row.variant, row]))('%s %s', async (name, _variant, row) => {
     const results = [];
-    for (const { socket } of sockets) {
+    // The owner calls last: after their rename, the same title would no longer be a change.
+    for (const { socket } of sockets.toReversed()) {
       const payload = { planId: fixture.plan.id, ...row.createBody?.(await readPlanState(fixture)) };
-      results.push((await socket.emitWithAck(name, payload)).error?.code ?? 'ok');
+      results.unshift((await socket.emitWithAck(name, payload)).error?.code ?? 'ok');
     }
     expect(results).toEqual(row.expectedResults);
   });
