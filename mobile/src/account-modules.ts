@@ -1,19 +1,35 @@
-import { SYNC_MODULES } from '@/registry/sync';
-import { EDITOR_MODULES } from '@/registry/editor';
-import { PEOPLE_MODULES } from '@/registry/people';
-import { MAP_MODULES } from '@/registry/map';
-import { TRIPS_MODULES } from '@/registry/trips';
-import { GROUP_MODULES } from '@/registry/group';
-import { SETTINGS_MODULES } from '@/registry/account';
 import type { AccountModule } from '@/sync/account';
+import { checkpointFormModule } from '@/sync/checkpoint-forms/checkpoint-form-module';
+import { alertModule } from '@/sync/group-trips/alert-module';
+import { participationModule } from '@/sync/group-trips/participation-module';
+import { positionModule } from '@/sync/group-trips/position-module';
+import { invitationModule } from '@/sync/invitation-module';
+import { locationModule } from '@/sync/location/location-module';
+import { notificationModule } from '@/sync/notification-module';
+import { offlineAreaModule } from '@/sync/offline-maps/offline-area-module';
+import { photoModule } from '@/sync/photos/photo-module';
+import { planModule } from '@/sync/plans/plan-module';
+import { profileModule } from '@/sync/profile-module';
+import { reportsModule } from '@/sync/reports-module';
+import { routeModule } from '@/sync/routes/route-module';
+import { recorderModule } from '@/sync/trips/recorder-module';
+import { tripModule } from '@/sync/trips/trip-module';
 
 /** Started in order when an account opens, with or without a UI. A module may use those before it. */
 export const ACCOUNT_MODULES: AccountModule<unknown>[] = [
-  ...SYNC_MODULES,
-  ...EDITOR_MODULES,
-  ...PEOPLE_MODULES,
-  ...MAP_MODULES,
-  ...TRIPS_MODULES,
-  ...GROUP_MODULES,
-  ...SETTINGS_MODULES,
+  planModule,
+  photoModule,
+  checkpointFormModule,
+  invitationModule,
+  routeModule,
+  offlineAreaModule,
+  locationModule,
+  tripModule,
+  recorderModule,
+  positionModule,
+  alertModule,
+  notificationModule,
+  participationModule,
+  profileModule,
+  reportsModule,
 ];

@@ -1,6 +1,3 @@
-// Registers the map mocks before the head unit's surface imports the map.
-import '../support/registry/map';
-
 import { randomUUID } from 'node:crypto';
 
 import { HybridAutoPlay, ManeuverType, MapTemplate, TurnType } from '@iternio/react-native-auto-play';

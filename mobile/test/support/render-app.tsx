@@ -6,14 +6,7 @@ import { act, renderRouter } from 'expo-router/testing-library';
 import { AppProviders, createAppRuntime } from '@/app-runtime';
 import { Connection } from '@/sync/connection';
 
-import { createMemoryServices } from './memory-services';
-import { createSyncTestServices } from './registry/sync';
-import { createEditorTestServices } from './registry/editor';
-import { createPeopleTestServices } from './registry/people';
-import { createMapTestServices } from './registry/map';
-import { createTripsTestServices } from './registry/trips';
-import { createGroupTestServices } from './registry/group';
-import { createAccountTestServices } from './registry/account';
+import { createComponentServices } from './component-services';
 
 export const TEST_PROFILE = {
   id: '00000000-0000-4000-8000-0000000000a1',
@@ -28,19 +21,6 @@ export const TEST_PROFILE = {
 let currentRuntime;
 
 afterEach(() => currentRuntime?.session.store.getState().account?.close('suspended'));
-
-/** Device adapters beyond those of `createMemoryServices`. */
-function createComponentServices() {
-  return {
-    ...createSyncTestServices(),
-    ...createEditorTestServices(),
-    ...createPeopleTestServices(),
-    ...createMapTestServices(),
-    ...createTripsTestServices(),
-    ...createGroupTestServices(),
-    ...createAccountTestServices(),
-  };
-}
 
 /**
  * Renders the real routes at `initialUrl`, with no network.
@@ -64,11 +44,7 @@ export async function renderApp(
     };
   };
 
-  const runtime = createAppRuntime({
-    ...createMemoryServices('http://localhost'),
-    ...createComponentServices(),
-    ...services,
-  });
+  const runtime = createAppRuntime({ ...createComponentServices(), ...services });
   currentRuntime = runtime;
   if (isSignedIn) await runtime.session.startSession({ token: 'test-token', profile: TEST_PROFILE });
   const { account } = runtime.session.store.getState();

@@ -1,5 +1,0 @@
-export type SyncServices = object;
-
-export function createSyncServices(): SyncServices {
-  return {};
-}
