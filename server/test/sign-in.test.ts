@@ -5,7 +5,7 @@ import { findTablesContaining } from '@waypact/dev/testing/database-rows';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
 import { ApiClient, createTestUser } from '@waypact/dev/testing/test-users';
-import { afterAll, afterEach, beforeAll, describe, expect, it } from 'vitest';
+import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { rateLimits, sessions, signInCodes } from '../src/db/schema/accounts';
 import { ACCOUNT_JOBS } from '../src/jobs/accounts';
@@ -58,6 +58,14 @@ describe('sign-in codes', () => {
     const { email, code } = await issueCode();
     const responses = await Promise.all([1, 2, 3].map(() => verifyCode(email, code)));
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 400, 400]);
+    expect((await verifyCode(email, code)).body.error.code).toBe('code_expired');
+  });
+
+  it('keeps a code valid when the e-mail with its replacement fails', async () => {
+    const { email, code } = await issueCode();
+    vi.spyOn(server.context.mail, 'sendMail').mockRejectedValueOnce(new Error('connection refused'));
+    expect((await requestCode(email)).body.error.code).toBe('mail_unavailable');
+    expect((await verifyCode(email, code)).status).toBe(200);
   });
 
   it.each([

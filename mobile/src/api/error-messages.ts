@@ -9,14 +9,15 @@ const DEFAULT_MESSAGES: ErrorMessages = {
   unreachable: "Can't reach Waypact. Check your connection.",
   service_unavailable: 'Waypact is unavailable right now. Try again in a moment.',
   rate_limited: 'Too many attempts. Wait a few minutes and try again.',
+  invalid_input: "Some of the details aren't valid. Check them and try again.",
   forbidden: "You don't have permission to do that.",
   not_found: 'This is no longer available.',
   payload_too_large: 'That is too large to send.',
 
   // Accounts
   code_invalid: "That code isn't right. Check the latest e-mail and try again.",
-  code_expired: 'That code has expired. Send a new one.',
-  mail_unavailable: "We couldn't send the e-mail. Try again in a moment.",
+  code_expired: 'That code has expired or was already used. Send a new one.',
+  mail_unavailable: "We couldn't send the e-mail. Check the address, or try again in a moment.",
 
   // Plans
   plan_ended: 'This trip has ended.',

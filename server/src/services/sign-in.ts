@@ -28,14 +28,6 @@ export async function sendSignInCode(context: ServerContext, email: string, clie
   await emailCodeLimit.consumeQuota(context, email);
 
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const row = {
-    emailHash: hashText(email),
-    codeHash: hashCode(email, code),
-    attemptCount: 0,
-    expiresAt: addMinutes(context.clock.getTime(), SIGN_IN_CODE_LIFETIME_MINUTES),
-  };
-  await context.db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
-
   try {
     await context.mail.sendMail({
       to: email,
@@ -47,11 +39,18 @@ export async function sendSignInCode(context: ServerContext, email: string, clie
   } catch (error) {
     // The error's message can quote the recipient, so only its code is logged.
     context.logger.warn({ errorCode: (error as NodeJS.ErrnoException).code }, 'SMTP delivery failed');
-    // Without this deletion, a refunded request would still grant `MAX_ATTEMPT_COUNT` guesses.
-    await context.db.delete(signInCodes).where(eq(signInCodes.emailHash, row.emailHash));
     await emailCodeLimit.refundQuota(context, email);
     throw new ApiError('mail_unavailable', 'SMTP delivery failed', MAIL_RETRY_AFTER_SEC);
   }
+
+  // Stored after delivery, so that a failed request neither invalidates the previous code nor grants more attempts.
+  const row = {
+    emailHash: hashText(email),
+    codeHash: hashCode(email, code),
+    attemptCount: 0,
+    expiresAt: addMinutes(context.clock.getTime(), SIGN_IN_CODE_LIFETIME_MINUTES),
+  };
+  await context.db.insert(signInCodes).values(row).onConflictDoUpdate({ target: signInCodes.emailHash, set: row });
 }
 
 export async function verifySignInCode(context: ServerContext, email: string, code: string): Promise<SignInResponse> {
@@ -62,13 +61,13 @@ export async function verifySignInCode(context: ServerContext, email: string, co
     .set({ attemptCount: sql`${signInCodes.attemptCount} + 1` })
     .where(matchesEmail)
     .returning();
-  if (row && (row.attemptCount > MAX_ATTEMPT_COUNT || row.expiresAt <= context.clock.getTime())) {
-    throw new ApiError('code_expired', `code has expired or exceeded maxAttemptCount=${MAX_ATTEMPT_COUNT}`);
+  if (!row || row.attemptCount > MAX_ATTEMPT_COUNT || row.expiresAt <= context.clock.getTime()) {
+    throw new ApiError('code_expired', `code is used, expired or past maxAttemptCount=${MAX_ATTEMPT_COUNT}`);
   }
   const { rowCount } = await context.db
     .delete(signInCodes)
     .where(and(matchesEmail, eq(signInCodes.codeHash, hashCode(email, code))));
-  if (!row || !rowCount) throw new ApiError('code_invalid', 'code does not match');
+  if (!rowCount) throw new ApiError('code_invalid', 'code does not match');
   return createSession(context, await ensureProfile(context, email));
 }
 
