@@ -97,6 +97,8 @@ describe('removal', () => {
       version: plan.version + 1,
       change: { diff: { removedIds: [checkpoint.id] }, updatedBy: null },
     });
+    const { items: versions } = await owner.requestBody('GET', `/plans/${plan.id}/versions`);
+    expect(versions.map(({ isModeration }) => isModeration)).toEqual([undefined, undefined, true]);
     for (const text of [checkpoint.name, checkpoint.notes]) {
       expect(await findTablesContaining(server.context.db, text)).toEqual(['public.reports']);
     }

@@ -104,6 +104,8 @@ export const planVersionSummarySchema = z.object({
   /** Null when the author's account is deleted, or an operator removed reported content. */
   authorId: idSchema.nullable(),
   authorName: z.string().nullable(),
+  /** Set if an operator saved this version to remove reported content. */
+  isModeration: z.literal(true).optional(),
   createdAt: timestampSchema,
   /** Empty for version 1 and for the version at which the caller joined. */
   changes: z.array(planChangeSchema),

@@ -61,7 +61,9 @@ async function appendOperatorVersion(
   if (!plan) return;
   const content = { title: plan.title, checkpoints: editCheckpoints(plan.checkpoints) };
   const write = buildVersionWrite(context, plan, content, { saveId: randomUUID(), authorId: null });
-  if (write.changes.length > 0) await appendLockedVersion(tx, write);
+  if (write.changes.length === 0) return;
+  await appendLockedVersion(tx, write);
+  await tx.update(planVersions).set({ isModeration: true }).where(and(eq(planVersions.planId, planId), eq(planVersions.version, write.version)));
 }
 
 /** `wasUploaded` also refuses an upload of these keys that is still queued on a device. */

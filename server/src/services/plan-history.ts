@@ -22,9 +22,9 @@ async function readSummaries(
   const lowerBound = Math.max(firstVersion, joinedVersion, plan.version - MAX_HISTORY_VERSION_COUNT + 1);
   const upperBound = Math.min(lastVersion, plan.version);
   if (lowerBound > upperBound) return [];
-  const { planId, version, authorId, createdAt, changes } = planVersions;
+  const { planId, version, authorId, isModeration, createdAt, changes } = planVersions;
   const rows = await db
-    .select({ version, authorId, authorName: profiles.displayName, createdAt, changes })
+    .select({ version, authorId, authorName: profiles.displayName, isModeration, createdAt, changes })
     .from(planVersions)
     .leftJoin(profiles, eq(profiles.id, authorId))
     .where(and(eq(planId, plan.id), between(version, lowerBound, upperBound)))
@@ -32,6 +32,7 @@ async function readSummaries(
   // The changes of `joinedVersion` describe the version before it, which the member may not see.
   return rows.map((row) => ({
     ...row,
+    isModeration: row.isModeration || undefined,
     createdAt: row.createdAt.toISOString(),
     changes: row.version > joinedVersion ? row.changes : [],
   }));

@@ -44,9 +44,9 @@ export function useChangeDescriber(): ChangeDescriber {
   const { userId } = useAccount();
   const { isHidden } = useHiddenContent();
 
-  function getAuthorName({ authorId, authorName }: PlanVersionSummary): string {
+  function getAuthorName({ authorId, authorName, isModeration }: PlanVersionSummary): string {
     if (authorId === userId) return 'You';
-    if (!authorId) return 'Former member';
+    if (!authorId) return isModeration ? 'A moderator' : 'Former member';
     return authorName && !isHidden('profile', authorId) ? authorName : 'Someone';
   }
   function describeChanges(changes: PlanChange[], authorName?: string): ChangeDescription[] {

@@ -56,6 +56,7 @@ export const planVersions = pgTable(
     version: integer().notNull(),
     saveId: uuid().notNull(),
     authorId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
+    isModeration: boolean().notNull().default(false),
     createdAt: timestamp(UTC_MILLISECONDS).notNull(),
     title: text().notNull(),
     checkpoints: json().$type<Checkpoint[]>().notNull(),
