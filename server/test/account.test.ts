@@ -136,9 +136,11 @@ describe('deletion', () => {
     const [userSocket, friendSocket] = await Promise.all([connectTestSocket(otherDevice), connectTestSocket(friend)]);
     await user.requestBody('DELETE', '/account');
 
-    await userSocket.waitForEvent('account:deleted');
     await expect.poll(() => userSocket.socket.connected).toBe(false);
-    expect((await otherDevice.sendRequest('GET', '/account')).status).toBe(401);
+    expect(await otherDevice.sendRequest('GET', '/account')).toMatchObject({
+      status: 401,
+      body: { error: { code: 'account_deleted' } },
+    });
     expect(await friendSocket.waitForEvent('trip:ended')).toEqual({ planId: ownPlan.id });
     expect(await friendSocket.waitForEvent('plan:removed')).toEqual({ planId: ownPlan.id });
     const invitation = await stranger.sendRequest('POST', invitationsPath, { role: 'view', publicId: user.publicId });

@@ -12,6 +12,7 @@ export const ERROR_STATUS_BY_CODE = {
   service_unavailable: 503,
 
   // Accounts
+  account_deleted: 401,
   code_invalid: 400,
   code_expired: 400,
   mail_unavailable: 503,

@@ -29,8 +29,6 @@ export interface UserEvents {
   'invitation:updated': { invitationId: string };
   /** The profile, blocks, passkeys or hidden content changed. */
   'account:updated': Record<string, never>;
-  /** Sent just before the sockets close, so that each online device erases the account's data. */
-  'account:deleted': Record<string, never>;
   /** A recorded or imported trip was stored, renamed or deleted. */
   'trips:updated': { tripId: string };
 }

@@ -22,6 +22,13 @@ export function hasErrorCode(error: unknown, ...codes: RequestError['code'][]): 
   return error instanceof RequestError && codes.includes(error.code);
 }
 
+/** Why the server refuses a session token. */
+export type SessionErrorCode = 'unauthenticated' | 'account_deleted';
+
+export function isSessionErrorCode(code: string | undefined): code is SessionErrorCode {
+  return code === 'unauthenticated' || code === 'account_deleted';
+}
+
 // Wi-Fi without internet reports itself as online, so every request has a timeout.
 const REQUEST_TIMEOUT_MS = 10_000;
 

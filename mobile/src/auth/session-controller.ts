@@ -114,9 +114,9 @@ export class SessionController {
       preferences,
       token,
       profile,
-      onUnauthenticated: () => void this.endSession(account, 'expired'),
+      onUnauthenticated: (code) =>
+        void (code === 'account_deleted' ? this.eraseAccount(account, 'deleted') : this.endSession(account, 'expired')),
     });
-    account.connection.addEventListener('account:deleted', () => void this.eraseAccount(account, 'deleted'));
     await account.open(this.modules);
     this.store.setState({ account, closeReason: undefined });
   }

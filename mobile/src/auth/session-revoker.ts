@@ -1,4 +1,4 @@
-import { createApiClient, hasErrorCode } from '@/api/client';
+import { createApiClient, isSessionErrorCode, type RequestError } from '@/api/client';
 import type { DeviceServices } from '@/platform/services';
 
 /** Holds the tokens, separated by spaces, of sessions that the server may still accept. */
@@ -26,8 +26,8 @@ export class SessionRevoker {
       for (const token of await this.readTokens()) {
         await createApiClient(this.services.serverOrigin, token)
           .post('/auth/logout')
-          .catch((error: unknown) => {
-            if (!hasErrorCode(error, 'unauthenticated')) throw error;
+          .catch((error: RequestError) => {
+            if (!isSessionErrorCode(error.code)) throw error;
           });
         await this.updateTokens((tokens) => tokens.filter((candidate) => candidate !== token));
       }

@@ -2,7 +2,7 @@ import type { Profile } from '@waypact/core';
 import type { AxiosInstance } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 
-import { createApiClient } from '@/api/client';
+import { createApiClient, isSessionErrorCode, type SessionErrorCode } from '@/api/client';
 import type { PreferencesController } from '@/platform/preferences';
 import type { DeviceServices } from '@/platform/services';
 import { createScopedStore } from '@/platform/storage/scoped-store';
@@ -34,7 +34,7 @@ interface AccountOptions {
   preferences: PreferencesController;
   token: string;
   profile: Profile;
-  onUnauthenticated(): void;
+  onUnauthenticated(code: SessionErrorCode): void;
 }
 
 /** A signed-in account on this device. It runs without React and React Native. */
@@ -62,7 +62,7 @@ export class Account {
     this.outbox = new Outbox(this.storage);
     this.connection = new Connection(services.serverOrigin, token, onUnauthenticated);
     this.api = createApiClient(services.serverOrigin, token, ({ code }) => {
-      if (code === 'unauthenticated') onUnauthenticated();
+      if (isSessionErrorCode(code)) onUnauthenticated(code);
       else if (code === 'unreachable') void this.connection.probeConnection();
     });
   }

@@ -8,6 +8,7 @@ import {
 import { io, type Socket } from 'socket.io-client';
 import { createStore } from 'zustand/vanilla';
 
+import { isSessionErrorCode, type SessionErrorCode } from '@/api/client';
 import type { LifecycleService } from '@/platform/lifecycle-types';
 
 /** `connecting` lasts only until the first attempt succeeds or fails. */
@@ -27,7 +28,7 @@ export class Connection {
   private retryTimer?: ReturnType<typeof setTimeout>;
   private unsubscribeFromLifecycle?: () => void;
 
-  constructor(serverOrigin: string, token: string, onUnauthenticated: () => void) {
+  constructor(serverOrigin: string, token: string, onUnauthenticated: (code: SessionErrorCode) => void) {
     this.socket = io(serverOrigin, {
       auth: { token },
       autoConnect: false,
@@ -45,7 +46,7 @@ export class Connection {
     });
     this.socket.on('connect_error', (error: Error & { data?: { code: ErrorCode } }) => {
       this.setStatus('offline');
-      if (error.data?.code === 'unauthenticated') onUnauthenticated();
+      if (isSessionErrorCode(error.data?.code)) onUnauthenticated(error.data.code);
       // Socket.IO does not retry a handshake that the server refused.
       else if (!this.socket.active) this.scheduleReconnect(MAX_RECONNECT_DELAY_MS);
     });

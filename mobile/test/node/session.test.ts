@@ -1,4 +1,4 @@
-import { createTestPlan } from '@waypact/dev/testing/test-plans';
+import { createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTcpProxy } from '@waypact/dev/testing/tcp-proxy';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { ApiClient, createTestUser, openTestSession } from '@waypact/dev/testing/test-users';
@@ -6,6 +6,7 @@ import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { SessionController } from '@/auth/session-controller';
 import { PreferencesController } from '@/platform/preferences';
+import { planModule } from '@/sync/plans/plan-module';
 import { profileModule } from '@/sync/profile-module';
 import { reportsModule } from '@/sync/reports-module';
 
@@ -16,7 +17,11 @@ beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
 function startController(services) {
-  return new SessionController(services, new PreferencesController(services.storage), [profileModule, reportsModule]);
+  return new SessionController(services, new PreferencesController(services.storage), [
+    planModule,
+    profileModule,
+    reportsModule,
+  ]);
 }
 
 /** Signs in on a device that reaches the server through its own proxy. */
@@ -65,12 +70,44 @@ it('ends a session that was signed out offline, after a restart of the app', asy
   expect((await client.sendRequest('GET', '/account')).status).toBe(401);
 });
 
-it('erases a deleted account from its other online devices', async () => {
+it('erases a deleted account from an online device, and from an offline one when it reconnects', async () => {
   const user = await createTestUser(server);
-  const { entries, session } = await openDevice(user.email);
+  const onlineDevice = await openDevice(user.email);
+  const offlineDevice = await openDevice(user.email);
+  offlineDevice.proxy.setMode('refusing');
+  await offlineDevice.account.getModule(planModule).createPlan({ title: 'Unsent', checkpoints: [] });
   await user.requestBody('DELETE', '/account');
-  await expect.poll(() => session.store.getState().closeReason).toBe('deleted');
-  expect([...entries.keys()]).toEqual([]);
+  offlineDevice.proxy.setMode('forwarding');
+  for (const { entries, session } of [onlineDevice, offlineDevice]) {
+    await expect.poll(() => session.store.getState().closeReason).toBe('deleted');
+    expect([...entries.keys()]).toEqual([]);
+  }
+});
+
+it('follows a restored backup to an older version, and saves a draft that was based on a lost one', async () => {
+  const user = await createTestUser(server);
+  const plan = await createTestPlan(user, { title: 'In the backup' });
+  await saveTestPlan(user, plan, { title: 'After the backup' });
+  const { session } = await openDevice(user.email);
+  const getPlans = () => session.store.getState().account.getModule(planModule);
+  const getStoredPlan = () => getPlans().store.getState().plans[plan.id];
+  await expect.poll(getStoredPlan).toMatchObject({ version: 2 });
+  await getPlans().updateDraft(plan.id, ({ title }) => ({ title, checkpoints: [] }));
+
+  // The state that the restore steps of DEPLOY.md leave.
+  await server.context.db.$client.query(`
+    update plans set version = 1 where id = '${plan.id}';
+    delete from plan_versions where plan_id = '${plan.id}' and version > 1;
+    delete from sessions`);
+  await session.store.getState().account?.refreshProfile();
+  await expect.poll(() => session.store.getState().closeReason).toBe('expired');
+  await session.startSession(await openTestSession(server, user.email));
+  await expect.poll(getStoredPlan).toMatchObject({ version: 1, title: 'In the backup' });
+
+  expect(getPlans().getSyncStatus(plan.id)).toBe('needs-review');
+  await getPlans().reloadDraft(plan.id, getStoredPlan());
+  await getPlans().saveDraft(plan.id);
+  await expect.poll(getStoredPlan).toMatchObject({ version: 2, title: 'In the backup', checkpoints: [] });
 });
 
 it('erases the account when its socket is refused before the response to logout-all arrives', async () => {

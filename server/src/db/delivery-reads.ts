@@ -76,7 +76,7 @@ export const readPlanUpdates = defineStatement<[rangesJson: string], PlanUpdate 
 
 export const readExistingSessions = defineStatement<[sessionIds: string[]], { id: string }>(
   'select_existing_sessions',
-  'select id from sessions where id = any($1)',
+  'select id from sessions where id = any($1) and user_id is not null',
 );
 
 /** Reads, per user, the pending invitations that they sent or can see. */

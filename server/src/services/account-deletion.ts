@@ -28,7 +28,7 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
   const { email } = await readProfileRow(context, userId);
   const lockedPlanIds = await listMemberPlanIds(context.db, userId);
 
-  const deletedRows = await lockPlans(context, lockedPlanIds, async (tx, planTransactions) => {
+  const affectedRows = await lockPlans(context, lockedPlanIds, async (tx, planTransactions) => {
     // This lock blocks every new row that refers to the user, so the memberships read next are final.
     await tx.select({ id: profiles.id }).from(profiles).where(eq(profiles.id, userId)).for('update');
     const planIds = await listMemberPlanIds(tx, userId);
@@ -41,25 +41,24 @@ export async function deleteAccount(context: ServerContext, userId: string): Pro
     const rows = {
       invitations: await updatePendingInvitations(tx, 'revoked', eq(invitations.toId, userId)),
       blocks: await tx.delete(blocks).where(eq(blocks.blockedId, userId)).returning(),
-      sessions: await tx.delete(sessions).where(eq(sessions.userId, userId)).returning(),
+      sessions: await tx.select({ id: sessions.id }).from(sessions).where(eq(sessions.userId, userId)),
     };
     await tx.update(reports).set({ text: null }).where(eq(reports.reporterId, userId));
     await tx.delete(signInCodes).where(eq(signInCodes.emailHash, hashText(email)));
     await tx.delete(profiles).where(eq(profiles.id, userId));
     return rows;
   });
-  if (!deletedRows) {
+  if (!affectedRows) {
     // A session joined or created a plan before the profile was locked. Ending the sessions bounds the retries.
     await endAllSessions(context, userId);
     return deleteAccount(context, userId);
   }
 
-  context.realtime.publishUserEvent([userId], 'account:deleted', {});
-  context.realtime.disconnectSessions(deletedRows.sessions.map(({ id }) => id));
+  context.realtime.disconnectSessions(affectedRows.sessions.map(({ id }) => id));
   context.realtime.publishUserEvent(
-    deletedRows.blocks.map(({ blockerId }) => blockerId),
+    affectedRows.blocks.map(({ blockerId }) => blockerId),
     'account:updated',
     {},
   );
-  publishInvitations(context, deletedRows.invitations);
+  publishInvitations(context, affectedRows.invitations);
 }

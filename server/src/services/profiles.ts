@@ -37,7 +37,7 @@ export async function ensureProfile({ db, clock }: ServerContext, email: string)
 
 export async function readProfileRow({ db }: ServerContext, userId: string): Promise<typeof profiles.$inferSelect> {
   const [profile] = await db.select().from(profiles).where(eq(profiles.id, userId));
-  if (!profile) throw new ApiError('unauthenticated', 'account is deleted');
+  if (!profile) throw new ApiError('account_deleted', 'account was deleted during the request');
   return profile;
 }
 

@@ -20,9 +20,9 @@ export interface Session {
 const SESSION_IDLE_TIMEOUT_HOURS = 90 * 24;
 const LAST_USE_RESOLUTION_HOURS = 1;
 
-const selectSessions = defineStatement<[tokenHashes: string[]], Session & { tokenHash: string; lastUsedAt: Date }>(
+const selectSessions = defineStatement<[tokenHashes: string[]], typeof sessions.$inferSelect>(
   'select_sessions',
-  `select id as "sessionId", user_id as "userId", token_hash as "tokenHash", last_used_at as "lastUsedAt"
+  `select id, user_id as "userId", token_hash as "tokenHash", last_used_at as "lastUsedAt"
   from sessions where token_hash = any($1)`,
 );
 
@@ -46,10 +46,11 @@ export async function authenticateToken(context: ServerContext, token: unknown):
   if (!session || session.lastUsedAt <= subHours(now, SESSION_IDLE_TIMEOUT_HOURS)) {
     throw new ApiError('unauthenticated', 'session token is missing, unknown or expired');
   }
+  if (!session.userId) throw new ApiError('account_deleted', 'the account of this session is deleted');
   if (session.lastUsedAt < subHours(now, LAST_USE_RESOLUTION_HOURS)) {
-    await context.db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, session.sessionId));
+    await context.db.update(sessions).set({ lastUsedAt: now }).where(eq(sessions.id, session.id));
   }
-  return { sessionId: session.sessionId, userId: session.userId };
+  return { sessionId: session.id, userId: session.userId };
 }
 
 async function deleteSessions({ db, realtime }: ServerContext, condition: SQL): Promise<void> {

@@ -109,7 +109,7 @@ function IncomingChanges({ plan, base }: Omit<ReviewDialogProps, 'draft'>): Reac
   const { describeChanges, describeVersions } = useChangeDescriber();
   const { data: versions } = usePlanChanges(plan, base.version);
   // Without the server, the device knows what changed but not by whom.
-  const changes = versions
+  const changes = versions?.length
     ? describeVersions(versions)
     : describeChanges(summarizePlanDiff(base, diffPlans(base, plan)));
   return (

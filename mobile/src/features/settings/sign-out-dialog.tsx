@@ -9,11 +9,12 @@ import { useUnsentWork } from './use-unsent-work';
 const WORDING_BY_SCOPE = {
   device: {
     title: 'Sign out?',
-    message: 'Your plans and trips leave this device and stay in your account.',
+    message: 'Your plans and trips leave this device and stay in your account. Downloaded maps are deleted.',
   },
   all: {
     title: 'Sign out of all devices?',
-    message: "Every phone and browser is signed out, including this one. If you've lost a device, check your passkeys too.",
+    message:
+      "Every phone and browser is signed out, including this one. If you've lost a device, check your passkeys too.",
   },
 };
 

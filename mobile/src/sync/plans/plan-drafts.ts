@@ -95,7 +95,7 @@ export function createDraftOperations(account: Account, store: PlanStore, sender
 
     reloadDraft: (planId, latest, resolutions) =>
       store.updateRecord(planId, ({ edits }) => {
-        if (!edits?.draft || edits.queuedSaves.length > 0 || edits.base.version >= latest.version) return {};
+        if (!edits?.draft || edits.queuedSaves.length > 0 || edits.base.version === latest.version) return {};
         const { content } = rebaseDraft({ base: edits.base, draft: edits.draft, latest }, resolutions);
         return { edits: setDraft(createEdits(planId, latest), content) };
       }),

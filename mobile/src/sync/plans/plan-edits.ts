@@ -57,7 +57,10 @@ export function revertQueuedSaves(edits: PlanEdits): PlanEdits | undefined {
   return setDraft({ ...edits, queuedSaves: [] }, edits.draft ?? getDraftBase(edits));
 }
 
-/** True if `plan` has a version that the draft lacks. While a save is queued, that version may be its own. */
+/**
+ * True if `plan` has a later version than the draft's base or, after a restored backup, an earlier one.
+ * While a save is queued, a later version may be its own.
+ */
 export function isDraftStale(edits: PlanEdits | undefined, plan: Plan | undefined): boolean {
-  return edits?.queuedSaves.length === 0 && plan !== undefined && edits.base.version < plan.version;
+  return edits?.queuedSaves.length === 0 && plan !== undefined && edits.base.version !== plan.version;
 }

@@ -44,9 +44,8 @@ export const sessions = pgTable(
   'sessions',
   {
     id: uuid().primaryKey().defaultRandom(),
-    userId: uuid()
-      .notNull()
-      .references(() => profiles.id, { onDelete: 'cascade' }),
+    /** Null once the account is deleted. The row then tells a device that reconnects to erase the account's data. */
+    userId: uuid().references(() => profiles.id, { onDelete: 'set null' }),
     tokenHash: text().notNull().unique('sessions_token_hash_unique'),
     lastUsedAt: timestamp(UTC_MILLISECONDS).notNull(),
   },
