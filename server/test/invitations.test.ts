@@ -10,7 +10,7 @@ import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
 import { profiles } from '../src/db/schema/accounts';
-import { memberships } from '../src/db/schema/plans';
+import { invitations, memberships } from '../src/db/schema/plans';
 import { expireInvitations } from '../src/services/invitation-states';
 
 let server, owner, invitee, otherUser, plan;
@@ -137,6 +137,18 @@ describe('by ID', () => {
     expect(payloads).toEqual([expectedPayloads, expectedPayloads, []]);
   });
 
+  test('pages an inbox of more than 200 invitations with the same expiry', async () => {
+    const plans = await Promise.all(Array.from({ length: 201 }, () => createTestPlan(owner, { checkpoints: [] })));
+    const expiresAt = new Date(server.clock.getTime().valueOf() + millisecondsInWeek);
+    await server.context.db
+      .insert(invitations)
+      .values(plans.map(({ id }) => ({ planId: id, fromId: owner.id, toId: invitee.id, role: 'view', expiresAt })));
+    const firstPage = await invitee.requestBody('GET', '/invitations');
+    const lastPage = await invitee.requestBody('GET', `/invitations?cursor=${firstPage.nextCursor}`);
+    expect(lastPage).toEqual({ items: [expect.anything()] });
+    expect(new Set([...firstPage.items, ...lastPage.items].map(({ planId }) => planId)).size).toBe(201);
+  });
+
   test('limits a sender to 120 invitations per hour, counting unknown IDs', async () => {
     for (let index = 0; index < 120; index += 1) {
       expect(await sendInvitation({ publicId: '00000000' })).toBe('404 user_not_found');
@@ -212,17 +224,15 @@ describe('plan state', () => {
     await db
       .insert(profiles)
       .values(userIds.map((id) => ({ id, publicId: id.slice(0, 8), email: id, displayName: 'Member', createdAt })));
-    await db
-      .insert(memberships)
-      .values(
-        userIds.map((userId) => ({
-          planId: plan.id,
-          userId,
-          grantedRole: 'view',
-          joinedAt: createdAt,
-          joinedVersion: 1,
-        })),
-      );
+    await db.insert(memberships).values(
+      userIds.map((userId) => ({
+        planId: plan.id,
+        userId,
+        grantedRole: 'view',
+        joinedAt: createdAt,
+        joinedVersion: 1,
+      })),
+    );
     const outcomes = await Promise.all(
       [invitee, otherUser].map((user) => getOutcome(user, 'POST', '/invitations/redeem', { token })),
     );

@@ -27,8 +27,14 @@ export const checkpointSchema = z.object({
 });
 export type Checkpoint = z.infer<typeof checkpointSchema>;
 
+/** `checkpointSchema` has no defaults, because they would erase the fields that an `edited` entry of a diff omits. */
+const checkpointInputSchema = checkpointSchema.extend({
+  notes: checkpointSchema.shape.notes.default(''),
+  photoKeys: checkpointSchema.shape.photoKeys.default([]),
+});
+
 const checkpointListSchema = z
-  .array(checkpointSchema)
+  .array(checkpointInputSchema)
   .max(MAX_CHECKPOINT_COUNT)
   .refine((checkpoints) => hasUniqueValues(checkpoints.map(({ id }) => id)), 'checkpoint IDs must be unique');
 
@@ -72,7 +78,9 @@ export const planDiffSchema = z
   .object({
     title: planTitleSchema,
     removedIds: z.array(idSchema).max(MAX_CHECKPOINT_COUNT),
-    added: z.array(z.object({ index: checkpointIndexSchema, checkpoint: checkpointSchema })).max(MAX_CHECKPOINT_COUNT),
+    added: z
+      .array(z.object({ index: checkpointIndexSchema, checkpoint: checkpointInputSchema }))
+      .max(MAX_CHECKPOINT_COUNT),
     moved: z.array(z.object({ index: checkpointIndexSchema, id: idSchema })).max(MAX_CHECKPOINT_COUNT),
     edited: z.array(checkpointSchema.partial().required({ id: true })).max(MAX_CHECKPOINT_COUNT),
   })

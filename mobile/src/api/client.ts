@@ -61,11 +61,6 @@ export function createApiClient(
     timeout: REQUEST_TIMEOUT_MS,
     headers: token ? { Authorization: `Bearer ${token}` } : {},
   });
-  client.interceptors.request.use((request) => {
-    // Outside browsers, axios labels an empty POST or PUT as a form, which the server refuses.
-    if (request.data === undefined) request.headers.setContentType(false);
-    return request;
-  });
   client.interceptors.response.use(
     (response) => {
       // A captive portal's page must not count as a confirmation.

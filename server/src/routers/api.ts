@@ -77,6 +77,11 @@ function registerRoutes(router: ApiRouter, context: ServerContext): void {
     if (!hasOwnRateLimit) await requestLimit.consumeQuota(context, isPublic ? request.ip : request.session.userId);
   });
 
+  // Many HTTP clients send a content type with an empty body, which Fastify would parse and refuse.
+  router.addHook('onRequest', async ({ raw: { headers } }) => {
+    if (!headers['transfer-encoding'] && !Number(headers['content-length'])) delete headers['content-type'];
+  });
+
   for (const registerRouter of ROUTERS) registerRouter(router, context);
 }
 

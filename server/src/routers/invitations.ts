@@ -38,8 +38,10 @@ export function registerInvitationRoutes(router: ApiRouter, context: ServerConte
       reply.code(201).send(await createInvitation(context, getPlanCaller(request), request.body)),
   );
 
-  router.get('/invitations', { schema: { response: listResponse } }, ({ session }) =>
-    listReceivedInvitations(context, session.userId),
+  router.get(
+    '/invitations',
+    { schema: { querystring: z.object({ cursor: idSchema.optional() }), response: listResponse } },
+    ({ session, query }) => listReceivedInvitations(context, session.userId, query.cursor),
   );
 
   router.post('/invitations/:id/accept', { schema: { params, response: { 200: planSchema } } }, (request) =>

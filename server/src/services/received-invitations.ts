@@ -1,5 +1,5 @@
 import type { Invitation, InvitationPreview, ItemList, Plan } from '@waypact/core';
-import { and, desc, eq, gt, ne, not, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, not, type SQL, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import type { Queryable } from '../db/client';
@@ -11,13 +11,17 @@ import { closePendingInvitations, type InvitationRow } from './invitation-states
 import { lockPlans, type PlanTransaction, serializePlan } from './plan-access';
 import { assertPlanJoinable, getPlanLabel, serializeInvitation } from './sent-invitations';
 
+const INBOX_PAGE_SIZE = 200;
+
 function matchInbox(userId: string): SQL | undefined {
   return and(eq(invitations.toId, userId), not(invitations.isDropped));
 }
 
+/** Lists the pending invitations, newest first. `cursor` is the ID of the last one on the previous page. */
 export async function listReceivedInvitations(
   { db, clock }: ServerContext,
   userId: string,
+  cursor?: string,
 ): Promise<ItemList<Invitation>> {
   const rows = await db
     .select({ invitation: invitations, title: planVersions.title, ownerName: profiles.displayName })
@@ -30,11 +34,15 @@ export async function listReceivedInvitations(
         matchInbox(userId),
         eq(invitations.state, 'pending'),
         gt(invitations.expiresAt, clock.getTime()),
-        ne(plans.status, 'ended'),
+        sql`(${invitations.expiresAt}, ${invitations.id}) < (select expires_at, id from invitations where id = ${cursor})`.if(
+          cursor,
+        ),
       ),
     )
-    .orderBy(desc(invitations.expiresAt));
-  return { items: rows.map(({ invitation, ...label }) => serializeInvitation(invitation, label)) };
+    .orderBy(desc(invitations.expiresAt), desc(invitations.id))
+    .limit(INBOX_PAGE_SIZE);
+  const items = rows.map(({ invitation, ...label }) => serializeInvitation(invitation, label));
+  return { items, nextCursor: items[INBOX_PAGE_SIZE - 1]?.id };
 }
 
 async function findInvitation(db: Queryable, userId: string, condition: SQL | undefined): Promise<InvitationRow> {
