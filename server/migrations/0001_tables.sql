@@ -105,6 +105,7 @@ CREATE TABLE "alerts" (
 	"kind" text NOT NULL,
 	"lat" double precision,
 	"lon" double precision,
+	"recorded_at" timestamp (3) with time zone,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"opened_at" timestamp (3) with time zone,
 	"is_open" boolean NOT NULL,

@@ -53,12 +53,23 @@ it('stores and pushes a retried SOS once, with its original time', async () => {
   expect(await collectAlertEvents(outsiderSocket)).toEqual([]);
 });
 
+it('stores every simultaneous alert of different senders, and one simultaneous SOS of each', async () => {
+  const responses = await Promise.all(
+    [owner, viewer].flatMap((member) => [1, 2, 3].flatMap(() => [sendTestAlert(member, planId), sendSafe(member, [])])),
+  );
+  const storedAlerts = responses.filter(({ status }) => status === 201).map(({ body }) => body);
+  expect(responses.filter(({ status }) => status === 429)).toHaveLength(4);
+  expect(new Set(storedAlerts.map(({ stateVersion }) => stateVersion)).size).toBe(8);
+  expect(await listTestAlerts(owner, planId)).toHaveLength(2);
+});
+
 it('accepts an SOS without coordinates, and delivers it to a device that connects later', async () => {
   const { body: alert } = await sendTestAlert(viewer, planId);
   const ownerSocket = await connectTestSocket(owner);
   expect(await ownerSocket.waitForEvent('alert:sos', ({ id }) => id === alert.id)).toMatchObject({
     lat: null,
     lon: null,
+    recordedAt: null,
   });
   expect(server.context.push.registeredTokens).toContain(ownerSocket.socket.id);
 });

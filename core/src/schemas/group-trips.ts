@@ -44,6 +44,8 @@ export const sendAlertSchema = z
     createdAt: timestampSchema,
     lat: coordinatesSchema.shape.lat.nullish(),
     lon: coordinatesSchema.shape.lon.nullish(),
+    /** The time of the fix. Defaults to `createdAt`. */
+    recordedAt: timestampSchema.nullish(),
     /** Safe only: the sender's SOS alerts that it clears, whether or not they have arrived. */
     resolvedAlertIds: z.array(idSchema).max(MAX_RESOLVED_ALERT_COUNT).optional(),
   })
@@ -58,6 +60,8 @@ export const alertSchema = z.object({
   /** Null if the sender had no fix. */
   lat: z.number().nullable(),
   lon: z.number().nullable(),
+  /** The time of the fix, which may be long before `createdAt`. */
+  recordedAt: timestampSchema.nullable(),
   createdAt: timestampSchema,
   acknowledgedBy: z.array(idSchema),
   resolvedAlertIds: z.array(idSchema),

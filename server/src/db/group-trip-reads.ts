@@ -11,7 +11,7 @@ export const POSITION_JSON = `json_build_object(
 /** Builds an `Alert` from the `alerts` row `a`. */
 export const ALERT_JSON = `json_build_object(
   'id', a.id, 'planId', a.plan_id, 'senderId', a.sender_id, 'kind', a.kind, 'lat', a.lat, 'lon', a.lon,
-  'createdAt', ${formatSqlTimestamp('a.created_at')},
+  'recordedAt', ${formatSqlTimestamp('a.recorded_at')}, 'createdAt', ${formatSqlTimestamp('a.created_at')},
   'acknowledgedBy', array(select user_id from alert_acknowledgements where alert_id = a.id order by user_id),
   'resolvedAlertIds', a.resolved_alert_ids, 'stateVersion', a.state_version)`;
 

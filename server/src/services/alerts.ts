@@ -1,112 +1,96 @@
 import { type Alert, type AlertList, isGroupTripRetained, type SendAlertRequest, SOS_INTERVAL_MS } from '@waypact/core';
-import { and, eq, inArray, max, ne, type SQL, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
+import { type AlertPreconditions, insertAlert, readAlertPreconditions } from '../db/alert-writes';
 import type { Queryable } from '../db/client';
+import type { PlanAudience } from '../db/delivery-reads';
 import { readAlert, readOpenAlerts } from '../db/group-trip-reads';
-import { alertAcknowledgements, alerts } from '../db/schema/group-trips';
+import { alertAcknowledgements } from '../db/schema/group-trips';
 import { ApiError } from '../errors';
 import { clampDeviceTime } from './group-trips';
-import { lockAuthorizedPlan, type PlanCaller, type PlanTransaction, readAuthorizedPlan } from './plan-access';
+import { lockAuthorizedPlan, type PlanCaller, readAuthorizedPlan } from './plan-access';
 
-interface AlertCreation {
+interface StoredAlert {
   alert: Alert;
-  /** False if the sender repeated the `id`. */
-  isCreated: boolean;
+  /** Undefined if the sender repeated the `id`. */
+  audience?: PlanAudience;
+  /** False for a repeated `id`, and for an SOS that arrives after its Safe. */
+  shouldPush: boolean;
 }
 
-function matchSender({ planId, userId }: PlanCaller): SQL | undefined {
-  return and(eq(alerts.planId, planId), eq(alerts.senderId, userId));
+function createIdConflictError(alertId: string): ApiError {
+  return new ApiError('id_conflict', `alert id=${alertId} is already used`);
 }
 
-/** Returns false if a Safe has already cleared `alertId`. Otherwise applies the sender's rate limit. */
-async function admitSos(tx: Queryable, caller: PlanCaller, alertId: string, serverTime: Date): Promise<boolean> {
-  const [history] = await tx
-    .select({
-      isResolved: sql<boolean | null>`bool_or(${alertId}::uuid = any(${alerts.resolvedAlertIds}))`,
-      lastOpenedAt: max(alerts.openedAt),
-    })
-    .from(alerts)
-    .where(matchSender(caller));
-  if (history?.isResolved) return false;
-  const remainingMs = (history?.lastOpenedAt?.valueOf() ?? 0) + SOS_INTERVAL_MS - serverTime.valueOf();
-  if (remainingMs > 0) {
-    const message = `a sender may open 1 SOS per intervalMs=${SOS_INTERVAL_MS}`;
-    throw new ApiError('rate_limited', message, Math.ceil(remainingMs / 1000));
-  }
-  return true;
+function assertSosIntervalElapsed({ lastOpenedAt }: AlertPreconditions, serverTime: Date): void {
+  const remainingMs = (lastOpenedAt?.valueOf() ?? 0) + SOS_INTERVAL_MS - serverTime.valueOf();
+  if (remainingMs <= 0) return;
+  const message = `a sender may open 1 SOS per intervalMs=${SOS_INTERVAL_MS}`;
+  throw new ApiError('rate_limited', message, Math.ceil(remainingMs / 1000));
 }
 
-/** Closes the caller's alerts among `alertIds`. Returns the IDs that no other sender has used. */
-async function resolveAlerts(tx: Queryable, caller: PlanCaller, alertIds: string[]): Promise<string[]> {
-  await tx
-    .update(alerts)
-    .set({ isOpen: false })
-    .where(and(matchSender(caller), inArray(alerts.id, alertIds)));
-  const foreignAlerts = await tx
-    .select({ id: alerts.id })
-    .from(alerts)
-    .where(and(eq(alerts.planId, caller.planId), ne(alerts.senderId, caller.userId), inArray(alerts.id, alertIds)));
-  const ownIds = new Set(alertIds);
-  for (const { id } of foreignAlerts) ownIds.delete(id);
-  return [...ownIds];
-}
-
-/** Returns whether the group is to be told, which it is not of an SOS that arrives after its Safe. */
-async function insertAlert(
-  { tx, plan, recordStateChange }: PlanTransaction,
-  caller: PlanCaller,
-  { id, kind, lat, lon, createdAt, resolvedAlertIds = [] }: SendAlertRequest,
+/** Returns undefined if the caller is not a member, or if a concurrent write came between its two statements. */
+async function tryStoreAlert(
+  db: Queryable,
+  { planId, userId: senderId }: PlanCaller,
+  { id, kind, lat, lon, createdAt, recordedAt, resolvedAlertIds = [] }: SendAlertRequest,
   serverTime: Date,
-): Promise<boolean> {
-  if (!isGroupTripRetained(plan, serverTime.valueOf())) {
-    throw new ApiError(
-      'plan_not_active',
-      `alerts are accepted from the start until 24 h after the end; status=${plan.status}`,
-    );
+): Promise<StoredAlert | undefined> {
+  const namedIds = kind === 'safe' ? [...new Set(resolvedAlertIds)] : [];
+  const [preconditions] = await readAlertPreconditions(db, planId, senderId, id, namedIds);
+  if (!preconditions) return undefined;
+  const { existingAlert, isResolved, foreignAlertIds, status, stateVersion } = preconditions;
+  if (existingAlert) {
+    if (existingAlert.planId !== planId || existingAlert.senderId !== senderId) throw createIdConflictError(id);
+    return { alert: existingAlert, shouldPush: false };
   }
-  const isOpen = kind === 'sos' && (await admitSos(tx, caller, id, serverTime));
-  await tx
-    .insert(alerts)
-    .values({
-      id,
-      planId: caller.planId,
-      senderId: caller.userId,
-      kind,
-      lat,
-      lon,
-      createdAt: clampDeviceTime(createdAt, serverTime),
-      openedAt: isOpen ? serverTime : null,
-      isOpen,
-      resolvedAlertIds: kind === 'safe' ? await resolveAlerts(tx, caller, resolvedAlertIds) : [],
-      stateVersion: (await recordStateChange()).stateVersion,
-    })
-    // Another plan may have taken `id` since it was read. The caller's second read reports that.
-    .onConflictDoNothing();
-  return isOpen || kind === 'safe';
+  if (!isGroupTripRetained(preconditions, serverTime.valueOf())) {
+    const message = `alerts are accepted from the start until 24 h after the end; status=${status}`;
+    throw new ApiError('plan_not_active', message);
+  }
+  const isOpen = kind === 'sos' && !isResolved;
+  if (isOpen) assertSosIntervalElapsed(preconditions, serverTime);
+
+  const result = await insertAlert(db, {
+    id,
+    planId,
+    senderId,
+    kind,
+    lat,
+    lon,
+    recordedAt: lat == null ? null : clampDeviceTime(recordedAt ?? createdAt, serverTime),
+    createdAt: clampDeviceTime(createdAt, serverTime),
+    openedAt: isOpen ? serverTime : null,
+    resolvedAlertIds: namedIds.filter((alertId) => !foreignAlertIds.includes(alertId)),
+    stateVersion,
+  });
+  return result && { ...result, shouldPush: isOpen || kind === 'safe' };
 }
 
+/** `isCreated` is false if the sender repeated the `id`. */
 export async function sendAlert(
   context: ServerContext,
   caller: PlanCaller,
   request: SendAlertRequest,
-): Promise<AlertCreation> {
-  const { shouldPush, ...creation } = await lockAuthorizedPlan(context, caller, 'sendAlert', async (transaction) => {
-    const [existingRow] = await readAlert(transaction.tx, request.id);
-    const shouldPush = !existingRow && (await insertAlert(transaction, caller, request, context.clock.getTime()));
-    const alert = (existingRow ?? (await readAlert(transaction.tx, request.id))[0])?.alert;
-    if (alert?.planId !== caller.planId || alert.senderId !== caller.userId) {
-      throw new ApiError('id_conflict', `alert id=${request.id} is already used`);
-    }
-    return { alert, isCreated: !existingRow, shouldPush };
-  });
+): Promise<{ alert: Alert; isCreated: boolean }> {
+  const { planId } = caller;
+  // The second attempt holds the plan's lock, so it succeeds or fails with the exact reason.
+  const { alert, audience, shouldPush } =
+    (await tryStoreAlert(context.db, caller, request, context.clock.getTime())) ??
+    (await lockAuthorizedPlan(context, caller, 'sendAlert', async ({ tx }) => {
+      const storedAlert = await tryStoreAlert(tx, caller, request, context.clock.getTime());
+      if (!storedAlert) throw createIdConflictError(request.id);
+      return storedAlert;
+    }));
   if (shouldPush) {
     // The alert is committed, so the reconciliation poll delivers it if the gateway fails.
     await context.push
-      .send(caller.planId, creation.alert)
+      .send(planId, alert)
       .catch((error: unknown) => context.logger.warn({ err: error }, 'push delivery failed'));
   }
-  return creation;
+  // After the push, so that the requests with which devices answer `plan:state` do not delay it.
+  if (audience) context.realtime.publishPlanEvent(audience, 'plan:state', { planId, stateVersion: alert.stateVersion });
+  return { alert, isCreated: audience !== undefined };
 }
 
 export function acknowledgeAlert(context: ServerContext, caller: PlanCaller, alertId: string): Promise<void> {

@@ -52,6 +52,8 @@ export const alerts = pgTable(
     kind: text().$type<AlertKind>().notNull(),
     lat: doublePrecision(),
     lon: doublePrecision(),
+    /** The time of the fix in `lat` and `lon`. */
+    recordedAt: timestamp(UTC_MILLISECONDS),
     /** When the sender raised the alert, which may be long before it arrived. */
     createdAt: timestamp(UTC_MILLISECONDS).notNull(),
     /** When an SOS arrived. Null for a Safe, and for an SOS that arrived after its Safe. */
