@@ -2,18 +2,23 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import type { CreateInvitationRequest, Invitation, InvitationPreview, ItemList, Plan } from '@waypact/core';
 import type { AxiosResponse } from 'axios';
 
-import { useAccount } from '@/auth/hooks';
+import { useAccount, useIsOffline } from '@/auth/hooks';
 import type { Account } from '@/sync/account';
 import { getSentInvitationsQueryKey, INVITATIONS_QUERY_KEY } from '@/sync/invitation-module';
 import { planModule } from '@/sync/plans/plan-module';
 import { PERSISTED_QUERY_OPTIONS } from '@/sync/query-cache';
 
+const RETRY_INTERVAL_MS = 5000;
+
 function useInvitationList(queryKey: string[], path: string, enabled: boolean): UseQueryResult<Invitation[]> {
   const { api } = useAccount();
+  const isOffline = useIsOffline();
   return useQuery({
     queryKey,
     queryFn: async ({ signal }) => (await api.get<ItemList<Invitation>>(path, { signal })).data.items,
     enabled,
+    // The server announces a change once, so a failed refetch would leave the list stale until the next connection.
+    refetchInterval: ({ state }) => state.status === 'error' && !isOffline && RETRY_INTERVAL_MS,
     ...PERSISTED_QUERY_OPTIONS,
   });
 }

@@ -1,18 +1,19 @@
 import type { GrantableRole, Plan } from '@waypact/core';
 
 import type { Account } from '@/sync/account';
+import { getSentInvitationsQueryKey } from '@/sync/invitation-module';
 import { planModule } from '@/sync/plans/plan-module';
 
 import { hasErrorCode } from './client';
 
 // These writes bypass the outbox: an owner must not believe that access has changed while the change is still queued.
 
-/** The write has been committed, so a failed refetch, which `refreshPlan` retries, is not its failure. */
-async function refreshMembers(account: Account, planId: string): Promise<void> {
-  await account
-    .getModule(planModule)
-    .refreshPlan(planId)
-    .catch(() => {});
+/** Does not rely on the socket, which may be reconnecting. The write is committed, so a failed refetch is no failure. */
+async function refreshAccess(account: Account, planId: string): Promise<void> {
+  await Promise.allSettled([
+    account.getModule(planModule).refreshPlan(planId),
+    account.queryClient.invalidateQueries({ queryKey: getSentInvitationsQueryKey(planId) }),
+  ]);
 }
 
 /** Returns the number of QR codes that the change revoked. */
@@ -23,18 +24,25 @@ export async function changeMemberRole(
   role: GrantableRole,
 ): Promise<number> {
   const { data } = await account.api.patch<{ revokedQrCount: number }>(`/plans/${planId}/members/${userId}`, { role });
-  await refreshMembers(account, planId);
+  await refreshAccess(account, planId);
   return data.revokedQrCount;
 }
 
-/** Removes the member `userId`; with the account's own ID, leaves the plan. */
-export async function removeMember(account: Account, planId: string, userId: string): Promise<void> {
-  const isLeaving = userId === account.userId;
-  await account.api.delete(`/plans/${planId}/members/${userId}`).catch((error: unknown) => {
-    // A retry after a lost response finds the membership already deleted.
-    if (!hasErrorCode(error, isLeaving ? 'not_found' : 'user_not_found')) throw error;
+/** Returns false if `userId` was no longer a member, in which case this request revoked no QR code. */
+export async function removeMember(account: Account, planId: string, userId: string): Promise<boolean> {
+  const response = await account.api.delete(`/plans/${planId}/members/${userId}`).catch((error: unknown) => {
+    if (!hasErrorCode(error, 'user_not_found')) throw error;
   });
-  await (isLeaving ? account.getModule(planModule).removePlan(planId) : refreshMembers(account, planId));
+  await refreshAccess(account, planId);
+  return response !== undefined;
+}
+
+export async function leavePlan(account: Account, planId: string): Promise<void> {
+  await account.api.delete(`/plans/${planId}/members/${account.userId}`).catch((error: unknown) => {
+    // A retry after a lost response finds the membership already deleted.
+    if (!hasErrorCode(error, 'not_found')) throw error;
+  });
+  await account.getModule(planModule).removePlan(planId);
 }
 
 export async function transferOwnership(account: Account, planId: string, userId: string): Promise<void> {

@@ -1,4 +1,5 @@
-import { type ReactNode, useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { type ReactNode, useCallback, useEffect, useState } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createStore, useStore } from 'zustand';
@@ -17,7 +18,9 @@ interface Toast {
 
 const TOAST_DURATION_MS = 4000;
 const ACTION_TOAST_DURATION_MS = 8000;
-const toastStore = createStore<{ toast?: Toast }>(() => ({}));
+/** Clears a screen's footer. */
+const MIN_BOTTOM_OFFSET = 88;
+const toastStore = createStore<{ toast?: Toast; anchorHeight: number }>(() => ({ anchorHeight: 0 }));
 
 /** Shows a brief confirmation. An open dialog covers it, so dialogs report inline. */
 export function showToast(message: string, action?: Toast['action']): void {
@@ -29,10 +32,23 @@ function hideToast(): void {
   toastStore.setState({ toast: undefined });
 }
 
+/** Wraps the bars at a screen's bottom edge. While the screen has focus, toasts appear above them. */
+export function ToastAnchor({ children }: { children: ReactNode }): ReactNode {
+  const [height, setHeight] = useState(0);
+  useFocusEffect(
+    useCallback(() => {
+      toastStore.setState({ anchorHeight: height });
+      return () => toastStore.setState({ anchorHeight: 0 });
+    }, [height]),
+  );
+  return <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>{children}</View>;
+}
+
 export function ToastHost(): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const { toast } = useStore(toastStore);
+  const { toast, anchorHeight } = useStore(toastStore);
+  const bottom = Math.max(insets.bottom + MIN_BOTTOM_OFFSET, anchorHeight + SPACE[12]);
 
   useEffect(() => {
     if (!toast) return;
@@ -43,7 +59,7 @@ export function ToastHost(): ReactNode {
   useEffect(() => hideToast, []);
 
   return (
-    <View role="status" style={[styles.host, { marginBottom: insets.bottom }]}>
+    <View role="status" style={[styles.host, { bottom }, !toast?.action && styles.inert]}>
       {toast && (
         <Row gap={16} style={styles.toast}>
           <AppText variant="secondary" color="background" style={styles.message}>
@@ -68,19 +84,17 @@ export function ToastHost(): ReactNode {
   );
 }
 
-/** Clears the tab bar and a screen's footer. */
-const BOTTOM_OFFSET = 88;
-
 const useStyles = createThemedStyles((colors) => ({
   host: {
     position: 'absolute',
     left: SPACE[12],
     right: SPACE[12],
-    bottom: BOTTOM_OFFSET,
     flexDirection: 'row',
     justifyContent: 'center',
     pointerEvents: 'box-none',
   },
+  // Presses reach the control under the toast, which can be the SOS button.
+  inert: { pointerEvents: 'none' },
   toast: {
     flexShrink: 1,
     maxWidth: SIZE.formWidth,

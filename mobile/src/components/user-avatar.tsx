@@ -8,14 +8,17 @@ import { FONTS, RADIUS, USER_COLORS } from '@/theme/tokens';
 
 export type AvatarUser = Pick<PublicUser, 'userId' | 'displayName' | 'avatarUrl'>;
 
+/** A smaller disc has room for one initial only. */
+const MIN_TWO_INITIALS_SIZE = 32;
+
 /** The same colour on every device. */
-export function getUserColor(userId: string): string {
+function getUserColor(userId: string): string {
   return USER_COLORS[parseInt(userId.slice(0, 8), 16) % USER_COLORS.length]!;
 }
 
-function getInitials(displayName: string): string {
+function getInitials(displayName: string, maxCount: number): string {
   return displayName
-    .split(/\s+/, 2)
+    .split(/\s+/, maxCount)
     .map((word) => [...word][0])
     .join('')
     .toUpperCase();
@@ -27,7 +30,7 @@ export function UserAvatar({ user, size = 40 }: { user: AvatarUser; size?: numbe
   return (
     <View aria-hidden style={[styles.disc, { width: size, height: size, backgroundColor: getUserColor(user.userId) }]}>
       <Text allowFontScaling={false} style={[styles.initials, { fontSize: size * 0.4 }]}>
-        {getInitials(user.displayName)}
+        {getInitials(user.displayName, size < MIN_TWO_INITIALS_SIZE ? 1 : 2)}
       </Text>
       {user.avatarUrl ? (
         <Image accessibilityLabel="" source={serverOrigin + user.avatarUrl} style={StyleSheet.absoluteFill} />

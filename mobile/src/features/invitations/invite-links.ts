@@ -4,6 +4,7 @@ import { parse } from 'expo-linking';
 import type { KeyValueStore } from '@/platform/storage/types';
 
 const LINK_PATH = 'join';
+const URL_WITH_FRAGMENT_PATTERN = /\b\w+:\/\/[^\s#]+#[\w-]+/;
 /** Outside every account's scope, because the link can be opened before signing in. */
 const PENDING_LINK_KEY = 'pending-invite-link';
 /** Long enough to sign in, and short enough that a later user of the device is not offered the invitation. */
@@ -28,9 +29,9 @@ function getInviteLinkFragment(url: string): string | undefined {
   return (path || hostname) === LINK_PATH ? fragment : undefined;
 }
 
-/** Returns the token in scanned or pasted `text`, which is a token or an invite link. */
+/** Returns the token in scanned or pasted `text`, which is a token or contains an invite link. */
 export function extractInvitationToken(text: string): string | undefined {
-  const token = getInviteLinkFragment(text.trim()) ?? text.trim();
+  const token = getInviteLinkFragment(URL_WITH_FRAGMENT_PATTERN.exec(text)?.[0] ?? '') ?? text.trim();
   return INVITATION_TOKEN_PATTERN.test(token) ? token : undefined;
 }
 

@@ -1,4 +1,4 @@
-import { type Invitation, joinMetadata } from '@waypact/core';
+import { formatPublicId, type Invitation, joinMetadata } from '@waypact/core';
 import type { ReactNode } from 'react';
 
 import { describeError } from '@/api/error-messages';
@@ -45,7 +45,7 @@ function PendingInvitationRow({ invitation }: { invitation: Invitation }): React
     <ListRow
       leading={<UserAvatar user={invitee} />}
       label={invitee.displayName}
-      description={joinMetadata(ROLE_LABELS[invitation.role], expiryLabel)}
+      description={joinMetadata(formatPublicId(invitee.publicId), ROLE_LABELS[invitation.role], expiryLabel)}
       trailing={
         <Button
           label="Revoke"

@@ -46,7 +46,10 @@ export function ScanScreen(): ReactNode {
       <FormField
         label="Or paste an invitation link"
         value={linkText}
-        onChangeText={setLinkText}
+        onChangeText={(text) => {
+          setLinkText(text);
+          setInvalidSource(undefined);
+        }}
         errorMessage={invalidSource === 'field' ? "That isn't a complete Waypact invitation link." : undefined}
         inputMode="url"
         autoCapitalize="none"

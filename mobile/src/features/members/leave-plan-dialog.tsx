@@ -2,7 +2,7 @@ import type { Plan } from '@waypact/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { removeMember } from '@/api/members';
+import { leavePlan } from '@/api/members';
 import { usePlanEdits } from '@/api/plans';
 import { useAccount } from '@/auth/hooks';
 import { ConfirmDialog } from '@/components/dialog';
@@ -13,8 +13,8 @@ export function LeavePlanDialog({ plan, onClose }: { plan: Plan; onClose(): void
   const account = useAccount();
   const hasUnsentChanges = usePlanEdits(plan.id) !== undefined;
 
-  async function leavePlan(): Promise<void> {
-    await removeMember(account, plan.id, account.userId);
+  async function confirmDeparture(): Promise<void> {
+    await leavePlan(account, plan.id);
     router.dismissTo('/plans');
     showToast(`You left “${plan.title}”`);
   }
@@ -26,7 +26,7 @@ export function LeavePlanDialog({ plan, onClose }: { plan: Plan; onClose(): void
       confirmLabel="Leave"
       isDestructive
       errorMessages={{ owner_must_transfer: 'You now own this plan. Make someone else the owner first.' }}
-      onConfirm={leavePlan}
+      onConfirm={confirmDeparture}
       onClose={onClose}
     >
       {plan.status === 'active' && (

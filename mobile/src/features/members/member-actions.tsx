@@ -102,8 +102,9 @@ export function MemberActions({ plan, member, hasOpenQrCodes, onAccessChanged }:
           isDestructive
           errorMessages={MEMBER_ERROR_MESSAGES}
           onConfirm={async () => {
-            await removeMember(account, plan.id, userId);
-            onAccessChanged(`${displayName} was removed.`, hasOpenQrCodes);
+            if (await removeMember(account, plan.id, userId))
+              onAccessChanged(`${displayName} was removed.`, hasOpenQrCodes);
+            else onAccessChanged(`${displayName} is no longer in the plan.`, false);
           }}
           onClose={closeDialog}
         >

@@ -5,6 +5,7 @@ import { Platform, StyleSheet } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/stack';
+import { ToastAnchor } from '@/components/toast';
 import { GroupTripBar } from '@/features/group-trip/group-trip-bar';
 import { PlanReviewBar } from '@/features/plan-sync/plan-review-bar';
 import { RecordingBar } from '@/features/recording/recording-bar';
@@ -34,10 +35,12 @@ export function TabsLayout(): ReactNode {
           screenLayout={({ children }) => <TabScene>{children}</TabScene>}
         />
       </SafeAreaProvider>
-      <PlanReviewBar />
-      <GroupTripBar />
-      <RecordingBar />
-      {!isWide && <BottomNavigation />}
+      <ToastAnchor>
+        <PlanReviewBar />
+        <GroupTripBar />
+        <RecordingBar />
+        {!isWide && <BottomNavigation />}
+      </ToastAnchor>
     </Column>
   );
 }
