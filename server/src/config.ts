@@ -1,11 +1,33 @@
+import { accessSync, constants, existsSync } from 'node:fs';
 import path from 'node:path';
 
 import * as z from 'zod';
 
 import { REPOSITORY_DIRECTORY } from './paths';
 
-const publicUrlSchema = z
-  .url({ protocol: /^https?$/ })
+function createUrlSchema(scheme: string): z.ZodURL {
+  const error = `must be a URL that starts with ${scheme}://host or ${scheme}s://host`;
+  return z.url({ protocol: new RegExp(`^${scheme}s?$`), hostname: /./, error });
+}
+
+/** A URL for a Unix socket has credentials and no host, which pg accepts and `URL` does not. */
+function isDatabaseUrl(url: string): boolean {
+  return /^postgres(ql)?:\/\//.test(url) && URL.canParse(url.replace('@/', '@localhost/'));
+}
+
+/** True if `directory` is writable, or can be created. */
+function isWritableDirectory(directory: string): boolean {
+  if (!existsSync(directory)) return isWritableDirectory(path.dirname(directory));
+  try {
+    // The separator makes the call fail for a file.
+    accessSync(directory + path.sep, constants.W_OK);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+const publicUrlSchema = createUrlSchema('http')
   .transform((url) => new URL(url))
   .refine(
     (url) => url.protocol === 'https:' || url.hostname === 'localhost',
@@ -21,25 +43,26 @@ const fingerprintListSchema = z
 
 /** The settings that the operator commands share with the server. */
 export const storageConfigSchema = z.object({
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must be a postgres:// URL'),
+  DATABASE_URL: z.string().refine(isDatabaseUrl, 'must be a postgres:// URL whose password is percent-encoded'),
   DATA_DIRECTORY: z
     .string()
     .default('.data/production')
-    .transform((directory) => path.resolve(REPOSITORY_DIRECTORY, directory)),
+    .transform((directory) => path.resolve(REPOSITORY_DIRECTORY, directory))
+    .refine(isWritableDirectory, 'must be a writable directory'),
 });
 
 export const serverConfigSchema = storageConfigSchema.extend({
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@', 'must contain an e-mail address'),
+  SMTP_URL: createUrlSchema('smtp'),
+  MAIL_FROM: z.string().regex(/[^\s<@]@[^\s>@]/, 'must contain an e-mail address'),
   PUBLIC_URL: publicUrlSchema,
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
-  REDIS_URL: z.url({ protocol: /^rediss?$/ }).optional(),
-  WEATHER_URL: z.url({ protocol: /^https?$/ }).optional(),
+  REDIS_URL: createUrlSchema('redis').optional(),
+  WEATHER_URL: createUrlSchema('http').optional(),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   API_REQUESTS_PER_MINUTE: z.coerce.number().int().min(600).default(3000),
-  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(100).default(30_000),
+  DATABASE_TIMEOUT_MS: z.coerce.number().int().min(100).max(3_600_000).default(30_000),
   TILE_CACHE_MB: z.coerce.number().int().min(1).default(1024),
   APPLICATION_ID: z
     .string()
@@ -60,14 +83,14 @@ export class ConfigurationError extends Error {}
 
 /** Parses `environment`, where an empty value counts as unset. Throws one error that names every invalid setting. */
 export function parseConfig<Config>(schema: z.ZodType<Config>, environment: NodeJS.ProcessEnv): Config {
-  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value?.trim()));
   const result = schema.safeParse(settings);
   if (result.success) return result.data;
   const messages = result.error.issues.map((issue) => {
     const name = String(issue.path[0]);
     return name in settings ? `${name} is invalid: ${issue.message}` : `${name} is required`;
   });
-  throw new ConfigurationError(messages.join('\n'));
+  throw new ConfigurationError([...new Set(messages)].join('\n'));
 }
 
 /** Runs an entry point, and exits with status 1 on a `ConfigurationError`. */

@@ -75,6 +75,8 @@ await runEntryPoint(async () => {
   const [commandName = '', ...parameters] = process.argv.slice(2);
   const runCommand = COMMANDS.get(commandName);
   if (!runCommand) throw new ConfigurationError(USAGE);
-  const db = await openDatabase(parseConfig(storageConfigSchema, process.env).DATABASE_URL);
+  const db = await openDatabase(
+    parseConfig(storageConfigSchema.pick({ DATABASE_URL: true }), process.env).DATABASE_URL,
+  );
   await runCommand({ db, clock: { getTime: () => new Date() } }, ...parameters).finally(() => db.$client.end());
 });

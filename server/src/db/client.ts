@@ -7,6 +7,7 @@ import pg from 'pg';
 
 import { ConfigurationError } from '../config';
 import { SERVER_DIRECTORY } from '../paths';
+import { unwrapQueryError } from './errors';
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 /** The pool or a transaction. */
@@ -50,6 +51,12 @@ async function applyMigrations(databaseUrl: string): Promise<void> {
     await client.query(`select pg_advisory_lock(hashtext('waypact:migrations'))`);
     await migrate(drizzle(client), { migrationsFolder: path.join(SERVER_DIRECTORY, 'migrations') });
     await runMigrations({ pgPool: pool, logger: new Logger(() => () => {}) });
+  } catch (error) {
+    const cause = unwrapQueryError(error);
+    if (!(cause instanceof pg.DatabaseError)) throw error;
+    throw new ConfigurationError(
+      `Cannot migrate the database at DATABASE_URL: ${cause.message} (sqlstate=${cause.code})`,
+    );
   } finally {
     // Closing the connection releases the advisory lock.
     client.release(true);
