@@ -3,13 +3,13 @@ import type { Profile } from '@waypact/core';
 import { useStore } from 'zustand';
 
 import { useAccount } from '@/auth/hooks';
+import { DownloadError } from '@/platform/files/types';
 import type { Account } from '@/sync/account';
 
 import { RequestError } from './client';
 
 const AVATAR_UPLOAD_SIZE_PX = 768;
 const AVATAR_UPLOAD_TIMEOUT_MS = 60_000;
-const EXPORT_TIMEOUT_MS = 30 * 60_000;
 
 export function useProfile(): Profile {
   return useStore(useAccount().profile);
@@ -44,11 +44,19 @@ export async function removeAvatar(account: Account): Promise<void> {
 
 /** Downloads the account's data and opens the share sheet. Resolves without sharing if `signal` aborts. */
 export async function exportAccountData({ api, services }: Account, signal: AbortSignal): Promise<void> {
-  const options = { responseType: 'arraybuffer', timeout: EXPORT_TIMEOUT_MS, signal } as const;
-  const response = await api.get<ArrayBuffer>('/account/export', options).catch((error: unknown) => {
-    if (!signal.aborted) throw error;
-  });
-  if (!response) return;
-  const bytes = new Uint8Array(response.data);
-  await services.files.shareFile({ name: 'waypact-export.zip', mimeType: 'application/zip', bytes });
+  try {
+    await services.files.shareRemoteFile({
+      name: 'waypact-export.zip',
+      mimeType: 'application/zip',
+      url: api.getUri({ url: '/account/export' }),
+      headers: { Authorization: String(api.defaults.headers.Authorization) },
+      signal,
+    });
+  } catch (error) {
+    if (signal.aborted) return;
+    if (!(error instanceof DownloadError)) throw error;
+    const { message, status } = error;
+    if (!status) throw new RequestError('unreachable', message);
+    throw new RequestError(status === 429 ? 'rate_limited' : 'service_unavailable', message, status);
+  }
 }

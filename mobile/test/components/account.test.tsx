@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { get as getNativeCredential } from 'react-native-passkeys';
 
+import { DownloadError } from '@/platform/files/types';
 import { passkeyService } from '@/platform/passkeys/passkey-service';
 import { planModule } from '@/sync/plans/plan-module';
 import { reportsModule } from '@/sync/reports-module';
@@ -9,7 +10,12 @@ import { renderApp, TEST_PROFILE } from '../support/render-app';
 
 jest.mock('react-native-passkeys', () => ({ get: jest.fn() }));
 
-const FRIEND = { userId: '00000000-0000-4000-8000-0000000000b2', publicId: 'BEN23456', displayName: 'Ben', avatarUrl: null };
+const FRIEND = {
+  userId: '00000000-0000-4000-8000-0000000000b2',
+  publicId: 'BEN23456',
+  displayName: 'Ben',
+  avatarUrl: null,
+};
 
 function createUnsentPlan(account) {
   return account.getModule(planModule).createPlan({ title: 'Ridge weekend', checkpoints: [] });
@@ -83,7 +89,8 @@ it('adds a passkey named after the device', async () => {
     responses: {
       'GET /passkeys': () => ({ items: [...items] }),
       'POST /passkeys/options': { challenge: 'abc' },
-      'POST /passkeys': ({ data }) => items.push({ id: '1', name: JSON.parse(data).name, createdAt: TEST_PROFILE.createdAt }),
+      'POST /passkeys': ({ data }) =>
+        items.push({ id: '1', name: JSON.parse(data).name, createdAt: TEST_PROFILE.createdAt }),
     },
   });
   fireEvent.press(await screen.findByText('Add a passkey'));
@@ -92,20 +99,23 @@ it('adds a passkey named after the device', async () => {
 
 it('hides a target whose report is still in the outbox', async () => {
   const report = { targetType: 'profile', targetId: FRIEND.userId, reason: 'spam' };
-  await renderApp('/settings/reports', { prepareAccount: (account) => account.getModule(reportsModule).submitReport(report) });
+  await renderApp('/settings/reports', {
+    prepareAccount: (account) => account.getModule(reportsModule).submitReport(report),
+  });
   expect(await screen.findByText('Waiting to send')).toBeOnTheScreen();
   fireEvent.press(screen.getByText('Hide'));
   expect(await screen.findByText('Show')).toBeOnTheScreen();
 });
 
-it('hands the export to the share sheet', async () => {
-  const files = { shareFile: jest.fn(async () => {}) };
-  const bytes = new Uint8Array([80, 75]);
-  await renderApp('/settings/privacy', { services: { files }, responses: { 'GET /account/export': bytes.buffer } });
+it('requests the export with the session token, and explains a refusal', async () => {
+  const { services } = await renderApp('/settings/privacy');
+  services.files.shareRemoteFile.mockRejectedValue(new DownloadError('response has status 429', 429));
   fireEvent.press(await screen.findByText('Export my data'));
-  await waitFor(() =>
-    expect(files.shareFile).toHaveBeenCalledWith({ name: 'waypact-export.zip', mimeType: 'application/zip', bytes }),
-  );
+  expect(await screen.findByText(/^You've exported several times/)).toBeOnTheScreen();
+  expect(services.files.shareRemoteFile.mock.calls[0][0]).toMatchObject({
+    url: 'http://localhost/api/account/export',
+    headers: { Authorization: expect.stringMatching(/^Bearer \S+$/) },
+  });
 });
 
 it('lists owned plans, and deletes the account only after DELETE is typed', async () => {

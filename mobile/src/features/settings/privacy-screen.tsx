@@ -9,6 +9,11 @@ import { Page } from '@/components/page';
 import { ErrorNotice, Spinner } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
 
+const EXPORT_ERROR_MESSAGES = {
+  unreachable: "The download didn't finish. Check your connection and free storage.",
+  rate_limited: "You've exported several times. Try again in an hour.",
+};
+
 export function PrivacyScreen(): ReactNode {
   const account = useAccount();
   const abortControllerRef = useRef<AbortController>(undefined);
@@ -28,7 +33,12 @@ export function PrivacyScreen(): ReactNode {
             label="Preparing your export"
             description="Stay on this screen"
             trailing={
-              <Button label="Cancel" variant="text" size="compact" onPress={() => abortControllerRef.current?.abort()} />
+              <Button
+                label="Cancel"
+                variant="text"
+                size="compact"
+                onPress={() => abortControllerRef.current?.abort()}
+              />
             }
           />
         ) : (
@@ -47,11 +57,7 @@ export function PrivacyScreen(): ReactNode {
           onPress={() => router.push('/settings/delete-account')}
         />
       </ListGroup>
-      <ErrorNotice
-        error={dataExport.error}
-        messages={{ rate_limited: "You've exported several times. Try again in an hour." }}
-        onRetry={dataExport.runAction}
-      />
+      <ErrorNotice error={dataExport.error} messages={EXPORT_ERROR_MESSAGES} onRetry={dataExport.runAction} />
       <ListGroup title="Who sees what">
         <ListRow
           icon="navigation"
@@ -64,7 +70,11 @@ export function PrivacyScreen(): ReactNode {
           label="Your name and photo"
           description="People in your plans, people you invite, and anyone who invites you by your ID."
         />
-        <ListRow icon="at-sign" label="Your e-mail address" description="No other user. We use it only to sign you in." />
+        <ListRow
+          icon="at-sign"
+          label="Your e-mail address"
+          description="No other user. We use it only to sign you in."
+        />
       </ListGroup>
     </Page>
   );

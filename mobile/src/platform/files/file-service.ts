@@ -4,7 +4,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { Asset, requestPermissionsAsync } from 'expo-media-library';
 import { shareAsync } from 'expo-sharing';
 
-import type { FileService, OutputFile, TemporaryFile } from './types';
+import { DownloadError, type FileService, type OutputFile, type TemporaryFile } from './types';
 
 export function createFileService(): FileService {
   const outputDirectory = new Directory(Paths.cache, 'output');
@@ -33,6 +33,16 @@ export function createFileService(): FileService {
       return { name: asset.name, sizeBytes: file.size, readBytes: () => file.bytes().finally(() => file.delete()) };
     },
     shareFile: (file) => shareAsync(createTemporaryFile(file).uri, { mimeType: file.mimeType, dialogTitle: file.name }),
+    async shareRemoteFile({ name, mimeType, url, headers, signal }) {
+      const file = new File(outputDirectory, randomUUID(), name);
+      file.parentDirectory.create({ intermediates: true });
+      await File.downloadFileAsync(url, file, { headers, signal }).catch(({ message }: Error) => {
+        if (file.exists) file.delete();
+        // The library reports the HTTP status only in its message.
+        throw new DownloadError(message, Number(/response has status:? (\d+)/.exec(message)?.[1]) || undefined);
+      });
+      await shareAsync(file.uri, { mimeType, dialogTitle: name });
+    },
     async saveMedia(file) {
       const isWriteOnly = true;
       if (!(await requestPermissionsAsync(isWriteOnly, [])).granted) return 'denied';
