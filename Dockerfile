@@ -11,7 +11,9 @@ ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000 DATA_DIRECTORY=/data
 COPY package.json package-lock.json ./
 COPY core core
 COPY server server
-RUN npm ci --omit=dev --workspace server && npm cache clean --force && install -d -o node -g node /data
+# Without --legacy-peer-deps, drizzle-orm's optional peer expo-sqlite installs Expo and React Native too.
+RUN npm ci --omit=dev --legacy-peer-deps --workspace server \
+  && npm cache clean --force && install -d -o node -g node /data
 COPY --from=build /app/server/dist server/dist
 COPY --from=build /app/mobile/dist mobile/dist
 
