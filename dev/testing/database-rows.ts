@@ -8,11 +8,16 @@ export async function dumpTables({ $client: pool }: Database, namePattern = /./)
   );
   const columns = tables
     .filter(({ name }) => namePattern.test(name))
-    .map(({ name }) => `(select coalesce(string_agg(r::text, E'\\n' order by r::text), '') from ${name} r) as "${name}"`);
+    .map(
+      ({ name }) => `(select coalesce(string_agg(r::text, E'\\n' order by r::text), '') from ${name} r) as "${name}"`,
+    );
   return (await pool.query(`select ${columns.join(', ')}`)).rows[0];
 }
 
 export async function findTablesContaining(db: Database, text: string): Promise<string[]> {
   const entries = Object.entries(await dumpTables(db));
-  return entries.filter(([, rows]) => rows.includes(text)).map(([name]) => name).sort();
+  return entries
+    .filter(([, rows]) => rows.includes(text))
+    .map(([name]) => name)
+    .sort();
 }

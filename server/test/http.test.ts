@@ -7,7 +7,9 @@ const REQUEST_LIMIT = 600;
 
 let server: TestServer;
 beforeAll(async () => {
-  server = await startTestServer({ settings: { API_REQUESTS_PER_MINUTE: String(REQUEST_LIMIT), TRUSTED_PROXY_COUNT: '0' } });
+  server = await startTestServer({
+    settings: { API_REQUESTS_PER_MINUTE: String(REQUEST_LIMIT), TRUSTED_PROXY_COUNT: '0' },
+  });
 });
 afterAll(() => server.close());
 
@@ -50,7 +52,8 @@ it.each([
   { url: '/api/unknown', remoteAddress: '127.0.1.2', maxCount: REQUEST_LIMIT },
   { url: '/missing.js', remoteAddress: '127.0.1.3', maxCount: 4 * REQUEST_LIMIT },
 ])('limits $url by client address, and ignores an untrusted X-Forwarded-For', async ({ maxCount, ...request }) => {
-  const sendRequest = (index) => server.app.inject({ ...request, headers: { 'x-forwarded-for': `127.0.2.${index % 250}` } });
+  const sendRequest = (index) =>
+    server.app.inject({ ...request, headers: { 'x-forwarded-for': `127.0.2.${index % 250}` } });
   for (let index = 0; index < maxCount; index++) expect((await sendRequest(index)).statusCode).not.toBe(429);
   expect(await sendRequest(0)).toMatchObject({ statusCode: 429, headers: { 'retry-after': expect.any(String) } });
 });
@@ -60,7 +63,10 @@ it('limits requests and socket events per user', async () => {
   const { socket } = await connectTestSocket(user);
   const request = { url: '/api/plans/0', headers: { authorization: `Bearer ${user.token}` } };
   await Promise.all(
-    Array.from({ length: REQUEST_LIMIT }).flatMap(() => [server.app.inject(request), socket.emitWithAck('plan:received')]),
+    Array.from({ length: REQUEST_LIMIT }).flatMap(() => [
+      server.app.inject(request),
+      socket.emitWithAck('plan:received'),
+    ]),
   );
   expect((await user.sendRequest('GET', '/account')).status).toBe(429);
   expect((await socket.emitWithAck('sync:request', {})).error.code).toBe('rate_limited');

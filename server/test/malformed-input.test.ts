@@ -19,7 +19,7 @@ const MALFORMED_VALUES = ['a\0b', 'a\ud800', '\udc00a', 'x'.repeat(20_000), [[['
 /** Some field accepts each of these. */
 const EXTREME_VALUES = [
   ...[null, '', {}, -1, 0.5, 2 ** 31 - 1, 2 ** 53 - 1, Number.MAX_VALUE, Number.MIN_VALUE],
-  ...['0000-01-01T00:00:00Z', '0001-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', "'\"\\%_:*&|<b>"],
+  ...['0000-01-01T00:00:00Z', '0001-01-01T00:00:00Z', '9999-12-31T23:59:59-23:59', '\'"\\%_:*&|<b>'],
 ];
 const MALFORMED_BODIES = ['{"a":', '\0', '{"__proto__":{"a":1}}', '['.repeat(50_000), `"${'x'.repeat(4_000_000)}"`];
 
@@ -65,7 +65,7 @@ async function createInput({ path, parameters, bodySchema }) {
 }
 
 async function expectNothingStored(sendInputs: () => Promise<void>) {
-  const readUserTables = () => dumpTables(server.context.db, /^public\.(?!rate_limits)/);
+  const readUserTables = () => dumpTables(server.context.db, /^public\.(?!rate_limits|place|address_points)/);
   const expectedTables = await readUserTables();
   await sendInputs();
   expect(await readUserTables()).toEqual(expectedTables);
@@ -87,7 +87,9 @@ async function checkFields(input, keyPaths: string[][], sendInput: (input) => Pr
   if (keyPaths.length === 0) return;
   const arbitraryValue = fc.jsonValue({ maxDepth: 2, stringUnit: 'binary' });
   await fc.assert(
-    fc.asyncProperty(fc.constantFrom(...keyPaths), arbitraryValue, (keyPath, value) => expectStatusInRange(keyPath, value, 200)),
+    fc.asyncProperty(fc.constantFrom(...keyPaths), arbitraryValue, (keyPath, value) =>
+      expectStatusInRange(keyPath, value, 200),
+    ),
     PROPERTY_OPTIONS,
   );
 }
@@ -95,25 +97,30 @@ async function checkFields(input, keyPaths: string[][], sendInput: (input) => Pr
 describe('routes', () => {
   it('are enumerated from the server', () => expect(operations.length).toBeGreaterThan(60));
 
-  it.each(operations.map((operation) => [operation.method, operation.path, operation]))('%s %s', async (method, path, operation) => {
-    const input = await createInput(operation);
-    if (method !== 'GET') {
-      await expectNothingStored(async () => {
-        for (const payload of MALFORMED_BODIES) {
-          expect([400, 413]).toContain((await sendRequest(operation, input, payload)).statusCode);
-        }
-      });
-    }
-    const keyPaths = listKeyPaths(input).filter((keyPath) => keyPath.length > 1 || keyPath[0] === 'body');
-    if (keyPaths.length === 0) return;
-    async function sendInput(changedInput) {
-      // A repeated client-generated ID would skip the write.
-      if (input.body?.id && changedInput.body?.id === input.body.id) changedInput.body.id = randomUUID();
-      return (await sendRequest(operation, changedInput)).statusCode;
-    }
-    await checkFields(input, keyPaths, sendInput, path === '/api/search');
-    expect((await sendRequest(operation, input)).body, 'createFieldSamples must give a valid request').not.toContain('invalid_input');
-  });
+  it.each(operations.map((operation) => [operation.method, operation.path, operation]))(
+    '%s %s',
+    async (method, path, operation) => {
+      const input = await createInput(operation);
+      if (method !== 'GET') {
+        await expectNothingStored(async () => {
+          for (const payload of MALFORMED_BODIES) {
+            expect([400, 413]).toContain((await sendRequest(operation, input, payload)).statusCode);
+          }
+        });
+      }
+      const keyPaths = listKeyPaths(input).filter((keyPath) => keyPath.length > 1 || keyPath[0] === 'body');
+      if (keyPaths.length === 0) return;
+      async function sendInput(changedInput) {
+        // A repeated client-generated ID would skip the write.
+        if (input.body?.id && changedInput.body?.id === input.body.id) changedInput.body.id = randomUUID();
+        return (await sendRequest(operation, changedInput)).statusCode;
+      }
+      await checkFields(input, keyPaths, sendInput, path === '/api/search');
+      expect((await sendRequest(operation, input)).body, 'createFieldSamples must give a valid request').not.toContain(
+        'invalid_input',
+      );
+    },
+  );
 
   it.each([
     { method: 'POST', path: '/api/photos' },

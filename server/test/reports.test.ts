@@ -21,7 +21,9 @@ beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
 async function createSharedPlan() {
-  const [owner, viewer, outsider] = await Promise.all(['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)));
+  const [owner, viewer, outsider] = await Promise.all(
+    ['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)),
+  );
   const checkpoint = createCheckpoint({ name: randomUUID(), notes: randomUUID(), photoKeys: [randomUUID()] });
   const plan = await createTestPlan(owner, { checkpoints: [createCheckpoint()] });
   await addTestMember(owner, plan.id, viewer, 'view');

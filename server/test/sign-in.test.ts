@@ -123,15 +123,18 @@ describe('sessions', () => {
   it.each([
     { path: '/auth/logout', expectedOtherStatus: 200 },
     { path: '/auth/logout-all', expectedOtherStatus: 401 },
-  ])('$path ends the session, and the other session gets $expectedOtherStatus', async ({ path, expectedOtherStatus }) => {
-    const user = await createTestUser(server);
-    const otherDevice = await createTestUser(server, 'Ana', user.email);
-    const { socket } = await connectTestSocket(user);
-    await user.requestBody('POST', path);
-    await expect.poll(() => socket.connected).toBe(false);
-    expect((await user.sendRequest('GET', '/account')).status).toBe(401);
-    expect((await otherDevice.sendRequest('GET', '/account')).status).toBe(expectedOtherStatus);
-  });
+  ])(
+    '$path ends the session, and the other session gets $expectedOtherStatus',
+    async ({ path, expectedOtherStatus }) => {
+      const user = await createTestUser(server);
+      const otherDevice = await createTestUser(server, 'Ana', user.email);
+      const { socket } = await connectTestSocket(user);
+      await user.requestBody('POST', path);
+      await expect.poll(() => socket.connected).toBe(false);
+      expect((await user.sendRequest('GET', '/account')).status).toBe(401);
+      expect((await otherDevice.sendRequest('GET', '/account')).status).toBe(expectedOtherStatus);
+    },
+  );
 
   it('expires after 90 days without use', async () => {
     const user = await createTestUser(server);

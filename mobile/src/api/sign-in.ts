@@ -13,8 +13,13 @@ export async function verifySignInCode(serverOrigin: string, email: string, code
   return (await createApiClient(serverOrigin).post<SignInResponse>('/auth/verify', { email, code })).data;
 }
 
-export async function verifyPasskey({ serverOrigin, passkeys }: DeviceServices): Promise<SignInResponse | PasskeyRefusal> {
+export async function verifyPasskey({
+  serverOrigin,
+  passkeys,
+}: DeviceServices): Promise<SignInResponse | PasskeyRefusal> {
   const api = createApiClient(serverOrigin);
   const credential = await passkeys.getCredential((await api.post<object>('/auth/passkey/options')).data);
-  return typeof credential === 'string' ? credential : (await api.post<SignInResponse>('/auth/passkey', credential)).data;
+  return typeof credential === 'string'
+    ? credential
+    : (await api.post<SignInResponse>('/auth/passkey', credential)).data;
 }

@@ -58,14 +58,16 @@ it('keeps unsent work after a 401, and sends it when that account, and no other,
   await expect.poll(async () => (await api.get('/reports')).data.items).toHaveLength(1);
 });
 
-it('ends a session that was signed out offline, after a restart of the app', async () => {
+it.each(['a reconnection', 'a restart'])('ends a session that was signed out offline, after %s', async (trigger) => {
   const { proxy, entries, services, session, account, client } = await openDevice((await createTestUser(server)).email);
   proxy.setMode('refusing');
   await session.signOut(account);
   expect([...entries.keys()]).toEqual([]);
   expect((await client.sendRequest('GET', '/account')).status).toBe(200);
 
-  startController({ ...services, serverOrigin: server.origin });
+  if (trigger === 'a restart') startController({ ...services, serverOrigin: server.origin });
+  else proxy.setMode('forwarding');
+  services.lifecycle.setState({ hasNetwork: true });
   await expect.poll(() => services.secrets.getSecret('waypact.signed-out-tokens')).toBeNull();
   expect((await client.sendRequest('GET', '/account')).status).toBe(401);
 });

@@ -89,7 +89,13 @@ async function* iterateTripEntries(context: ServerContext, userId: string): Asyn
   yield ['trips.json', formatJson(summaries)];
 }
 
-const ENTRY_SOURCES: EntrySource[] = [iterateAccountEntries, iteratePlanEntries, iterateGroupTripEntries, iterateTripEntries, iterateImageEntries];
+const ENTRY_SOURCES: EntrySource[] = [
+  iterateAccountEntries,
+  iteratePlanEntries,
+  iterateGroupTripEntries,
+  iterateTripEntries,
+  iterateImageEntries,
+];
 
 /** Reads an entry only once the one before it is being sent, so a slow download holds two entries and no connection. */
 async function writeEntries(context: ServerContext, userId: string, zipFile: ZipFile): Promise<void> {

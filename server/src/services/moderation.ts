@@ -63,7 +63,10 @@ async function appendOperatorVersion(
   const write = buildVersionWrite(context, plan, content, { saveId: randomUUID(), authorId: null });
   if (write.changes.length === 0) return;
   await appendLockedVersion(tx, write);
-  await tx.update(planVersions).set({ isModeration: true }).where(and(eq(planVersions.planId, planId), eq(planVersions.version, write.version)));
+  await tx
+    .update(planVersions)
+    .set({ isModeration: true })
+    .where(and(eq(planVersions.planId, planId), eq(planVersions.version, write.version)));
 }
 
 /** `wasUploaded` also refuses an upload of these keys that is still queued on a device. */
@@ -101,7 +104,7 @@ async function eraseCheckpointHistory(tx: Queryable, planId: string, checkpointI
         diff: redactDiff(diff, checkpointId),
         changes: changes.flatMap((change) => {
           if (change.kind === 'retitled' || change.checkpointId !== checkpointId) return change;
-          return change.kind === 'removed' ? { ...change, name: REDACTED_FIELDS.name } : [];
+          return change.kind === 'removed' ? { ...change, name: 'a reported checkpoint' } : [];
         }),
       })
       .where(and(matchesPlan, eq(planVersions.version, version)));

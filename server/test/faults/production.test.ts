@@ -65,7 +65,9 @@ it('refuses to start, naming each missing or invalid setting', async () => {
 it('migrates once when three processes start together', async () => {
   const servers = await Promise.all([1, 2, 3].map(() => startServerProcess(environment)));
   await Promise.all(servers.map((server) => server.stop()));
-  const { rows } = await (await connectDatabase()).query('select count(*)::int from drizzle.__drizzle_migrations group by hash');
+  const { rows } = await (
+    await connectDatabase()
+  ).query('select count(*)::int from drizzle.__drizzle_migrations group by hash');
   expect(new Set(rows.map(({ count }) => count))).toEqual(new Set([1]));
 });
 
@@ -139,7 +141,10 @@ it('logs JSON without tokens, codes, e-mail addresses or coordinates, also for a
   server.child.kill('SIGTERM');
   await server.exitCode;
 
-  const records = server.output.stdout.trim().split('\n').map((line) => JSON.parse(line));
+  const records = server.output.stdout
+    .trim()
+    .split('\n')
+    .map((line) => JSON.parse(line));
   expect(records).toContainEqual(expect.objectContaining({ route: '/api/plans/:planId/position', statusCode: 500 }));
   const logText = server.output.stdout + server.output.stderr;
   for (const secret of [user.token, '@waypact.test', ...Object.values(location)]) {

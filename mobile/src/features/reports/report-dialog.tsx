@@ -77,7 +77,13 @@ export function ReportDialog({ target, onClose }: { target: ReportTarget; onClos
         multiline
       />
       <ErrorNotice error={submission.error} />
-{isDiscarding && <DiscardDialog message="Your report has not been sent." onDiscard={onClose} onClose={() => setIsDiscarding(false)} />}
+      {isDiscarding && (
+        <DiscardDialog
+          message="Your report has not been sent."
+          onDiscard={onClose}
+          onClose={() => setIsDiscarding(false)}
+        />
+      )}
     </Dialog>
   );
 }

@@ -25,7 +25,8 @@ export function useHiddenContent(): HiddenContent {
   return {
     isReported: (targetType, targetId) => targets.has(getTargetKey({ targetType, targetId })),
     isHidden,
-    maskUser: (user) => isHidden('profile', user.userId) ? { ...user, displayName: 'Hidden profile', avatarUrl: null } : user,
+    maskUser: (user) =>
+      isHidden('profile', user.userId) ? { ...user, displayName: 'Hidden profile', avatarUrl: null } : user,
     hideContent: (targetType, targetId) => setTargetHidden({ targetType, targetId }, true),
     unhideContent: (targetType, targetId) => setTargetHidden({ targetType, targetId }, false),
   };

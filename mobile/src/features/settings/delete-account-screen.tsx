@@ -29,32 +29,29 @@ export function DeleteAccountScreen(): ReactNode {
   const deletion = useAsyncAction(() => session.deleteAccount(account));
   const isPlanListCurrent = !isOffline && !loadState.isLoading && !loadState.error;
 
-  const confirmationForm = (        <>
-          <ErrorNotice error={deletion.error} />
-          <FormField
-            label={`Type ${CONFIRMATION_WORD} to confirm`}
-            value={confirmation}
-            onChangeText={setConfirmation}
-            autoCapitalize="characters"
-            autoComplete="off"
-            autoCorrect={false}
-          />
-          <Button
-            label="Delete my account"
-            variant="destructive"
-            disabled={confirmation.trim() !== CONFIRMATION_WORD || !isPlanListCurrent}
-            isBusy={deletion.isPending}
-            onPress={deletion.runAction}
-          />
-        </>);
+  const confirmationForm = (
+    <>
+      <ErrorNotice error={deletion.error} />
+      <FormField
+        label={`Type ${CONFIRMATION_WORD} to confirm`}
+        value={confirmation}
+        onChangeText={setConfirmation}
+        autoCapitalize="characters"
+        autoComplete="off"
+        autoCorrect={false}
+      />
+      <Button
+        label="Delete my account"
+        variant="destructive"
+        disabled={confirmation.trim() !== CONFIRMATION_WORD || !isPlanListCurrent}
+        isBusy={deletion.isPending}
+        onPress={deletion.runAction}
+      />
+    </>
+  );
 
   return (
-    <Page
-      title="Delete account"
-      backHref="/settings/privacy"
-      width="form"
-footer={!isWide && confirmationForm}
-    >
+    <Page title="Delete account" backHref="/settings/privacy" width="form" footer={!isWide && confirmationForm}>
       <OfflineNotice message="Deleting your account needs internet." />
       <Notice
         tone="warning"
@@ -78,7 +75,7 @@ footer={!isWide && confirmationForm}
       <AppText variant="secondary">
         Checkpoints and notes that you added to other people’s plans stay, with “Former member” in place of your name.
       </AppText>
-{isWide && confirmationForm}
+      {isWide && confirmationForm}
     </Page>
   );
 }

@@ -61,14 +61,7 @@ function SwitchRow({ name, label, description }: SwitchRowProps): ReactNode {
       <ListRow
         label={label}
         description={description}
-        trailing={
-          <Switch
-            aria-label={label}
-            value={isEnabled}
-            onValueChange={setIsEnabled}
-{...colorProps}
-          />
-        }
+        trailing={<Switch aria-label={label} value={isEnabled} onValueChange={setIsEnabled} {...colorProps} />}
       />
     </Pressable>
   );

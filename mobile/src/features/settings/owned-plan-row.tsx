@@ -12,9 +12,11 @@ import { ROLE_LABELS } from '@/components/role-pill';
 import { ErrorNotice } from '@/components/states';
 import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
 
 function TransferDialog({ plan, onClose }: { plan: Plan; onClose(): void }): ReactNode {
   const account = useAccount();
+  const { maskUser } = useHiddenContent();
   const [recipientId, setRecipientId] = useState<string>();
   const transfer = useAsyncAction(async () => {
     await transferOwnership(account, plan.id, recipientId!);
@@ -22,6 +24,7 @@ function TransferDialog({ plan, onClose }: { plan: Plan; onClose(): void }): Rea
   });
   const choices = plan.members
     .filter(({ userId }) => userId !== plan.ownerId)
+    .map(maskUser)
     .map(({ userId, publicId, displayName, role }) => ({
       value: userId,
       // Two members may have the same name.
@@ -32,7 +35,9 @@ function TransferDialog({ plan, onClose }: { plan: Plan; onClose(): void }): Rea
     <Dialog
       title="Choose a new owner"
       onClose={onClose}
-      actions={[{ label: 'Make owner', disabled: !recipientId, isBusy: transfer.isPending, onPress: transfer.runAction }]}
+      actions={[
+        { label: 'Make owner', disabled: !recipientId, isBusy: transfer.isPending, onPress: transfer.runAction },
+      ]}
     >
       <AppText color="textSecondary">“{plan.title}” stays with the group after you leave.</AppText>
       <RadioCards label="New owner" choices={choices} value={recipientId} onChange={setRecipientId} />

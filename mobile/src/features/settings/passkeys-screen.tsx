@@ -33,7 +33,12 @@ function PasskeyRow({ passkey: { id, name, createdAt, lastUsedAt } }: { passkey:
         label={name}
         description={`Added ${format(createdAt, DATE_FORMAT)}\n${lastUse}`}
         trailing={
-          <IconButton icon="trash-2" label={`Remove ${name}`} color="textSecondary" onPress={() => setIsRemoving(true)} />
+          <IconButton
+            icon="trash-2"
+            label={`Remove ${name}`}
+            color="textSecondary"
+            onPress={() => setIsRemoving(true)}
+          />
         }
       />
       {isRemoving && (

@@ -70,7 +70,11 @@ export function ProfileDialog({ onClose }: { onClose(): void }): ReactNode {
       <DisplayNameField control={form.control} onSubmit={submitForm} />
       <ErrorNotice error={mutation.error} />
       {isDiscarding && (
-        <DiscardDialog message="Your new name has not been saved." onDiscard={onClose} onClose={() => setIsDiscarding(false)} />
+        <DiscardDialog
+          message="Your new name has not been saved."
+          onDiscard={onClose}
+          onClose={() => setIsDiscarding(false)}
+        />
       )}
     </Dialog>
   );

@@ -35,7 +35,9 @@ export function EmailStep({
   return (
     <SignInFrame title="Waypact" message="Plan a route with friends, follow it together and keep the journey.">
       {closeReason === 'deleted' && <Notice tone="primary" icon="check" message="Your account has been deleted." />}
-{closeReason === 'expired' && <Notice message="You were signed out. Sign in again to send anything that is still waiting." />}
+      {closeReason === 'expired' && (
+        <Notice message="You were signed out. Sign in again to send anything that is still waiting." />
+      )}
       <ControlledField
         control={form.control}
         name="email"

@@ -33,18 +33,22 @@ export function SignInFrame({
   const styles = useStyles();
   const isDesktop = useBreakpoint('desktop');
   return (
-<View style={styles.frame}>    <Page width="form">
-      <Column gap={32} style={styles.content}>
-        <Column gap={12}>
-          <Logo size={56} />
-          <AppText role="heading" variant="title">
-            {title}
-          </AppText>
-          <AppText color="textSecondary">{message}</AppText>
+    <View style={styles.frame}>
+      {' '}
+      <Page width="form">
+        <Column gap={32} style={styles.content}>
+          <Column gap={12}>
+            <Logo size={56} />
+            <AppText role="heading" variant="title">
+              {title}
+            </AppText>
+            <AppText color="textSecondary">{message}</AppText>
+          </Column>
+          <Column gap={16}>{children}</Column>
         </Column>
-        <Column gap={16}>{children}</Column>
-      </Column>
-    </Page>{isDesktop && <RouteBanner lines={ARTWORK_LINES} style={styles.artwork} />}</View>
+      </Page>
+      {isDesktop && <RouteBanner lines={ARTWORK_LINES} style={styles.artwork} />}
+    </View>
   );
 }
 
