@@ -11,7 +11,7 @@ import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, openTab, signIn, test } from './support/fixtures';
+import { expect, getButton, openTab, signIn, test } from './support/fixtures';
 
 /** Chromium's fake camera shows this file, which it reads when a page opens the camera. One JPEG is valid MJPEG. */
 const CAMERA_FILE_PATH = path.join(tmpdir(), `waypact-camera-${randomUUID()}.mjpeg`);
@@ -20,6 +20,7 @@ test.use({
   launchOptions: async ({ launchOptions }, provide) => {
     const cameraArguments = [
       '--use-fake-device-for-media-stream',
+      '--use-fake-ui-for-media-stream',
       `--use-file-for-fake-video-capture=${CAMERA_FILE_PATH}`,
     ];
     await provide({ ...launchOptions, args: [...(launchOptions.args ?? []), ...cameraArguments] });
@@ -33,10 +34,19 @@ test.beforeEach(async ({ server }) => {
   [ana, ben] = await Promise.all([createTestUser(server, 'Ana'), createTestUser(server, 'Ben')]);
 });
 
-const getButton = (scope, name) => scope.getByRole('button', { name, exact: true });
 const getMemberItem = (page, name) => page.getByRole('group', { name, exact: true });
 const getPeoplePath = ({ id }) => `/plans/${id}?section=people`;
 const readDeviceStorage = async (page) => JSON.stringify(await page.context().storageState({ indexedDB: true }));
+
+/** The headless shell ignores `grantPermissions` for the camera, so a launch argument grants every request. */
+function denyNextCameraRequest(page) {
+  return page.evaluate(() => {
+    navigator.mediaDevices.getUserMedia = async () => {
+      delete navigator.mediaDevices.getUserMedia;
+      throw new DOMException('Permission denied', 'NotAllowedError');
+    };
+  });
+}
 
 async function inviteById(page, typedId) {
   await page.getByLabel('User ID').fill(typedId);
@@ -57,7 +67,7 @@ test('acceptance check 4: Invite by ID', async ({ openDevice }) => {
   await expect(anaPage.getByRole('alert')).toContainText("That's your own ID");
   await inviteById(anaPage, ` ${formatPublicId(ben.publicId).toLowerCase()} `);
   await expect(anaPage.getByText('Invitation sent to Ben')).toBeVisible();
-  await expect(anaPage.getByText('View only · Expires in 7 days')).toBeVisible();
+  await expect(anaPage.getByText(`${formatPublicId(ben.publicId)} · View only · Expires in 7 days`)).toBeVisible();
   await inviteById(anaPage, ben.publicId);
   await expect(anaPage.getByRole('alert')).toContainText('already has a pending invitation');
 
@@ -90,10 +100,10 @@ test('acceptance check 5: Invite by QR', async ({ openDevice }) => {
   await auditScreen(anaPage, 'qr-code');
   await getButton(anaPage, 'Close').click();
 
+  await denyNextCameraRequest(benPage);
   await getButton(benPage, 'Scan QR').click();
   await expect(benPage.getByText('Camera access is off')).toBeVisible();
   await auditScreen(benPage, 'scan');
-  await benPage.context().grantPermissions(['camera']);
   await getButton(benPage, 'Retry').click();
   await expect(benPage.getByRole('dialog')).toContainText(/Ana invites you to.*Ridge weekend.*Can edit/);
   await getButton(benPage, 'Join plan').click();
@@ -136,9 +146,11 @@ test('a demotion and a promotion reach the open editor, which keeps the draft', 
   await expect(getButton(benPage, 'Save')).toBeVisible();
 
   const benItem = getMemberItem(anaPage, 'Ben');
+  await expect(anaPage.getByText('You and Ben can change it · 1 open QR code')).toBeVisible();
   await benItem.getByRole('button').click();
   await benItem.getByRole('radio', { name: 'View only' }).click();
   await expect(anaPage.getByText('QR codes and links were revoked')).toBeVisible();
+  await expect(anaPage.getByText('Only you can change it', { exact: true })).toBeVisible();
   await expect(benPage.getByText('Ana changed your access to view only.')).toBeVisible();
   await expect(getButton(benPage, 'Copy')).toBeVisible();
   await expect(getButton(benPage, 'Save')).toBeHidden();

@@ -56,6 +56,11 @@ export function joinMetadata(...parts: (string | false | null | undefined)[]): s
   return parts.filter(Boolean).join(' · ');
 }
 
+/** `notes`, `notes and photos`, `location, notes and photos`. */
+export function joinWords(words: string[]): string {
+  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+}
+
 /** `just now`, `2 min ago`, `3 h ago`, `4 days ago`. */
 export function formatAge(ageMs: number): string {
   const minutes = Math.floor(ageMs / 60_000);

@@ -1,3 +1,4 @@
+import { AxiosError } from 'axios';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 import { Platform, Share } from 'react-native';
@@ -68,12 +69,19 @@ function renderWithPlan(url, plan, options = {}) {
   return renderApp(url, { ...options, prepareAccount: (account) => account.getModule(planModule).storePlan(plan) });
 }
 
+function createErrorResponse(status, code) {
+  return (config) => {
+    const response = { status, headers: { 'content-type': 'application/json' }, data: { error: { code } } };
+    throw new AxiosError(code, undefined, config, undefined, response);
+  };
+}
+
 async function pressButton(name) {
   fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 describe('Plans', () => {
-  it('lists the plan in progress with its role, and marks an unsaved draft', async () => {
+  it('lists the plan in progress with its role, and marks a draft that is unsaved or needs review', async () => {
     const plan = createPlan('edit', { status: 'active', startedAt: new Date().toISOString() });
     const { account } = await renderWithPlan('/plans', plan);
     expect(await screen.findByText('Open group trip')).toBeOnTheScreen();
@@ -81,6 +89,19 @@ describe('Plans', () => {
     expect(screen.getByText('Can edit')).toBeOnTheScreen();
     await act(() => account.getModule(planModule).updateDraft(PLAN_ID, (content) => ({ ...content, checkpoints: [] })));
     expect(await screen.findByText('Unsaved changes')).toBeOnTheScreen();
+    const checkpoints = [{ ...plan.checkpoints[0], name: 'Boat house' }];
+    await act(() => account.getModule(planModule).storePlan({ ...plan, version: 2, checkpoints }));
+    expect(await screen.findByText('Needs review')).toBeOnTheScreen();
+  });
+
+  it('counts a hidden plan in place of its card, and marks a plan that awaits the connection', async () => {
+    const { account } = await renderWithPlan('/plans', createPlan('view'), {
+      responses: { 'GET /reports': { items: [{ targetType: 'plan', targetId: PLAN_ID, isHidden: true }] } },
+    });
+    expect(await screen.findByText(/^1 plan is hidden/)).toBeOnTheScreen();
+    expect(screen.queryByText('Ridge weekend')).toBeNull();
+    await act(() => account.getModule(planModule).createPlan({ title: 'Lake day', checkpoints: [] }));
+    expect(await screen.findByText('Waiting for connection')).toBeOnTheScreen();
   });
 
   it('creates a plan from the empty state, and refuses a blank title', async () => {
@@ -109,12 +130,23 @@ describe('People', () => {
     expect(screen.getByText("Hasn't received the latest version")).toBeOnTheScreen();
   });
 
-  it('keeps the role and shows an error when a demotion does not reach the server', async () => {
+  it('keeps the role when a demotion does not reach the server, and says so outside the row too', async () => {
     await renderWithPlan(PEOPLE_URL, createPlan('owner'), { responses });
     fireEvent.press(await screen.findByText('Ben'));
     fireEvent.press(screen.getAllByRole('radio', { name: /View only/ }).at(-1));
     expect(await screen.findByText(/the change isn't confirmed/)).toBeOnTheScreen();
     expect(screen.getAllByRole('radio', { name: /Can edit/ }).at(-1)).toBeChecked();
+    fireEvent.press(screen.getByText('Ben'));
+    expect(screen.getByText("The change to Ben's role isn't confirmed.")).toBeOnTheScreen();
+  });
+
+  it('reports no revoked QR code when the member left before the removal', async () => {
+    const removalRoute = `DELETE /plans/${PLAN_ID}/members/${BEN.userId}`;
+    await renderWithPlan(PEOPLE_URL, createPlan('owner'), {
+      responses: { ...responses, [removalRoute]: createErrorResponse(404, 'user_not_found') },
+    });
+    for (const label of ['Ben', 'Remove from plan', 'Remove']) fireEvent.press(await screen.findByText(label));
+    expect(await screen.findByText('Ben is no longer in the plan.')).toBeOnTheScreen();
   });
 
   it("removes the owner's controls and the stored QR token after a transfer", async () => {
@@ -160,7 +192,16 @@ describe('Invites', () => {
     expect(await screen.findByText('No invitations')).toBeOnTheScreen();
   });
 
-  it('explains an unrelated code without sending it, and previews a token', async () => {
+  it('fetches the inbox again after a failed request', async () => {
+    const responses = {};
+    await renderApp('/invites', { responses });
+    await screen.findByText('Retry');
+    responses['GET /invitations'] = { items: [INVITATION] };
+    await act(() => jest.advanceTimersByTimeAsync(5000));
+    expect(await screen.findByText('Ben invited you')).toBeOnTheScreen();
+  });
+
+  it('explains an unrelated code without sending it, previews a token, and explains an expired one', async () => {
     const previewInvitation = jest.fn(() => ({ title: 'Ridge weekend', ownerName: 'Ben', role: 'edit' }));
     await renderApp('/scan', { responses: { 'POST /invitations/preview': previewInvitation } });
     const camera = await screen.findByTestId('camera-view');
@@ -170,6 +211,11 @@ describe('Invites', () => {
     fireEvent(camera, 'barcodeScanned', { data: TOKEN });
     expect(await screen.findByText('Ben invites you to')).toBeOnTheScreen();
     expect(screen.queryByTestId('camera-view')).toBeNull();
+
+    previewInvitation.mockImplementation(createErrorResponse(409, 'invitation_expired'));
+    for (const label of ['Not now', 'Scan again']) fireEvent.press(await screen.findByText(label));
+    fireEvent(await screen.findByTestId('camera-view'), 'barcodeScanned', { data: TOKEN.toUpperCase() });
+    expect(await screen.findByText(/This invitation has expired/)).toBeOnTheScreen();
   });
 
   it('explains a denied camera and offers the system settings', async () => {
@@ -216,6 +262,7 @@ describe('invite links', () => {
     (url) => {
       expect(redirectSystemPath({ path: `${url}#${TOKEN}` })).toBe(`/join#${TOKEN}`);
       expect(extractInvitationToken(` ${url}#${TOKEN}\n`)).toBe(TOKEN);
+      expect(extractInvitationToken(`Come along! (${url}#${TOKEN}).`)).toBe(TOKEN);
     },
   );
 

@@ -68,7 +68,7 @@ export function QrDialog({ invitation, onClose }: { invitation: Invitation; onCl
     <Dialog title="Scan to join" onClose={onClose} actions={[sharing.buttonProps]}>
       <Column gap={12} style={styles.centered}>
         <QrCode invitation={invitation} size={FULL_SIZE} />
-        <Row gap={8} canWrap>
+        <Row gap={8} canWrap style={styles.centered}>
           <RolePill role={invitation.role} />
           <AppText variant="secondary">{expiryLabel}</AppText>
         </Row>
@@ -127,6 +127,6 @@ export function QrCard({ invitation, onEnlarge }: { invitation: Invitation; onEn
 
 const styles = StyleSheet.create({
   code: { overflow: 'hidden', borderRadius: RADIUS.control },
-  centered: { alignItems: 'center' },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   action: { flexGrow: 1 },
 });

@@ -11,7 +11,8 @@ import { ConfirmDialog } from '@/components/dialog';
 import { ListRow } from '@/components/list';
 import { Notice } from '@/components/notice';
 import { Column } from '@/components/stack';
-import { ErrorNotice } from '@/components/states';
+import { ErrorNotice, Spinner } from '@/components/states';
+import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
 import { BlockDialog } from '@/features/invitations/block-dialog';
 import { ROLE_CHOICES } from '@/features/invitations/role-choices';
@@ -42,7 +43,11 @@ export function MemberActions({ plan, member, hasOpenQrCodes, onAccessChanged }:
   const unblocking = useAsyncAction(() => unblockUser(account, userId));
   const roleChange = useAsyncAction(async (role: GrantableRole) => {
     if (role === member.role) return;
-    const revokedQrCount = await changeMemberRole(account, plan.id, userId, role);
+    const revokedQrCount = await changeMemberRole(account, plan.id, userId, role).catch((error: unknown) => {
+      // The row, which holds the error notice, may have been closed before the request timed out.
+      showToast(`The change to ${displayName}'s role isn't confirmed.`);
+      throw error;
+    });
     onAccessChanged(`${displayName} can now ${role === 'edit' ? 'edit' : 'only view'} the plan.`, revokedQrCount > 0);
   });
 
@@ -57,6 +62,7 @@ export function MemberActions({ plan, member, hasOpenQrCodes, onAccessChanged }:
           onChange={roleChange.runAction}
         />
       )}
+      {roleChange.isPending && <Spinner label="Changing the role" />}
       <ErrorNotice error={roleChange.error ?? unblocking.error} messages={MEMBER_ERROR_MESSAGES} />
       <Column>
         {hasPermission(plan.role, 'transferOwnership') && (

@@ -1,4 +1,4 @@
-import { formatCount, hasPermission, isPlanEditable, joinMetadata, type Plan } from '@waypact/core';
+import { hasPermission, type Member, type Plan } from '@waypact/core';
 import { type ReactNode, useState } from 'react';
 
 import { useSentInvitations } from '@/api/invitations';
@@ -15,25 +15,27 @@ import { InvitationComposer } from '@/features/invitations/invitation-composer';
 import { PendingInvitations } from '@/features/invitations/pending-invitations';
 import { isCreationQueued } from '@/sync/plans/plan-module';
 
+import { AccessSummary } from './access-summary';
 import { LeavePlanDialog } from './leave-plan-dialog';
 import { MemberItem } from './member-item';
 import { useVisibleMembers } from './use-visible-members';
 
+const nameCollator = new Intl.Collator();
+
+/** The owner stays first. Role is no sort key, so that a row does not move when its role changes. */
+function sortMembers([owner, ...otherMembers]: Member[]): Member[] {
+  return [owner!, ...otherMembers.sort((first, second) => nameCollator.compare(first.displayName, second.displayName))];
+}
+
 /** Who can see or change the plan, and for its owner the means to change that. The parent scrolls. */
 export function PeopleSection({ plan }: { plan: Plan }): ReactNode {
-  const members = useVisibleMembers(plan);
+  const members = sortMembers(useVisibleMembers(plan));
   const canManageInvitations = hasPermission(plan.role, 'manageInvitations');
   const canInvite = canManageInvitations && plan.status !== 'ended' && !isCreationQueued(plan);
   const query = useSentInvitations(plan.id, canInvite);
   const invitations = useUnexpiredInvitations(canInvite ? query.data : undefined);
   const qrInvitations = invitations.filter(({ token }) => token);
   const idInvitations = invitations.filter(({ invitee }) => invitee);
-  const editorCount = members.filter(({ role }) => isPlanEditable({ role, status: plan.status })).length;
-  const accessDetails = joinMetadata(
-    members.length > 1 && `${editorCount || 'No one'} can change it`,
-    idInvitations.length > 0 && `${idInvitations.length} invited`,
-    qrInvitations.length > 0 && formatCount(qrInvitations.length, 'open QR code'),
-  );
   const [expandedUserId, setExpandedUserId] = useState<string>();
   const [hasRevocationNotice, setHasRevocationNotice] = useState(false);
   const [isLeaving, setIsLeaving] = useState(false);
@@ -46,12 +48,12 @@ export function PeopleSection({ plan }: { plan: Plan }): ReactNode {
 
   return (
     <Column gap={16}>
-      <Column>
-        <AppText variant="bodyStrong">
-          {members.length > 1 ? `${members.length} people` : 'Only you'} can see this plan
-        </AppText>
-        {accessDetails ? <AppText variant="secondary">{accessDetails}</AppText> : null}
-      </Column>
+      <AccessSummary
+        status={plan.status}
+        members={members}
+        inviteeCount={idInvitations.length}
+        qrCodeCount={qrInvitations.length}
+      />
       {isCreationQueued(plan) && (
         <Notice icon="upload-cloud" message="You can invite friends as soon as this plan has been saved online." />
       )}

@@ -1,4 +1,4 @@
-import type { PlanChange, PlanVersionSummary } from '@waypact/core';
+import { joinWords, type PlanChange, type PlanVersionSummary } from '@waypact/core';
 
 import { useAccount } from '@/auth/hooks';
 import { useHiddenContent } from '@/features/reports/use-hidden-content';
@@ -13,11 +13,6 @@ interface ChangeDescriber {
   /** `Ana moved Lake hut to stop 2`, or `Moved Lake hut to stop 2` without an `authorName`. */
   describeChanges(changes: PlanChange[], authorName?: string): ChangeDescription[];
   describeVersions(versions: PlanVersionSummary[]): ChangeDescription[];
-}
-
-/** `notes`, `notes and photos`, `location, notes and photos`. */
-function joinWords(words: string[]): string {
-  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
 }
 
 /** Returns a predicate, such as `moved Lake hut to stop 2`. */
