@@ -36,7 +36,8 @@ export class RealtimeHub {
       this.bus = connectProcessBus(this.io, config.REDIS_URL, logger, (message) => this.handleMessage(message));
     }
     this.io.on('connection', (socket) => {
-      void socket.join([`user:${socket.data.userId}`, `session:${socket.data.sessionId}`]);
+      // A user's room has no prefix, which saves building one string per recipient of each event.
+      void socket.join([socket.data.userId, `session:${socket.data.sessionId}`]);
     });
   }
 
@@ -57,20 +58,20 @@ export class RealtimeHub {
   emitPlanEvent(audience: PlanAudience, ...event: PlanEvent): void {
     const room = `plan:${audience.planId}`;
     const excludedSocketIds: string[] = [];
-    for (const socket of this.getRoomSockets(room)) {
-      if (audience.memberIds.includes(socket.data.userId)) continue;
-      this.evictSocket(socket, audience.planId, audience.stateVersion);
-      excludedSocketIds.push(socket.id);
-    }
-    let recipientCount = 0;
+    const recipients = new Set<UserSocket>();
     for (const userId of audience.memberIds) {
-      for (const socket of this.getRoomSockets(`user:${userId}`)) {
+      for (const socket of this.getRoomSockets(userId)) {
         const cursor = this.admitSocket(socket, audience);
-        if (cursor.isMember && advanceCursor(cursor, audience, event)) recipientCount += 1;
-        else excludedSocketIds.push(socket.id);
+        if (cursor.isMember && advanceCursor(cursor, audience, event)) recipients.add(socket);
       }
     }
-    if (recipientCount > 0) this.io.local.to(room).except(excludedSocketIds).emit(event[0], event[1]);
+    for (const socket of this.getRoomSockets(room)) {
+      if (recipients.has(socket)) continue;
+      excludedSocketIds.push(socket.id);
+      if (!audience.memberIds.includes(socket.data.userId))
+        this.evictSocket(socket, audience.planId, audience.stateVersion);
+    }
+    if (recipients.size > 0) this.io.local.to(room).except(excludedSocketIds).emit(event[0], event[1]);
   }
 
   /** Joins `socket` to the plan's room, unless its user was removed after `audience` was read. */
@@ -137,7 +138,7 @@ export class RealtimeHub {
     if (message.kind === 'plan') {
       this.emitPlanEvent(message.audience, ...message.event);
     } else if (message.kind === 'user') {
-      const sockets = message.userIds.flatMap((userId) => this.getRoomSockets(`user:${userId}`));
+      const sockets = message.userIds.flatMap((userId) => this.getRoomSockets(userId));
       for (const socket of sockets) socket.emit(message.event[0], message.event[1]);
     } else {
       const sockets = message.sessionIds.flatMap((sessionId) => this.getRoomSockets(`session:${sessionId}`));
