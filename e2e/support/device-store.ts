@@ -1,24 +1,21 @@
 import type { Page } from '@playwright/test';
 
-/** Writes `entries` and the session token as version 1 of the device store holds them, without loading the app. */
-export async function writeDeviceStore(page: Page, token: string, entries: Record<string, unknown>) {
+/** Writes a session as version 1 of the browser's device store holds it, without loading the app. */
+export async function storeSession(page: Page, session) {
   await page.goto('/api/health');
   await page.evaluate(
-    ({ token, entries }) =>
+    ({ token, profile }) =>
       new Promise((resolve, reject) => {
         localStorage.setItem('waypact.session-token', token);
         const request = indexedDB.open('waypact', 1);
         request.onupgradeneeded = () => {
           const store = request.result.createObjectStore('entries');
-          for (const [key, value] of Object.entries(entries)) store.put(value, key);
+          store.put(profile.id, 'current-user');
+          store.put(profile, `accounts/${profile.id}/profile`);
         };
         request.onsuccess = () => resolve(request.result.close());
         request.onerror = () => reject(request.error);
       }),
-    { token, entries },
+    session,
   );
-}
-
-export function storeSession(page: Page, { token, profile }) {
-  return writeDeviceStore(page, token, { 'current-user': profile.id, [`accounts/${profile.id}/profile`]: profile });
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactNode } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
 import { useIsMotionReduced } from '@/theme/motion';
 
@@ -7,6 +7,15 @@ export interface TouchTargetProps extends Omit<PressableProps, 'style' | 'childr
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;
 }
+
+/** react-native-web activates only buttons with Space, which radios, checkboxes and tabs need too. */
+const SPACE_ACTIVATION_PROPS = Platform.OS === 'web' && {
+  onKeyDown(event: KeyboardEvent<HTMLElement>) {
+    if (event.key !== ' ' || event.currentTarget.role === 'button') return;
+    event.preventDefault();
+    event.currentTarget.click();
+  },
+};
 
 /** The base of everything that can be pressed: a button with pressed, hovered and disabled feedback. */
 export function TouchTarget({ style, disabled, ...pressableProps }: TouchTargetProps): ReactNode {
@@ -21,6 +30,7 @@ export function TouchTarget({ style, disabled, ...pressableProps }: TouchTargetP
         pressed && (isMotionReduced ? styles.dimmed : styles.scaled),
         disabled && styles.dimmed,
       ]}
+      {...SPACE_ACTIVATION_PROPS}
       {...pressableProps}
     />
   );
