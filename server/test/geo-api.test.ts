@@ -72,6 +72,12 @@ describe('GET /search', () => {
     ['12 harbour street', '12 Harbour Street'],
     ['harbour st 12', '12 Harbour Street'],
     ['9999 harbour street', 'Harbour Street'],
+    ['gas station', 'Lakeside Fuel'],
+    ['train station near me', DEMO_PLACES.station.name],
+    ['church street', 'Church Street'],
+    ['saint brendan', 'St Brendan’s Church'],
+    ['thorn wick', 'Thornwick'],
+    ['mount kestrel', 'Kestrel Peak'],
   ])('ranks first for %j: %s', async (text, expectedName) => {
     expect((await fetchPlaces(user, text, townSquare))[0].name).toBe(expectedName);
   });
@@ -96,6 +102,9 @@ describe('GET /search', () => {
     ['-33.8568 151.2153', -33.8568, 151.2153],
     [`47°06'00"N 9°30'00"W`, 47.1, -9.5],
     ['geo:47.1,9.5', 47.1, 9.5],
+    ['geo:47.1,9.5?z=17', 47.1, 9.5],
+    ['47,14 9,52', 47.14, 9.52],
+    ['(-33,8568, -70,6483)', -33.8568, -70.6483],
   ])('accepts the coordinates %s', async (text, lat, lon) => {
     expect(await fetchPlaces(user, text)).toMatchObject([
       { category: 'coordinates', lat: expect.closeTo(lat, 5), lon: expect.closeTo(lon, 5) },

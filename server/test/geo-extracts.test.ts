@@ -44,9 +44,18 @@ describe.runIf(TEST_DATA_DIRECTORY)('Monaco', () => {
     ['casnio', /^Casino de Monte.Carlo$/],
     ['musee oceano', /^Musée Océanographique$/],
     ['rue grimaldi', /^Rue Grimaldi$/],
+    ['bd des moulins', /^Boulevard des Moulins$/],
+    ['toilets', /^Toilets$/],
   ])('ranks first for %j: %s', async (text, expectedName) => {
     expect((await findPlace(text)).name).toMatch(expectedName);
     expect((await fetchPlaces(user, text, PORT))[0].name).toMatch(expectedName);
+  });
+
+  it('orders a category by distance, not by the wording of names', async () => {
+    const casino = await findPlace('casino');
+    const places = (await fetchPlaces(user, 'hotel', casino)).slice(0, 3);
+    expect(places.map(({ category }) => category)).toEqual(['hotel', 'hotel', 'hotel']);
+    expect(Math.max(...places.map((place) => computeDistanceM(place, casino)))).toBeLessThan(500);
   });
 
   it('walks from the port to the casino', async () => {
@@ -101,6 +110,8 @@ describe.runIf(TEST_DATA_DIRECTORY)('Liechtenstein', () => {
     ['stadtle', { name: 'Städtle', locality: 'Vaduz' }],
     ['landstrasse triesen', { name: 'Landstrasse', locality: 'Triesen' }],
     ['malbun', { name: 'Malbun' }],
+    ['pfaelzerhuette', { name: 'Pfälzer Hütte' }],
+    ['parking malbun', { category: 'parking', locality: 'Malbun' }],
   ])('ranks first for %j: %j', async (text, expectedPlace) =>
     expect(await findPlace(text)).toMatchObject(expectedPlace),
   );

@@ -16,7 +16,8 @@ export interface ProjectedPosition {
 /** One query word: a place must match `prefix` or any of `words`. They hold only letters, marks and digits. */
 export interface SearchTerm {
   prefix?: string;
-  words?: string[];
+  /** Includes `prefix`, and is never empty. */
+  words: string[];
 }
 
 export interface PlaceRow {
@@ -30,10 +31,7 @@ export interface PlaceRow {
 
 function formatTextQuery(terms: SearchTerm[], operator: '&' | '|', weights = ''): string {
   return terms
-    .map(({ prefix, words = [] }) => [
-      ...words.map((word) => `'${word}':${weights}`),
-      ...(prefix ? [`'${prefix}':*${weights}`] : []),
-    ])
+    .map(({ prefix, words }) => [...new Set(words)].map((word) => `'${word}':${word === prefix ? '*' : ''}${weights}`))
     .map((alternatives) => `(${alternatives.join('|')})`)
     .join(operator);
 }
@@ -41,6 +39,7 @@ function formatTextQuery(terms: SearchTerm[], operator: '&' | '|', weights = '')
 // The subquery around $1 hides the query from the planner, which then always takes the GIN index. Its bitmap scan
 // returns rows in stored order, so the limit keeps the most important. Only when the limit is reached can a nearby
 // match be missing, and then matches are common enough to occur among the nearest rows.
+// In a search for a category, all of its places score alike for the name, so that importance and distance order them.
 const selectPlaces = defineStatement<
   [
     allTerms: string,
@@ -52,6 +51,7 @@ const selectPlaces = defineStatement<
     x: number | null,
     y: number | null,
     metresPerUnit: number | null,
+    allInCategoryOrLocality: string,
   ],
   PlaceRow
 >(
@@ -67,7 +67,8 @@ const selectPlaces = defineStatement<
    from (select * from important union all select * from nearest where terms @@ $1::tsquery) candidates
    where terms @@ $2::tsquery
    order by 2.5 * importance
-     + case when terms @@ $3::tsquery then 1 + least(1, $6::float8 / length(name)) else 0 end
+     + case when terms @@ $4::tsquery and terms @@ $10::tsquery then 1.4
+         when terms @@ $3::tsquery then 1 + least(1, $6::float8 / length(name)) else 0 end
      + case when terms @@ $4::tsquery then 0.6 else 0 end
      + case when terms @@ $5::tsquery then 0.4 else 0 end
      - coalesce(0.35 * ln(1 + (location <-> point($7, $8)) * $9 / 500), 0) desc
@@ -81,7 +82,7 @@ export function findPlaces(
   textLength: number,
   origin?: ProjectedPosition,
 ): Promise<PlaceRow[]> {
-  const wholeWordTerms = terms.map(({ prefix, words = [] }) => ({ words: prefix ? [prefix, ...words] : words }));
+  const wholeWordTerms = terms.map(({ words }) => ({ words }));
   return selectPlaces(
     db,
     formatTextQuery(terms, '&'),
@@ -93,6 +94,7 @@ export function findPlaces(
     origin?.x ?? null,
     origin?.y ?? null,
     origin?.metresPerUnit ?? null,
+    formatTextQuery(wholeWordTerms, '&', 'BD'),
   );
 }
 

@@ -11,6 +11,7 @@ import {
 import { getMetresPerUnit, projectCoordinates, unprojectPoint } from '../geo/projection';
 import { parseCoordinates } from '../geo/search/coordinates';
 import { removeDuplicatePlaces } from '../geo/search/duplicates';
+import { findSynonyms } from '../geo/search/synonyms';
 import { splitWords } from '../geo/search/words';
 import { getRegion } from './region';
 import { defineWorkQueue } from './work-queue';
@@ -20,6 +21,8 @@ const MAX_RESULT_COUNT = 10;
 const MAX_TEXT_LENGTH = 200;
 const MAX_WORD_COUNT = 10;
 const MIN_DISTINCTIVE_WORD_LENGTH = 4;
+/** Results are ranked by distance in any case. */
+const PROXIMITY_PHRASE_PATTERN = /^(nearest|closest) | (near me|nearby)$/gi;
 const MAX_ADDRESS_DISTANCE_M = 80;
 const MAX_VICINITY_DISTANCE_M = 600;
 
@@ -44,24 +47,45 @@ function isDistinctiveWord(word: string): boolean {
   return word.length >= MIN_DISTINCTIVE_WORD_LENGTH && !/^\d/.test(word);
 }
 
+async function findCorrections({ db }: ServerContext, word: string): Promise<string[]> {
+  if (!isDistinctiveWord(word)) return [];
+  // "ae", "oe" and "ue" are typed for umlauts, which the index holds as plain vowels.
+  return [word.replace(/(?<=[aou])e/g, ''), ...(await findSimilarWords(db, word))];
+}
+
 /** Yields interpretations of `text`, strictest first. */
-async function* iterateInterpretations({ db }: ServerContext, text: string): AsyncGenerator<SearchTerm[]> {
-  const words = splitWords(text).slice(0, MAX_WORD_COUNT);
+async function* iterateInterpretations(context: ServerContext, text: string): AsyncGenerator<SearchTerm[]> {
+  const words = splitWords(text.replace(PROXIMITY_PHRASE_PATTERN, '')).slice(0, MAX_WORD_COUNT);
   if (words.length === 0) return;
   // The user may still be typing the last word.
-  yield words.map((word, index) => (index === words.length - 1 ? { prefix: word } : { words: [word] }));
+  yield words.map((word, index) => ({
+    prefix: index === words.length - 1 ? word : undefined,
+    words: [word, ...findSynonyms(words, index)],
+  }));
 
   const correctedTerms = [];
-  for (const word of words)
-    correctedTerms.push({ prefix: word, words: isDistinctiveWord(word) ? await findSimilarWords(db, word) : [] });
+  for (const [index, word] of words.entries())
+    correctedTerms.push({
+      prefix: word,
+      words: [word, ...findSynonyms(words, index), ...(await findCorrections(context, word))],
+    });
   yield correctedTerms;
 
+  // A compound name typed as two words.
+  if (words.length === 2) yield [{ prefix: words.join(''), words: [words.join('')] }];
+
+  const distinctiveTerms = correctedTerms.filter(({ prefix }) => isDistinctiveWord(prefix));
   const partialInterpretations = [
     // A pasted address ends in a postcode or country, which the index lacks.
     correctedTerms.slice(0, splitWords(text.split(',')[0]!).length),
-    // An unmapped house number, or an abbreviation such as "Rd", still finds the street.
+    // An unmapped house number, or an unknown abbreviation, still finds the street.
     correctedTerms.filter(({ prefix }) => !/^\d/.test(prefix)),
-    correctedTerms.filter(({ prefix }) => isDistinctiveWord(prefix)),
+    distinctiveTerms,
+    // Where the map has another name for a place, the two usually share the longest word.
+    distinctiveTerms
+      .toSorted((first, second) => second.prefix.length - first.prefix.length)
+      .slice(0, 1)
+      .map(({ prefix }) => ({ words: [prefix] })),
   ];
   yield* partialInterpretations.filter((terms) => terms.length > 0 && terms.length < words.length);
 }

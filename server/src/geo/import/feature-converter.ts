@@ -6,7 +6,7 @@ import { clipLine, clipPolygon, createExtentRing, isInExtent, measureSignedArea,
 import { LayerWriter } from './layer-writer';
 import { classifyArea, classifyLine, computeMinZoom } from './map-features';
 import { cleanText, type OsmFeature, type Tags } from './osm-reader';
-import { findPlaceType, isNotable } from './place-types';
+import { findFacilityName, findPlaceType, isNotable } from './place-types';
 import { PlaceWriter } from './place-writer';
 import { buildCoastRings } from './sea';
 
@@ -88,7 +88,7 @@ export class FeatureConverter {
 
     const name = cleanText(tags.name);
     if (name) this.places.localities.addBoundary(name, tags, polygons);
-    if (!(name && findPlaceType(tags)) && !tags['addr:housenumber']) return;
+    if (!(name ? findPlaceType(tags) : findFacilityName(tags)) && !tags['addr:housenumber']) return;
     const largestPolygon = polygons.reduce((largest, polygon) =>
       measureArea(polygon) > measureArea(largest) ? polygon : largest,
     );

@@ -9,6 +9,20 @@ export function isNotable(tags: Tags): boolean {
   return Boolean(tags.wikipedia ?? tags.wikidata);
 }
 
+/** Names the public facilities that people search for by category, and that are mostly mapped without a name. */
+export const findFacilityName = defineTagTable({
+  'access=private,customers,permit parking=lane,street_side': undefined,
+  'amenity=atm': 'ATM',
+  'amenity=drinking_water': 'Drinking water',
+  'amenity=fuel': 'Fuel station',
+  'amenity=parking': 'Parking',
+  'amenity=pharmacy': 'Pharmacy',
+  'amenity=toilets': 'Toilets',
+  'tourism=camp_site': 'Campsite',
+  'tourism=picnic_site': 'Picnic site',
+  'tourism=viewpoint': 'Viewpoint',
+});
+
 export const findPlaceType = defineTagTable<PlaceType>({
   'place=city': [1, 'city', 5],
   'place=town': [0.9, 'town', 8],

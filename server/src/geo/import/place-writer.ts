@@ -6,12 +6,13 @@ import { BufferedFile, readLines } from './buffered-file';
 import { measureLength, sampleLine } from './geometry';
 import { isSettlement, LocalityCollector } from './localities';
 import { cleanText, type Tags } from './osm-reader';
-import { findPlaceType, isNotable } from './place-types';
+import { findFacilityName, findPlaceType, isNotable } from './place-types';
 import { createAddressRow, createPlaceRow, type IndexedPlace } from './search-rows';
 import { defineTagTable } from './tag-table';
 
 const OTHER_NAME_KEYS = ['name:en', 'int_name', 'alt_name', 'short_name', 'official_name', 'loc_name'];
 const ADDRESS_IMPORTANCE = 0.05;
+const UNNAMED_FACILITY_IMPORTANCE = 0.2;
 const NOTABILITY_IMPORTANCE = 0.2;
 /** A place of this importance describes its surroundings where there is no street. */
 const LANDMARK_IMPORTANCE = 0.5;
@@ -49,7 +50,7 @@ export class PlaceWriter {
     this.pendingFile = new BufferedFile(path.join(getRegionPath(regionDirectory, 'temporaryFiles'), 'places.ndjson'));
   }
 
-  /** Adds a named place, an address, or both. */
+  /** Adds a named place or a public facility, an address, or both. */
   addPoint(tags: Tags, point: Point): void {
     const name = cleanText(tags.name);
     const address = {
@@ -61,6 +62,16 @@ export class PlaceWriter {
     if (countryCode) this.countsByCountryCode.set(countryCode, (this.countsByCountryCode.get(countryCode) ?? 0) + 1);
     if (address.street && address.houseNumber)
       this.addPlace({ ...address, point, category: 'address', importance: ADDRESS_IMPORTANCE });
+
+    const facility = !name && findFacilityName(tags);
+    if (facility)
+      this.addPlace({
+        ...address,
+        name: facility.entry,
+        point,
+        category: facility.value,
+        importance: UNNAMED_FACILITY_IMPORTANCE,
+      });
 
     const type = name && findPlaceType(tags);
     if (!type) return;
