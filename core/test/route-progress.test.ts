@@ -46,6 +46,13 @@ describe('computeRouteProgress', () => {
     expect(computeRouteProgress(cornerRoute, { ...getPoint(400, 60), accuracyM: 80 }).isOffRoute).toBe(false);
   });
 
+  it('counts the way back to the route when off route', () => {
+    expect(computeRouteProgress(cornerRoute, getPoint(1000, 900))).toMatchObject({
+      remainingDistanceM: matchDistance(400),
+      remainingDurationSec: expect.closeTo(40, 0),
+    });
+  });
+
   it('reports arrival only for an accurate fix at the end', () => {
     expect(computeRouteProgress(cornerRoute, getPoint(1000, 490)).hasArrived).toBe(true);
     expect(computeRouteProgress(cornerRoute, { ...getPoint(1000, 490), accuracyM: 300 }).hasArrived).toBe(false);

@@ -34,6 +34,7 @@ export interface RouteProgress extends RouteMatch {
   nextStep: RouteStep;
   nextStepIndex: number;
   distanceToNextStepM: number;
+  /** Off the route, this and `remainingDurationSec` include a straight line back to it. */
   remainingDistanceM: number;
   remainingDurationSec: number;
   isOffRoute: boolean;
@@ -91,13 +92,14 @@ export function computeRouteProgress(
 
   const upcomingStepIndex = stepStartsM.findIndex((startM) => startM > match.distanceAlongM);
   const nextStepIndex = upcomingStepIndex === -1 ? steps.length - 1 : upcomingStepIndex;
-  const remainingDurationSec = steps.reduce((totalSec, { durationSec }, index) => {
+  const durationOnRouteSec = steps.reduce((totalSec, { durationSec }, index) => {
     const endM = stepStartsM[index + 1] ?? lengthM;
     if (endM <= match.distanceAlongM) return totalSec;
     return totalSec + durationSec * Math.min(1, (endM - match.distanceAlongM) / (endM - stepStartsM[index]!));
   }, 0);
-  const remainingDistanceM = Math.max(0, lengthM - match.distanceAlongM);
   const isOffRoute = match.distanceFromRouteM > Math.max(OFF_ROUTE_DISTANCE_M, accuracyM * OFF_ROUTE_ACCURACY_FACTOR);
+  const approachDistanceM = isOffRoute ? match.distanceFromRouteM : 0;
+  const remainingDistanceM = approachDistanceM + Math.max(0, lengthM - match.distanceAlongM);
 
   return {
     ...match,
@@ -105,7 +107,7 @@ export function computeRouteProgress(
     nextStepIndex,
     distanceToNextStepM: Math.max(0, stepStartsM[nextStepIndex]! - match.distanceAlongM),
     remainingDistanceM,
-    remainingDurationSec,
+    remainingDurationSec: durationOnRouteSec + (approachDistanceM * route.durationSec) / Math.max(1, lengthM),
     isOffRoute,
     hasArrived: !isOffRoute && remainingDistanceM <= ARRIVAL_DISTANCE_M && accuracyM <= MAX_ARRIVAL_ACCURACY_M,
   };

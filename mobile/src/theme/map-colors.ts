@@ -3,6 +3,8 @@ import type { SchemeName } from './tokens';
 const lightMapColors = {
   sea: '#C9DEE6',
   land: '#ECEEEA',
+  /** Around the region. It differs from `land`, so that the edge of the data is not taken for a coast. */
+  unmapped: '#DDE2E3',
   border: '#BAC3C1',
   /** Outlines lines and markers, to set them off from the tiles. */
   casing: '#FFFFFF',
@@ -22,6 +24,7 @@ export const MAP_COLORS_BY_SCHEME: Record<SchemeName, MapColors> = {
   dark: {
     sea: '#12222A',
     land: '#1C2223',
+    unmapped: '#111516',
     border: '#3A4446',
     casing: '#0C1112',
     route: '#6FD6C7',

@@ -4,6 +4,7 @@ import { act, fireEvent, screen } from 'expo-router/testing-library';
 
 import { openTileStore } from '@/platform/tiles/tile-store';
 import { offlineAreaModule } from '@/sync/offline-maps/offline-area-module';
+import { planModule } from '@/sync/plans/plan-module';
 
 import { createFakeLocationSource } from '../support/fake-location';
 import { mapViewMethods } from '../support/native-map-mock';
@@ -25,6 +26,12 @@ async function renderMapRoute(url, responses = {}, permission = 'while-using') {
 
 function advanceTime(durationMs) {
   return act(() => jest.advanceTimersByTimeAsync(durationMs));
+}
+
+function holdMap({ lat, lon }) {
+  fireEvent(screen.getByTestId('map-view'), 'longPress', {
+    nativeEvent: { coordinate: { latitude: lat, longitude: lon } },
+  });
 }
 
 function getCameraRegion() {
@@ -60,8 +67,7 @@ it('debounces the search, and a slow response does not replace a newer one', asy
 it('drops a pin on a long press and navigates to it', async () => {
   const { moveTo } = await renderMapRoute('/', { 'GET /reverse': { address: '4 Hut Trail, Steg' } });
   await moveTo(HOME);
-  const nativeEvent = { coordinate: { latitude: HUT.lat, longitude: HUT.lon } };
-  fireEvent(screen.getByTestId('map-view'), 'longPress', { nativeEvent });
+  holdMap(HUT);
   expect(await screen.findByText('4 Hut Trail, Steg')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByText('Add to plan'));
@@ -81,6 +87,29 @@ it('drops a pin on a long press and navigates to it', async () => {
   await moveTo(HUT);
   expect(getCameraRegion().longitude).toBe(CORNER.lon);
   expect(screen.getByText('You have arrived at 4 Hut Trail')).toBeOnTheScreen();
+});
+
+it('adds a pin to a draft without saving the draft, and starts a plan from a pin', async () => {
+  const { account } = await renderMapRoute('/', { 'GET /reverse': { address: '4 Hut Trail, Steg' } });
+  const plans = account.getModule(planModule);
+  await act(async () => {
+    const planId = await plans.createPlan({ title: 'Ridge day', checkpoints: [] });
+    await plans.updateDraft(planId, (content) => ({ ...content, title: 'Ridge weekend' }));
+  });
+  holdMap(HUT);
+  await screen.findByText('4 Hut Trail, Steg');
+  fireEvent.press(screen.getByText('Add to plan'));
+  fireEvent.press(screen.getByText('Ridge weekend'));
+  expect(await screen.findByText('Added to Ridge day. Not saved yet.')).toBeOnTheScreen();
+
+  holdMap(HUT);
+  fireEvent.press(screen.getByText('Add to plan'));
+  expect(screen.getByText('1 checkpoint · Adds to your unsaved changes')).toBeOnTheScreen();
+  fireEvent.press(screen.getByText('New plan'));
+  fireEvent.changeText(screen.getByLabelText('Title'), 'Hut walk');
+  fireEvent.press(screen.getByText('Create'));
+  expect(await screen.findByLabelText(/^Stop 1: 4 Hut Trail/)).toBeOnTheScreen();
+  expect(screen.getByText('Hut walk')).toBeOnTheScreen();
 });
 
 it('fits the camera across the antimeridian, and draws no line without a route', async () => {
@@ -104,7 +133,7 @@ it('previews a route from a chosen start when location access is denied', async 
 });
 
 it('downloads an area and gives its directory to an offline tile overlay', async () => {
-  const { account } = await renderMapRoute('/offline-maps', {
+  const { account, preferences } = await renderMapRoute('/offline-maps', {
     'GET /region/estimate': { tileCount: 30, sizeBytes: 2_400_000 },
   });
   const { adapter } = account.api.defaults;
@@ -134,6 +163,10 @@ it('downloads an area and gives its directory to an offline tile overlay', async
   });
   expect(serverLayer.urlTemplate).toBe('http://localhost/api/tiles/light/{z}/{x}/{y}.png?v=region-1');
   expect(serverLayer.tileCachePath).toBeUndefined();
+
+  // A weak connection can keep the socket open and deliver no tile.
+  await act(() => preferences.updatePreferences({ theme: 'dark' }));
+  expect(screen.getAllByTestId('map-tiles')[0].props).toMatchObject({ offlineMode: true, opacity: 0.4 });
 });
 
 it("stores each account's tiles in the layout that the native tile overlay reads", async () => {

@@ -1,4 +1,4 @@
-import { intersectBounds, MAP_ATTRIBUTION } from '@waypact/core';
+import { containsPoint, MAP_ATTRIBUTION } from '@waypact/core';
 import { type ReactNode, useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { Platform, View } from 'react-native';
 
@@ -99,7 +99,7 @@ function MeasuredMap({
   async function handleMoveEnd(): Promise<void> {
     if (!surfaceRef.current || (HAS_PROVIDER_MAP && !onViewportChange)) return;
     const viewport = await getViewport();
-    setIsOutsideRegion(region !== undefined && !intersectBounds(viewport.bounds, region.bounds));
+    setIsOutsideRegion(region !== undefined && !containsPoint(region.bounds, viewport.center));
     onViewportChange?.(viewport);
   }
 

@@ -124,26 +124,26 @@ export function MapSurface({
 function MapOverlays({ lines }: Pick<MapSurfaceProps, 'lines'>): ReactNode {
   const { serverOrigin } = useServices();
   const { tileStore } = useAccountModule(offlineAreaModule);
-  const { serverPathTemplate, offlineRevision, isOnline } = useTileLayers();
-  const isDark = useSchemeName() === 'dark';
+  const { serverPathTemplate, offlineRevision, offlineBrightness, isOnline } = useTileLayers();
   const [connection, setConnection] = useState({ isOnline, count: 0 });
   if (connection.isOnline !== isOnline) setConnection({ isOnline, count: connection.count + Number(isOnline) });
 
   const urlTemplate = `${serverOrigin}/api${serverPathTemplate ?? ''}`;
-  // Downloaded tiles are light, and would flash under each dark tile that is loading.
-  const hasOfflineLayer = offlineRevision !== '' && !(isDark && isOnline);
+  const hasOfflineLayer = offlineRevision !== '';
+  const offlineLayerKey = hasOfflineLayer ? `${offlineRevision}/${offlineBrightness}` : '';
   // Android's tile requests have no timeout, and must not occupy the threads that read downloaded tiles.
   const hasServerLayer = serverPathTemplate !== undefined && (isOnline || !hasOfflineLayer);
   // Mounting the layer again after a reconnection repeats its failed requests.
-  const serverLayerKey = `${urlTemplate}/${offlineRevision}/${connection.count}`;
+  const serverLayerKey = `${urlTemplate}/${offlineLayerKey}/${connection.count}`;
   return (
     <>
       {hasOfflineLayer && (
         <UrlTile
-          key={offlineRevision}
+          key={offlineLayerKey}
           urlTemplate={urlTemplate}
           tileCachePath={tileStore.directoryUri}
           offlineMode
+          opacity={offlineBrightness}
           tileSize={TILE_SIZE_PX}
           maximumNativeZ={MAX_OFFLINE_ZOOM}
           zIndex={1}
@@ -159,7 +159,7 @@ function MapOverlays({ lines }: Pick<MapSurfaceProps, 'lines'>): ReactNode {
           zIndex={2}
         />
       )}
-      <Fragment key={`${serverLayerKey}/${hasOfflineLayer}`}>
+      <Fragment key={`lines/${serverLayerKey}`}>
         {LINE_STYLES.flatMap(({ kind }) =>
           lines
             .filter((line) => line.kind === kind && line.points.length > 1)

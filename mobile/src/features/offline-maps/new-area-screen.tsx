@@ -1,15 +1,24 @@
-import { type Bounds, computeBounds, type Coordinates, getBoundsCenter, wrapLongitude } from '@waypact/core';
+import {
+  type Bounds,
+  computeBounds,
+  containsPoint,
+  type Coordinates,
+  getBoundsCenter,
+  wrapLongitude,
+} from '@waypact/core';
 import { useLocalSearchParams } from 'expo-router';
 import { type ReactNode, useRef, useState } from 'react';
 
 import { useOfflineAreas } from '@/api/offline-areas';
 import { usePlan } from '@/api/plans';
 import { useRegion } from '@/api/region';
+import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { MapCard, MapCardActions, MapHeader, MapScreenLayout } from '@/components/map/map-screen-layout';
 import { createCheckpointMarker } from '@/components/map/markers';
 import type { MapCamera, MapCanvasHandle, MapLine } from '@/components/map/types';
 import { ErrorNotice, Spinner } from '@/components/states';
+import { locationModule } from '@/sync/location/location-module';
 
 import { DOWNLOAD_ERROR_MESSAGES } from './area-text';
 import { RectangleOverlay, type ScreenRectangle } from './rectangle-overlay';
@@ -46,6 +55,8 @@ export function NewAreaScreen(): ReactNode {
   const { data: region, error, refetch } = useRegion();
   const mapRef = useRef<MapCanvasHandle>(null);
   const [selection, setSelection] = useState(() => plan && computePlanBounds(plan.checkpoints));
+  const locationStore = useAccountModule(locationModule).store;
+  const [lastKnownFix] = useState(() => locationStore.getState().fix);
   const [isDrawing, setIsDrawing] = useState(false);
   const [hasSelected, setHasSelected] = useState(selection !== undefined);
 
@@ -69,7 +80,9 @@ export function NewAreaScreen(): ReactNode {
 
   function getCamera(): MapCamera | undefined {
     if (selection) return { key: JSON.stringify(selection), fitPoints: getOutline(selection) };
-    return region && !hasSelected ? { key: 'region', center: region.center, zoom: OVERVIEW_ZOOM } : undefined;
+    if (!region || hasSelected) return undefined;
+    const center = lastKnownFix && containsPoint(region.bounds, lastKnownFix) ? lastKnownFix : region.center;
+    return { key: 'overview', center, zoom: OVERVIEW_ZOOM };
   }
 
   let card: ReactNode;

@@ -59,8 +59,7 @@ export function SearchResults({ search, origin, onSelect }: SearchResultsProps):
             <ListRow
               label={place.name}
               description={joinMetadata(
-                formatCategory(place.category),
-                place.locality !== place.name && place.locality,
+                ...[formatCategory(place.category), place.locality].filter((text) => text !== place.name),
               )}
               leading={
                 <View style={styles.iconDisc}>

@@ -19,11 +19,9 @@ import type { TileLayers } from '../use-tile-layers';
 import { convertToPositions, createWorldOutline } from './geometry';
 import { getTileFailureCount, OFFLINE_TILE_URL_TEMPLATE, SERVER_TILE_URL_PREFIX } from './tile-protocols';
 
-/** The outline's coasts are kilometres off, so the sea fades into the land colour before this maplibre-gl zoom. */
+/** The outline's coasts are kilometres off, so the sea fades into a neutral colour before this maplibre-gl zoom. */
 const MAX_OUTLINE_ZOOM = 9;
 const LOWEST_LINE_LAYER_ID = 'area-fill';
-/** Downloaded tiles are light. At full brightness they would flash under each dark tile that is loading. */
-const DIMMED_TILE_BRIGHTNESS = 0.4;
 
 const handledFailureCountByMap = new WeakMap<MaplibreMap, number>();
 const pointListsBySource = new WeakMap<GeoJSONSource, MapLine['points'][]>();
@@ -59,7 +57,7 @@ export function createBaseStyle(): StyleSpecification {
 
 export function applyColorScheme(map: MaplibreMap, schemeName: SchemeName): void {
   const colors = MAP_COLORS_BY_SCHEME[schemeName];
-  const seaColorStops = [MAX_OUTLINE_ZOOM - 2, colors.sea, MAX_OUTLINE_ZOOM, colors.land];
+  const seaColorStops = [MAX_OUTLINE_ZOOM - 2, colors.sea, MAX_OUTLINE_ZOOM, colors.unmapped];
   const seaColor = ['interpolate', ['linear'], ['zoom'], ...seaColorStops] as ExpressionSpecification;
   map.setPaintProperty('sea', 'background-color', seaColor);
   map.setPaintProperty('land', 'fill-color', colors.land);
@@ -84,8 +82,7 @@ function setTileLayer(map: MaplibreMap, id: string, url: string | undefined, max
 
 export function applyTileLayers(
   map: MaplibreMap,
-  { serverPathTemplate, offlineRevision, isOnline }: TileLayers,
-  schemeName: SchemeName,
+  { serverPathTemplate, offlineRevision, offlineBrightness, isOnline }: TileLayers,
 ): void {
   const serverUrl = serverPathTemplate && SERVER_TILE_URL_PREFIX + serverPathTemplate;
   const offlineUrl = offlineRevision ? `${OFFLINE_TILE_URL_TEMPLATE}?revision=${offlineRevision}` : undefined;
@@ -100,8 +97,7 @@ export function applyTileLayers(
 
   // Offline, the server's layer falls back to blurred tiles of a lower zoom, which must not cover downloaded ones.
   map.moveLayer('offline', isOnline && serverUrl ? 'server' : LOWEST_LINE_LAYER_ID);
-  const isDimmed = isOnline && schemeName === 'dark';
-  map.setPaintProperty('offline', 'raster-brightness-max', isDimmed ? DIMMED_TILE_BRIGHTNESS : 1);
+  map.setPaintProperty('offline', 'raster-brightness-max', offlineBrightness);
 }
 
 /** Sends a kind's lines to the worker only if the identity of one of their point arrays changed. */

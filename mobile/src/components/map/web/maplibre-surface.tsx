@@ -71,7 +71,7 @@ export function MaplibreSurface(props: MapSurfaceProps & { onUnsupported(): void
   const { ref, markers, lines, insets } = props;
   const account = useAccount();
   const schemeName = useSchemeName();
-  const { serverPathTemplate, offlineRevision, isOnline } = useTileLayers();
+  const { serverPathTemplate, offlineRevision, offlineBrightness, isOnline } = useTileLayers();
   const containerRef = useRef<HTMLDivElement>(null);
   /** Set once the style has loaded. Restoring a lost WebGL context loads the style again, and sets a new object. */
   const [loaded, setLoaded] = useState<{ map: MaplibreMap }>();
@@ -104,8 +104,9 @@ export function MaplibreSurface(props: MapSurfaceProps & { onUnsupported(): void
     if (loaded?.map.style) applyColorScheme(loaded.map, schemeName);
   }, [loaded, schemeName]);
   useEffect(() => {
-    if (loaded?.map.style) applyTileLayers(loaded.map, { serverPathTemplate, offlineRevision, isOnline }, schemeName);
-  }, [loaded, serverPathTemplate, offlineRevision, isOnline, schemeName]);
+    if (loaded?.map.style)
+      applyTileLayers(loaded.map, { serverPathTemplate, offlineRevision, offlineBrightness, isOnline });
+  }, [loaded, serverPathTemplate, offlineRevision, offlineBrightness, isOnline]);
   useEffect(() => {
     if (loaded?.map.style) applyLines(loaded.map, lines);
   }, [loaded, lines]);
