@@ -17,8 +17,10 @@ export async function createFieldSamples(owner: TestUser, member: TestUser, plan
   const alertId = randomUUID();
   await sendTestAlert(member, planId, { id: alertId });
   const { id: tripId } = await createTestTrip(owner, { segments: [createTestSegment({ pointCount: 1 })] });
-  // A video job for the trip would write during the next test.
-  onTestFinished(() => owner.requestBody('DELETE', `/trips/${tripId}`));
+  // A video job for the trip, or a batched receipt for the plan, would write during the next test.
+  onTestFinished(async () => {
+    for (const path of [`/trips/${tripId}`, `/plans/${planId}`]) await owner.sendRequest('DELETE', path);
+  });
   return {
     ...createPositionReport({ lat, lon }),
     ...{ north: lat + 0.01, south: lat, east: lon + 0.01, west: lon, z: 0, x: 0, y: 0 },
