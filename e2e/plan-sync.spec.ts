@@ -1,39 +1,20 @@
 import type { Page } from '@playwright/test';
+import { uploadLandscapePhoto } from '@waypact/dev/testing/test-images';
 import { createPlanGroup, listNotes } from '@waypact/dev/testing/test-plan-groups';
 import { addTestMember, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, test } from './support/fixtures';
+import { expect, getButton, test } from './support/fixtures';
+import { expectCheckpointOrder, selectMenuAction } from './support/plan-screen';
 import { waitForServiceWorker } from './support/service-worker';
 
 const DELIVERY_TIMEOUT_MS = 5000;
 
-function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
-}
-
-function pressButton(page: Page, name: string) {
-  return getButton(page, name).click();
-}
-
-async function selectMenuAction(page: Page, subjectName: string, actionName: string) {
-  await pressButton(page, `Options for ${subjectName}`);
-  await pressButton(page, actionName);
-}
-
 async function editNotes(page: Page, checkpointName: string, notes: string) {
   await page.getByRole('button', { name: `: ${checkpointName}` }).click();
   await page.getByLabel('Notes', { exact: true }).fill(notes);
-  await pressButton(page, 'Done');
-}
-
-function expectCheckpointOrder(page: Page, expectedNames: string[], options = {}) {
-  const rows = page.getByRole('button', { name: /^Stop \d+: / });
-  return expect(rows).toHaveText(
-    expectedNames.map((name) => new RegExp(name)),
-    options,
-  );
+  await getButton(page, 'Done').click();
 }
 
 test('acceptance check 6: Plan sync', async ({ server, openDevice }) => {
@@ -45,7 +26,7 @@ test('acceptance check 6: Plan sync', async ({ server, openDevice }) => {
   await expect(viewerPage.getByText('Up to date')).toBeVisible();
 
   await selectMenuAction(editorPage, 'Lake hut', 'Move up');
-  await pressButton(editorPage, 'Save');
+  await getButton(editorPage, 'Save').click();
   await expectCheckpointOrder(viewerPage, ['Trailhead', 'Lake hut', 'Bridge'], { timeout: DELIVERY_TIMEOUT_MS });
   expect((await fetchPlan()).version).toBe(2);
   await expect(getButton(viewerPage, 'Ben moved Lake hut to stop 2')).toBeVisible();
@@ -54,13 +35,13 @@ test('acceptance check 6: Plan sync', async ({ server, openDevice }) => {
   await auditScreen(viewerPage, 'plan-change-notice');
 
   await test.step('a member who was away receives the save, and its receipt follows', async () => {
-    await pressButton(viewerPage, 'Back');
+    await getButton(viewerPage, 'Back').click();
     const planCard = viewerPage.getByRole('button', { name: /Ridge weekend/ }).first();
     await expect(planCard).not.toContainText('Updated');
     await viewerPage.context().setOffline(true);
     await selectMenuAction(editorPage, 'Bridge', 'Delete');
-    await pressButton(editorPage, 'Save');
-    await pressButton(editorPage, 'Delivered to 0 of 2');
+    await getButton(editorPage, 'Save').click();
+    await getButton(editorPage, 'Delivered to 0 of 2').click();
     await expect(editorPage.getByText("Hasn't received the latest version")).toHaveCount(2);
 
     await viewerPage.context().setOffline(false);
@@ -84,24 +65,24 @@ test('a stale save offers Reload, which merges both sides and asks about each co
   await saveTestPlan(owner, plan, { checkpoints: plan.checkpoints.toSpliced(1, 1) });
   await expect(getButton(page, 'Ana removed Bridge See 1 more change')).toBeVisible();
   await expect(page.getByText('Needs review')).toBeVisible();
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Review your edits to Ridge weekend');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'Review your edits to Ridge weekend').click();
   await expectCheckpointOrder(page, ['Trailhead', 'Bridge', 'Lake hut']);
 
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   const dialog = page.getByRole('dialog');
   await expect(dialog.getByText('Ana renamed Trailhead to Car park and changed its notes')).toBeVisible();
   await expect(dialog.getByRole('button', { name: 'Overwrite' })).toHaveCount(0);
-  await pressButton(page, 'Reload');
+  await getButton(page, 'Reload').click();
   await dialog.getByRole('radio', { name: 'Theirs Meet at 9' }).click();
   await expect(dialog.getByRole('button', { name: '1 choice left' })).toBeDisabled();
   await dialog.getByRole('radio', { name: 'Refill water here' }).click();
   await auditScreen(page, 'conflict-choices');
-  await pressButton(page, 'Apply choices');
+  await getButton(page, 'Apply choices').click();
 
   await expectCheckpointOrder(page, ['Car park', 'Bridge', 'Lake hut']);
   expect((await fetchPlan()).version).toBe(3);
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Up to date')).toBeVisible();
   expect(listNotes(await fetchPlan())).toEqual(['Meet at 9, by the kiosk', 'Refill water here', '']);
 });
@@ -115,10 +96,10 @@ test('the owner overwrites a newer version, then restores it from History', asyn
   const editedHut = { ...lakeHut, notes: 'Booked for six', photoKeys: [crypto.randomUUID()] };
   await saveTestPlan(editor, plan, { checkpoints: [trailhead, editedHut] });
 
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByRole('dialog').getByText('Ben changed the notes and photos of Lake hut')).toBeVisible();
   await auditScreen(page, 'plan-conflict');
-  await pressButton(page, 'Overwrite');
+  await getButton(page, 'Overwrite').click();
   await expect(page.getByText('Up to date')).toBeVisible();
   expect((await fetchPlan()).checkpoints.map(({ name }) => name)).toEqual(['Bridge', 'Trailhead', 'Lake hut']);
 
@@ -132,33 +113,37 @@ test('the owner overwrites a newer version, then restores it from History', asyn
   await page.getByRole('button', { name: 'Version 2' }).click();
   await expect(page.getByText('1 photo has since been deleted')).toBeVisible();
   await auditScreen(page, 'plan-version');
-  await pressButton(page, 'Restore');
+  await getButton(page, 'Restore').click();
 
   await expectCheckpointOrder(page, ['Trailhead', 'Lake hut']);
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(page.getByText('Up to date')).toBeVisible();
   expect(await fetchPlan()).toMatchObject({ version: 4, checkpoints: [trailhead, { ...editedHut, photoKeys: [] }] });
 });
 
-test('saves made offline in two tabs survive a reload and are sent once on reconnection', async ({
+test('a plan that was never viewed opens offline, and saves from two tabs are sent once on reconnection', async ({
   server,
   openDevice,
 }) => {
-  const { editor, planPath, fetchPlan } = await createPlanGroup(server);
+  const { owner, editor, planId, planPath, fetchPlan, saveAsOwner } = await createPlanGroup(server);
+  const photoKey = crypto.randomUUID();
+  await uploadLandscapePhoto(owner, planId, photoKey);
+  await saveAsOwner(0, { photoKeys: [photoKey] });
   const page = await openDevice({ user: editor, path: '/plans', serviceWorkers: 'allow' });
   await expect(page.getByText('Ridge weekend')).toBeVisible();
   await waitForServiceWorker(page);
+  await page.waitForFunction((key) => performance.getEntries().some(({ name }) => name.includes(key)), photoKey);
   await page.context().setOffline(true);
 
-  // The plan has never been opened on this device.
   await page.goto(planPath);
+  await expect(getButton(page, 'Photo 1 of Trailhead').locator('img')).toHaveJSProperty('naturalWidth', 320);
   const secondTab = await page.context().newPage();
   await secondTab.goto(planPath);
   await selectMenuAction(page, 'Lake hut', 'Move up');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(secondTab.getByText('Saved on this device')).toBeVisible();
   await editNotes(secondTab, 'Bridge', 'Closed after dark');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
   await expect(secondTab.getByText('Unsaved changes')).toBeHidden();
   await expect(page.getByText('Unsaved changes')).toBeHidden();
   await page.reload();
@@ -169,7 +154,7 @@ test('saves made offline in two tabs survive a reload and are sent once on recon
   await page.context().setOffline(false);
   await expect(page.getByText('Up to date')).toBeVisible();
   expect(await fetchPlan()).toMatchObject({
-    version: 3,
+    version: 4,
     checkpoints: [{ name: 'Trailhead' }, { name: 'Lake hut' }, { name: 'Bridge', notes: 'Closed after dark' }],
   });
 });

@@ -3,6 +3,8 @@ import { readdir } from 'node:fs/promises';
 import { createServer } from 'node:http';
 import path from 'node:path';
 
+import type { Page } from '@playwright/test';
+
 import { expect, test } from './support/fixtures';
 import { waitForServiceWorker } from './support/service-worker';
 
@@ -24,13 +26,7 @@ async function startReleaseProxy(targetOrigin: string, release: { name: string }
   return { origin: `http://127.0.0.1:${proxy.address().port}`, close: () => proxy.close() };
 }
 
-test('every script, font and image loads offline after the first visit', async ({ openDevice }) => {
-  const page = await openDevice({ serviceWorkers: 'allow' });
-  await waitForServiceWorker(page);
-  await page.context().setOffline(true);
-  await page.reload();
-  await expect(page.getByLabel('E-mail')).toBeVisible();
-
+async function expectAssetsCached(page: Page) {
   const fileNames = await readdir(WEB_DIRECTORY, { recursive: true });
   const assetPaths = fileNames.filter((name) => /^(_expo|assets)\/.*\.(js|css|ttf|wasm|png)$/.test(name));
   expect(assetPaths.length).toBeGreaterThan(5);
@@ -40,14 +36,18 @@ test('every script, font and image loads offline after the first visit', async (
     return paths.filter((_, index) => !responses[index]);
   }, assetPaths);
   expect(uncachedPaths).toEqual([]);
-});
+}
 
-test('a new release leaves an open tab alone, and takes over when it reloads', async ({ browser, server }) => {
+test('precaches every asset, and activates a new release only when the open tab reloads', async ({
+  browser,
+  server,
+}) => {
   const release = { name: 'first' };
   const proxy = await startReleaseProxy(server.origin, release);
   const page = await browser.newPage({ serviceWorkers: 'allow' });
   await page.goto(proxy.origin);
   await waitForServiceWorker(page);
+  await expectAssetsCached(page);
 
   release.name = 'second';
   await page.evaluate(async () => void (await (await navigator.serviceWorker.ready).update()));

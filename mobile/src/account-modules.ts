@@ -18,8 +18,8 @@ import { tripModule } from '@/sync/trips/trip-module';
 /** Started in order when an account opens, with or without a UI. A module may use those before it. */
 export const ACCOUNT_MODULES: AccountModule<unknown>[] = [
   planModule,
-  photoModule,
   checkpointFormModule,
+  photoModule,
   invitationModule,
   routeModule,
   offlineAreaModule,

@@ -92,6 +92,7 @@ describe('saves', () => {
     expect((await saveTestPlan(editor, plan, { title: 'Mine' })).status).toBe(403);
     expect((await patchPlan({ title: 'Mine' }, { version: 2 })).status).toBe(403);
     expect((await saveTestPlan(editor, plan, { title: plan.title })).status).toBe(409);
+    expect((await saveTestPlan(owner, plan, { overwrite: true, overwrittenVersion: 1 })).status).toBe(409);
     expect((await saveTestPlan(owner, plan, { overwrite: true })).body.version).toBe(3);
   });
 

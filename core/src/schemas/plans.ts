@@ -138,6 +138,8 @@ export const savePlanSchema = saveIdentitySchema.extend({
   checkpoints: checkpointListSchema,
   title: planTitleSchema.optional(),
   overwrite: z.boolean().optional(),
+  /** With `overwrite`: the only version that the save may replace. */
+  overwrittenVersion: versionSchema.optional(),
 });
 export type SavePlanRequest = z.infer<typeof savePlanSchema>;
 

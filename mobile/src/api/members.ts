@@ -38,11 +38,11 @@ export async function removeMember(account: Account, planId: string, userId: str
 }
 
 export async function leavePlan(account: Account, planId: string): Promise<void> {
-  await account.api.delete(`/plans/${planId}/members/${account.userId}`).catch((error: unknown) => {
+  const request = account.api.delete(`/plans/${planId}/members/${account.userId}`).catch((error: unknown) => {
     // A retry after a lost response finds the membership already deleted.
     if (!hasErrorCode(error, 'not_found')) throw error;
   });
-  await account.getModule(planModule).removePlan(planId);
+  await account.getModule(planModule).removePlan(planId, request);
 }
 
 export async function transferOwnership(account: Account, planId: string, userId: string): Promise<void> {

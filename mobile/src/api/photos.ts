@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { useAccount, useAccountModule } from '@/auth/hooks';
 import type { PhotoReference, PhotoSize, PhotoState } from '@/sync/photos/photo-cache';
 import { getPhotoQueryKey, photoModule } from '@/sync/photos/photo-module';
-import { findUploadEntry } from '@/sync/photos/photo-uploads';
+import { isUploadQueued } from '@/sync/photos/photo-uploads';
 
 export function usePhoto(photo: PhotoReference, size: PhotoSize): UseQueryResult<PhotoState> {
   const photos = useAccountModule(photoModule);
@@ -20,9 +20,7 @@ export function usePhoto(photo: PhotoReference, size: PhotoSize): UseQueryResult
 export function useQueuedUploadCount(photoKeys: string[]): number {
   return useStore(
     useAccount().outbox.store,
-    ({ entries }) =>
-      photoKeys.map((photoKey) => findUploadEntry(entries, photoKey)).filter((entry) => entry && !entry.failureMessage)
-        .length,
+    ({ entries }) => photoKeys.filter((photoKey) => isUploadQueued(entries, photoKey)).length,
   );
 }
 

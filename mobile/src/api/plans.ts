@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 
 import { useAccountModule } from '@/auth/hooks';
 import type { Account } from '@/sync/account';
+import { getUploadQueueName } from '@/sync/photos/photo-uploads';
 import { getDraftBase, type PlanEdits } from '@/sync/plans/plan-edits';
 import { getPlanQueueName, planModule } from '@/sync/plans/plan-module';
 import type { PlanSyncStatus } from '@/sync/plans/plan-status';
@@ -108,14 +109,16 @@ export function deletePlan(account: Account, planId: string): Promise<void> {
   return account.getModule(planModule).deletePlan(planId);
 }
 
-/** Returns the ID of the copy. The server makes it, so queued saves are sent first. */
+/** Returns the ID of the copy. The server makes it, so queued saves and photos are sent first. */
 export async function duplicatePlan(account: Account, planId: string): Promise<string> {
-  const { store, storePlan } = account.getModule(planModule);
-  await account.outbox.flushQueue(getPlanQueueName(planId));
-  if (store.getState().records[planId]?.edits?.queuedSaves.length) {
-    throw new RequestError('unreachable', `planId=${planId} has unsent saves`);
+  const { outbox } = account;
+  for (const queueName of [getPlanQueueName(planId), getUploadQueueName(planId)]) {
+    await outbox.flushQueue(queueName);
+    if (outbox.store.getState().entries.some((entry) => entry.queueName === queueName && !entry.failureMessage)) {
+      throw new RequestError('unreachable', `queueName=${queueName} has unsent entries`);
+    }
   }
   const { data } = await account.api.post<Plan>(`/plans/${planId}/duplicate`, { id: account.services.generateId() });
-  await storePlan(data);
+  await account.getModule(planModule).storePlan(data);
   return data.id;
 }

@@ -5,13 +5,18 @@ import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 import { AxiosError } from 'axios';
+import { millisecondsInDay } from 'date-fns/constants';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
+import { duplicatePlan } from '@/api/plans';
 import { PreferencesController } from '@/platform/preferences';
 import { Account } from '@/sync/account';
+import { EMPTY_EDITS } from '@/sync/checkpoint-forms/checkpoint-edits';
+import { checkpointFormModule } from '@/sync/checkpoint-forms/checkpoint-form-module';
 import { photoModule } from '@/sync/photos/photo-module';
 import { planModule } from '@/sync/plans/plan-module';
 
+import { deleteUnusedPhotos } from '../../../server/src/services/photos';
 import { createMemoryImageServices, encodeDataUrl } from '../support/memory-images';
 import { createMemoryServices } from '../support/memory-services';
 
@@ -38,7 +43,7 @@ async function openDevice(user, { services = createServices(), failurePattern = 
     network.failureCount += 1;
     throw new AxiosError('injected network failure', 'ERR_NETWORK', request);
   });
-  await account.open([planModule, photoModule]);
+  await account.open([planModule, checkpointFormModule, photoModule]);
   onTestFinished(() => account.close('suspended'));
   const plans = account.getModule(planModule);
   await expect.poll(() => plans.store.getState().isListLoaded).toBe(true);
@@ -203,4 +208,48 @@ it('uploads the photo queued behind an invalid one and a cancelled one', async (
   expect(device.listOutboxEntries()).toMatchObject([
     { payload: { photoKey: invalidKey }, failureMessage: expect.any(String) },
   ]);
+});
+
+it('keeps the photo of a stored form across a restart, and deletes that of a discarded draft', async () => {
+  const { owner, plan, planId } = await createSharedPlan();
+  const device = await openDevice(owner);
+  await addPhotoToDraft(device, planId);
+  await device.plans.discardDraft(planId);
+  const photoKey = await device.photos.addPhoto(planId, jpegUri);
+  const edits = { ...EMPTY_EDITS, addedPhotoKeys: [photoKey] };
+  const forms = device.account.getModule(checkpointFormModule);
+  await forms.storeForm({ planId, checkpoint: plan.checkpoints[0], index: 0, isNew: false, edits });
+  await expect.poll(device.listOutboxEntries).toEqual([]);
+
+  await device.account.close('suspended');
+  await openDevice(owner, { services: device.services });
+  await expect.poll(device.listFileNames).toEqual([`${photoKey}.jpg`, `${photoKey}.thumbnail.jpg`]);
+});
+
+it('duplicates a plan only after its queued photos are uploaded', async () => {
+  const { owner, planId } = await createSharedPlan();
+  const device = await openDevice(owner, { failurePattern: /post \/photos/ });
+  await addPhotoToDraft(device, planId);
+  await device.plans.saveDraft(planId);
+  await expect(duplicatePlan(device.account, planId)).rejects.toMatchObject({ code: 'unreachable' });
+
+  device.network.failurePattern = undefined;
+  const copy = await owner.requestBody('GET', `/plans/${await duplicatePlan(device.account, planId)}`);
+  expect(copy.checkpoints[0].photoKeys).toHaveLength(1);
+});
+
+it('uploads again a photo that the server deleted while it was in an unsaved draft', async () => {
+  const { owner, planId } = await createSharedPlan();
+  const device = await openDevice(owner);
+  const photoKey = await addPhotoToDraft(device, planId);
+  await expect.poll(device.listOutboxEntries).toEqual([]);
+  await deleteUnusedPhotos({
+    ...server.context,
+    clock: { getTime: () => new Date(Date.now() + 31 * millisecondsInDay) },
+  });
+  expect(await getPhotoStatus(owner, photoKey)).not.toBe('stored');
+
+  await device.plans.saveDraft(planId);
+  await expect.poll(() => getPhotoStatus(owner, photoKey)).toBe('stored');
+  await expect.poll(device.listFileNames).toEqual([`${photoKey}.full.jpg`, `${photoKey}.thumbnail.jpg`]);
 });

@@ -27,9 +27,9 @@ describe('checkpoint operations', () => {
     expect(insertCheckpoint([first, second], second, 0)).toEqual([first, second]);
   });
 
-  it('reorders a full list but refuses to extend it', () => {
+  it('reorders a list that a merge took past the limit, and refuses to extend a full one', () => {
     const checkpoints = Array.from({ length: MAX_CHECKPOINT_COUNT }, () => createCheckpoint());
-    expect(moveCheckpoint(checkpoints, checkpoints[199].id, 0)[0]).toBe(checkpoints[199]);
+    expect(moveCheckpoint([...checkpoints, first], first.id, 0)[0]).toBe(first);
     expect(() => insertCheckpoint(checkpoints, first, 0)).toThrow(RangeError);
   });
 });

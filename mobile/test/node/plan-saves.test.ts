@@ -1,3 +1,4 @@
+import { MAX_CHECKPOINT_COUNT } from '@waypact/core';
 import { createPlanGroup, listNotes } from '@waypact/dev/testing/test-plan-groups';
 import { createCheckpoint } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
@@ -40,6 +41,15 @@ describe('drafts', () => {
     await Promise.all([device.plans.saveDraft(planId), device.plans.saveDraft(planId)]);
     await device.waitForStatus(planId, 'up-to-date');
     expect((await fetchPlan()).version).toBe(2);
+  });
+
+  it('refuses to queue a draft with too many checkpoints, and keeps it', async () => {
+    const { editor, planId } = await createPlanGroup(server);
+    const device = await openPlanDevice(server, editor);
+    const checkpoints = Array.from({ length: MAX_CHECKPOINT_COUNT + 1 }, () => createCheckpoint());
+    await device.plans.updateDraft(planId, ({ title }) => ({ title, checkpoints }));
+    await expect(device.plans.saveDraft(planId)).rejects.toThrow(RangeError);
+    expect(device.getRecord(planId).edits).toMatchObject({ queuedSaves: [], draft: { checkpoints } });
   });
 
   it('requests a review at once when a draft known to be stale is saved offline', async () => {

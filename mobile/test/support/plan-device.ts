@@ -20,7 +20,7 @@ export class PlanDevice {
     readonly user,
     readonly services,
     readonly storedEntries: Map<string, string>,
-    private readonly proxy,
+    readonly proxy,
   ) {}
 
   /** Starts the app, or restarts it with only its storage. */

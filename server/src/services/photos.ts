@@ -85,16 +85,20 @@ export async function copyPhotos(
   return copiedKeys;
 }
 
+/** Resets `wasUploaded`, so that a device whose draft still uses a deleted photo can upload it again. */
 export async function deleteUnusedPhotos({ db, clock }: ServerContext): Promise<void> {
   // A save that restores a key updates its `plan_resources` row, so the row lock excludes that key.
   await db.execute(sql`
-    delete from photos where key in (
-      select r.id from plan_resources r
-      join photos on photos.key = r.id
-      join plans p on p.id = r.plan_id
-      join plan_versions v on v.plan_id = p.id and v.version = p.version
-      where r.changed_at < ${subDays(clock.getTime(), UNUSED_PHOTO_RETENTION_DAYS)}
-        and not v.checkpoints::jsonb @> jsonb_build_array(jsonb_build_object('photoKeys', array[r.id]))
-      for no key update of r skip locked
-    )`);
+    with deleted as (
+      delete from photos where key in (
+        select r.id from plan_resources r
+        join photos on photos.key = r.id
+        join plans p on p.id = r.plan_id
+        join plan_versions v on v.plan_id = p.id and v.version = p.version
+        where r.changed_at < ${subDays(clock.getTime(), UNUSED_PHOTO_RETENTION_DAYS)}
+          and not v.checkpoints::jsonb @> jsonb_build_array(jsonb_build_object('photoKeys', array[r.id]))
+        for no key update of r skip locked
+      ) returning key
+    )
+    update plan_resources set was_uploaded = false where id in (select key from deleted)`);
 }

@@ -60,13 +60,15 @@ function prepareSave(
   request: SaveRequest,
   editedTitle: string,
 ): VersionWrite {
-  const { title, overwrite } = 'diff' in request ? { title: request.diff.title, overwrite: false } : request;
+  const { title, overwrite, overwrittenVersion }: Partial<SavePlanRequest> =
+    'diff' in request ? { title: request.diff.title } : request;
   authorizePlanAction(plan, userId, 'editCheckpoints');
   if (overwrite) authorizePlanAction(plan, userId, 'overwritePlan');
   if (title !== undefined && title !== editedTitle) authorizePlanAction(plan, userId, 'renamePlan');
   assertPlanNotEnded(plan);
-  if (request.version !== plan.version && !overwrite) {
-    throw new ApiError('plan_version_conflict', `version=${request.version} is stale; currentVersion=${plan.version}`);
+  const expectedVersion = overwrite ? (overwrittenVersion ?? plan.version) : request.version;
+  if (expectedVersion !== plan.version) {
+    throw new ApiError('plan_version_conflict', `version=${expectedVersion} is stale; currentVersion=${plan.version}`);
   }
   return buildVersionWrite(context, plan, resolveContent(plan, request), { saveId: request.saveId, authorId: userId });
 }

@@ -98,6 +98,10 @@ export function CheckpointForm({
   // An SOS banner or a notification can open another screen. The edits stay in `form` meanwhile.
   if (!useIsFocused()) return null;
 
+  const canSubmit =
+    !isReadOnly && !limitMessage && photoKeys.length <= MAX_CHECKPOINT_PHOTO_COUNT && !photoEditor.isPreparing;
+  const submitForm = form.handleSubmit((validEdits) => submission.runAction(validEdits));
+
   function requestClose(): void {
     if (isDirty) setIsConfirmingDiscard(true);
     else onClose();
@@ -115,10 +119,9 @@ export function CheckpointForm({
           }
         : {
             label: status === 'new' ? 'Add' : 'Done',
-            disabled:
-              limitMessage !== undefined || photoKeys.length > MAX_CHECKPOINT_PHOTO_COUNT || photoEditor.isPreparing,
+            disabled: !canSubmit,
             isBusy: submission.isPending,
-            onPress: form.handleSubmit((validEdits) => submission.runAction(validEdits)),
+            onPress: submitForm,
           },
     ];
   }
@@ -149,6 +152,8 @@ export function CheckpointForm({
         style={isReadOnly && [GROWING_FIELD_STYLE, { minHeight: SIZE.touchTarget }]}
         readOnly={isReadOnly}
         returnKeyType="done"
+        // On a phone this key only closes the keyboard, which covers the other fields.
+        onSubmitEditing={Platform.OS === 'web' && canSubmit ? () => submitForm() : undefined}
         invalidMessage={name.trim() ? describeInvalidText(name.trim(), MAX_NAME_LENGTH) : 'Enter a name.'}
       />
       <LocationField

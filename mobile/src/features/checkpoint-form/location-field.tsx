@@ -1,6 +1,7 @@
 import { type Coordinates, formatCoordinates } from '@waypact/core';
 import { type ReactNode, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
+import { useWindowDimensions } from 'react-native';
 
 import { useAddress } from '@/api/places';
 import { AppText } from '@/components/app-text';
@@ -14,6 +15,9 @@ import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { FieldConflictNotice } from './field-conflict-notice';
 
+/** At the default text size. With less, the button wraps below the address. */
+const MIN_ADDRESS_WIDTH = 110;
+
 interface LocationFieldProps {
   control: Control<CheckpointEdits>;
   planValue: Coordinates;
@@ -23,6 +27,7 @@ interface LocationFieldProps {
 
 export function LocationField({ control, planValue, initialPlanValue, isReadOnly }: LocationFieldProps): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const { value, onChange } = useController({ control, name: 'location' }).field;
   const coordinates = value ?? planValue;
@@ -30,9 +35,9 @@ export function LocationField({ control, planValue, initialPlanValue, isReadOnly
   return (
     <Column gap={8}>
       <AppText variant="label">Location</AppText>
-      <Row gap={8} style={styles.field}>
+      <Row gap={8} canWrap style={styles.field}>
         <Icon name="map-pin" size={18} color="primary" />
-        <Column isFlexible>
+        <Column isFlexible style={{ minWidth: MIN_ADDRESS_WIDTH * Math.min(fontScale, 2) }}>
           {address ? <AppText>{address}</AppText> : null}
           <AppText selectable variant={address ? 'secondary' : 'body'}>
             {formatCoordinates(coordinates)}
@@ -60,7 +65,6 @@ export function LocationField({ control, planValue, initialPlanValue, isReadOnly
           initialCoordinates={coordinates}
           onSelect={({ lat, lon }) => {
             setIsPickerOpen(false);
-
             onChange({ lat, lon });
           }}
           onClose={() => setIsPickerOpen(false)}

@@ -12,6 +12,7 @@ import { Column } from '@/components/stack';
 import { AlertControls } from '@/features/alerts/alert-controls';
 import { ManeuverCard } from '@/features/guidance/maneuver-card';
 import { type MemberLocation, useMemberLocations } from '@/features/member-markers/use-member-locations';
+import { PlanChangeNotice } from '@/features/plan-sync/plan-change-notice';
 import { useKeepScreenAwake } from '@/platform/keep-awake';
 import { usePreference } from '@/platform/preferences';
 import type { TripViewState } from '@/sync/group-trips/trip-view-model';
@@ -93,6 +94,7 @@ function TripMap({ plan }: { plan: Plan }): ReactNode {
             {state.nextCheckpoint && isManeuverShown && (
               <ManeuverCard guidance={state.guidance} destinationName={state.nextCheckpoint.name} />
             )}
+            {isManeuverShown && <PlanChangeNotice planId={plan.id} />}
           </>
         }
         controls={

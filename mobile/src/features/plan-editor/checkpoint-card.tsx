@@ -10,13 +10,13 @@ import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
 import { getDestinationHref } from '@/features/directions/destination';
 import { PhotoGallery } from '@/features/photos/photo-gallery';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
 import { useReportActions } from '@/features/reports/use-report-actions';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { useCheckpointActions } from './use-checkpoint-actions';
 
-export const HIDDEN_CHECKPOINT_NAME = 'Hidden checkpoint';
 const MIN_CARD_HEIGHT = 56;
 /** Five fit in one line on a 360-point screen. */
 const THUMBNAIL_SIZE = 48;
@@ -47,11 +47,10 @@ export function CheckpointCard({
   onShowOnMap,
 }: CheckpointCardProps): ReactNode {
   const styles = useStyles();
-  const { id, notes, photoKeys } = checkpoint;
+  const { id, name, notes, photoKeys } = useHiddenContent().maskCheckpoint(checkpoint);
   const { reorderCheckpoint, deleteCheckpoint } = useCheckpointActions(plan.id);
   const report = useReportActions('checkpoint', id);
   const isEditable = isPlanEditable(plan);
-  const name = report.isHidden ? HIDDEN_CHECKPOINT_NAME : checkpoint.name;
   const controlsInset = { marginRight: SIZE.touchTarget * (dragHandle ? 2 : 1) };
   return (
     <View style={[styles.card, isChanged && styles.changedCard, isSelected && styles.selectedCard]}>
@@ -102,7 +101,7 @@ export function CheckpointCard({
           {dragHandle}
         </Row>
       </View>
-      {photoKeys.length > 0 && !report.isHidden && (
+      {photoKeys.length > 0 && (
         <View style={styles.photos}>
           <PhotoGallery
             plan={plan}
@@ -133,13 +132,12 @@ const useStyles = createThemedStyles((colors) => ({
   badge: {
     position: 'absolute',
     top: -SPACE[8],
-    left: SPACE[16],
+    right: SPACE[12],
     paddingHorizontal: SPACE[8],
     borderRadius: RADIUS.round,
     backgroundColor: colors.primary,
     pointerEvents: 'none',
   },
-
   summary: {
     gap: SPACE[4],
     minHeight: MIN_CARD_HEIGHT,

@@ -4,6 +4,7 @@ import { type ReactNode, useEffect, useState } from 'react';
 import { useAccountModule } from '@/auth/hooks';
 import { CheckpointForm } from '@/features/checkpoint-form/checkpoint-form';
 import { LocationPicker } from '@/features/location-picker/location-picker';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
 import { useServices } from '@/platform/services';
 import { hasEdits } from '@/sync/checkpoint-forms/checkpoint-edits';
 import { checkpointFormModule } from '@/sync/checkpoint-forms/checkpoint-form-module';
@@ -15,7 +16,7 @@ import { useCheckpointActions } from './use-checkpoint-actions';
 interface CheckpointDialogProps {
   plan: Plan;
   checkpoints: Checkpoint[];
-  /** Without one, the dialog creates a checkpoint, starting with its location. */
+  /** Without one, the dialog creates a checkpoint, starting with its location. A stored form takes precedence. */
   checkpointId?: string;
   onAdded(checkpointId: string): void;
   onClose(): void;
@@ -25,21 +26,22 @@ interface CheckpointDialogProps {
 export function CheckpointDialog({
   plan,
   checkpoints,
-  checkpointId,
+  checkpointId: requestedId,
   onAdded,
   onClose,
 }: CheckpointDialogProps): ReactNode {
   const { generateId } = useServices();
+  const { maskCheckpoint } = useHiddenContent();
   const { editCheckpoint } = useCheckpointActions(plan.id);
   const forms = useAccountModule(checkpointFormModule);
   const [restoredForm] = useState(() => forms.getForm(plan.id));
+  const isNew = restoredForm?.isNew ?? requestedId === undefined;
   // Outlives the checkpoint's deletion by an incoming version, so that the form keeps what was typed.
   const [subject, setSubject] = useState<{ checkpoint: Checkpoint; index: number } | undefined>(restoredForm);
-  const index = checkpoints.findIndex(({ id }) => id === (checkpointId ?? subject?.checkpoint.id));
+  const index = checkpoints.findIndex(({ id }) => id === (subject?.checkpoint.id ?? requestedId));
   const checkpoint = checkpoints[index];
   if (checkpoint && (checkpoint !== subject?.checkpoint || index !== subject.index)) setSubject({ checkpoint, index });
 
-  const isNew = checkpointId === undefined;
   const isPickerForbidden = !subject && !isPlanEditable(plan);
   useEffect(() => {
     if (isPickerForbidden) onClose();
@@ -49,7 +51,7 @@ export function CheckpointDialog({
     return (
       isNew && (
         <LocationPicker
-          nearbyPoints={checkpoints}
+          nearbyPoints={checkpoints.map(maskCheckpoint)}
           onSelect={({ name, lat, lon }) =>
             setSubject({
               checkpoint: { id: generateId(), name, lat, lon, notes: '', photoKeys: [] },

@@ -17,8 +17,7 @@ export function removeCheckpoint(checkpoints: Checkpoint[], checkpointId: string
 }
 
 export function moveCheckpoint(checkpoints: Checkpoint[], checkpointId: string, targetIndex: number): Checkpoint[] {
-  const checkpoint = checkpoints.find(({ id }) => id === checkpointId);
-  return checkpoint
-    ? insertCheckpoint(removeCheckpoint(checkpoints, checkpointId), checkpoint, targetIndex)
-    : checkpoints;
+  const movedCheckpoints = checkpoints.filter(({ id }) => id === checkpointId);
+  const otherCheckpoints = removeCheckpoint(checkpoints, checkpointId);
+  return [...otherCheckpoints.slice(0, targetIndex), ...movedCheckpoints, ...otherCheckpoints.slice(targetIndex)];
 }

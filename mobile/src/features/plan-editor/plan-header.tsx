@@ -8,7 +8,7 @@ import { navigateBack } from '@/components/page';
 import { Column, Row } from '@/components/stack';
 import { useBreakpoint } from '@/theme/breakpoints';
 import { createThemedStyles } from '@/theme/styles';
-import { SPACE } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE, SPACE } from '@/theme/tokens';
 
 import { PlanMenu } from './plan-menu';
 import { type PlanSection, SectionTabs } from './section-tabs';
@@ -50,7 +50,11 @@ export function PlanHeader({
       <Row gap={isWide ? 16 : 12} style={[styles.titleRow, isWide && styles.wideTitleRow]}>
         <IconButton icon="chevron-left" label="Back" variant="tonal" onPress={() => navigateBack('/plans')} />
         <Column isFlexible>
-          <AppText role="heading" variant={hasLargeTitle ? 'header' : 'bodyStrong'} maxFontSizeMultiplier={1.3}>
+          <AppText
+            role="heading"
+            variant={hasLargeTitle ? 'header' : 'bodyStrong'}
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+          >
             {title}
           </AppText>
         </Column>

@@ -10,7 +10,6 @@ import type { MapCamera, MapLine } from '@/components/map/types';
 import { Column, Row } from '@/components/stack';
 import { useHiddenContent } from '@/features/reports/use-hidden-content';
 
-import { HIDDEN_CHECKPOINT_NAME } from './checkpoint-card';
 import { useLegRoutes } from './use-leg-routes';
 
 const SELECTED_PIN_ZOOM = 15;
@@ -35,12 +34,10 @@ function useLegLines(checkpoints: Checkpoint[]): MapLine[] {
 }
 
 export function PlanMap({ plan, checkpoints, selectedId, onSelect, onOpen }: PlanMapProps): ReactNode {
-  const { isHidden } = useHiddenContent();
+  const { isHidden, maskCheckpoint } = useHiddenContent();
   const lines = useLegLines(checkpoints);
   const [fitCount, setFitCount] = useState(0);
-  const shownCheckpoints = checkpoints.map((checkpoint) =>
-    isHidden('checkpoint', checkpoint.id) ? { ...checkpoint, name: HIDDEN_CHECKPOINT_NAME, notes: '' } : checkpoint,
-  );
+  const shownCheckpoints = checkpoints.map(maskCheckpoint);
   const index = checkpoints.findIndex(({ id }) => id === selectedId);
   const selected = shownCheckpoints[index];
   const camera: MapCamera = selected

@@ -36,7 +36,7 @@ function MissingPlanState({ planId }: { planId: string }): ReactNode {
     <EmptyState
       icon="lock"
       title="This plan is no longer available"
-      message="Its owner deleted it or removed you from it. It has been erased from this device."
+      message="Its owner deleted it or removed you, or you left it. It has been erased from this device."
       action={{ label: 'Back to plans', onPress: () => router.dismissTo('/plans') }}
     />
   );

@@ -1,14 +1,14 @@
 import { isPlanEditable, MAX_CHECKPOINT_COUNT, type Plan } from '@waypact/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { usePlanDraft, useUnseenChanges } from '@/api/plans';
 import { useAccountModule } from '@/auth/hooks';
 import { ActivityBar } from '@/components/activity-bar';
 import { Page } from '@/components/page';
 import { Column } from '@/components/stack';
-import { showToast } from '@/components/toast';
+import { showToast, ToastAnchor } from '@/components/toast';
 import { PrepSection } from '@/features/group-trip/prep-section';
 import { PeopleSection } from '@/features/members/people-section';
 import { PlanChangeNotice } from '@/features/plan-sync/plan-change-notice';
@@ -17,7 +17,7 @@ import { SyncStatusLine } from '@/features/plan-sync/sync-status-line';
 import { checkpointFormModule } from '@/sync/checkpoint-forms/checkpoint-form-module';
 import { useBreakpoint } from '@/theme/breakpoints';
 import { createThemedStyles } from '@/theme/styles';
-import { SIZE, SPACE } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE, SIZE, SPACE } from '@/theme/tokens';
 
 import { CheckpointDialog } from './checkpoint-dialog';
 import { CHECKPOINT_LIMIT_MESSAGE } from './checkpoint-operations';
@@ -43,13 +43,14 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
   const [viewport] = useState(() => new TimelineViewport(checkpoints.map(({ id }) => id)));
   const [selectedId, setSelectedId] = useState<string>();
   const forms = useAccountModule(checkpointFormModule);
-  const [openDialog, setOpenDialog] = useState<{ checkpointId?: string } | undefined>(() => {
-    const storedForm = forms.getForm(plan.id);
-    return storedForm && { checkpointId: storedForm.isNew ? undefined : storedForm.checkpoint.id };
-  });
+  const [openDialog, setOpenDialog] = useState<{ checkpointId?: string } | undefined>(
+    () => forms.getForm(plan.id) && {},
+  );
   const isEditable = isPlanEditable(plan);
   const [wasEditable, setWasEditable] = useState(isEditable);
   if (isEditable && !wasEditable) setWasEditable(true);
+  // A loss of access is visible at any scroll position, unless large text would leave no room for the rows.
+  const isNoticePinned = useWindowDimensions().fontScale <= MAX_BAR_FONT_SCALE && wasEditable;
 
   const hasSideMap = useBreakpoint('splitView');
   const sections = SECTIONS.filter((candidate) => candidate !== 'map' || !hasSideMap);
@@ -102,16 +103,15 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
       <View style={styles.panes}>
         <Column isFlexible style={isSplit && styles.listPane}>
           <View style={styles.column}>
-            <SyncStatusLine planId={plan.id} />
-            {/* A loss of access must be visible at any scroll position. */}
-            {wasEditable && isShowingCheckpoints && readOnlyNotice}
+            <SyncStatusLine plan={plan} />
+            {isNoticePinned && isShowingCheckpoints && readOnlyNotice}
           </View>
           {section === 'route' && (
             <RouteSection
               plan={plan}
               checkpoints={checkpoints}
               viewport={viewport}
-              notice={!wasEditable && readOnlyNotice}
+              notice={!isNoticePinned && readOnlyNotice}
               selectedId={isSplit ? selectedId : undefined}
               onAdd={addCheckpoint}
               onOpen={openCheckpoint}
@@ -128,10 +128,12 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
               {section === 'people' ? <PeopleSection plan={plan} /> : <PrepSection plan={plan} />}
             </ScrollView>
           )}
-          <Column gap={8} style={[styles.column, (hasUnsavedChanges || hasUnseenChanges) && styles.footer]}>
-            <PlanChangeNotice planId={plan.id} />
-            {draft && <SaveBar plan={plan} draft={draft} />}
-          </Column>
+          <ToastAnchor>
+            <Column gap={8} style={[styles.column, (hasUnsavedChanges || hasUnseenChanges) && styles.footer]}>
+              <PlanChangeNotice planId={plan.id} />
+              {draft && <SaveBar plan={plan} draft={draft} />}
+            </Column>
+          </ToastAnchor>
         </Column>
         {isSplit && <Column isFlexible>{map}</Column>}
       </View>

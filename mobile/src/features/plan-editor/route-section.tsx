@@ -3,7 +3,7 @@ import { type ReactNode, Suspense, useEffect, useLayoutEffect } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 
-import { usePlanSyncStatus, useUnseenChanges } from '@/api/plans';
+import { useUnseenChanges } from '@/api/plans';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Notice } from '@/components/notice';
@@ -48,8 +48,6 @@ export function RouteSection({
   const styles = useStyles();
   const scrollRef = useAnimatedRef<ScrollView>();
   const { checkpointIds: changedIds } = useUnseenChanges(plan.id);
-  // The rows of a stale draft do not show the incoming changes.
-  const isDraftStale = usePlanSyncStatus(plan.id) === 'needs-review';
   const { reorderCheckpoint } = useCheckpointActions(plan.id);
   const isEditable = isPlanEditable(plan);
   const Rows = isEditable ? EditableRows : StaticRows;
@@ -68,7 +66,7 @@ export function RouteSection({
           checkpoint={checkpoint}
           index={index}
           isLast={index === checkpoints.length - 1}
-          isChanged={!isDraftStale && changedIds.has(checkpoint.id)}
+          isChanged={changedIds.has(checkpoint.id)}
           isSelected={checkpoint.id === selectedId}
           dragHandle={checkpoints.length > 1 && dragHandle}
           onOpen={onOpen}

@@ -4,6 +4,7 @@ import { AccessibilityInfo } from 'react-native';
 import { describeError } from '@/api/error-messages';
 import { useAccountModule } from '@/auth/hooks';
 import { showToast } from '@/components/toast';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
 import { applyCheckpointEdits, type CheckpointEdits } from '@/sync/checkpoint-forms/checkpoint-edits';
 import { planModule } from '@/sync/plans/plan-module';
 
@@ -23,6 +24,7 @@ function showFailure(error: unknown): void {
 /** Changes the checkpoints of the plan's draft. */
 export function useCheckpointActions(planId: string): CheckpointActions {
   const plans = useAccountModule(planModule);
+  const { maskCheckpoint } = useHiddenContent();
 
   function updateCheckpoints(transform: (checkpoints: Checkpoint[]) => Checkpoint[]): Promise<void> {
     return plans.updateDraft(planId, (content) => ({ ...content, checkpoints: transform(content.checkpoints) }));
@@ -46,7 +48,7 @@ export function useCheckpointActions(planId: string): CheckpointActions {
         updateCheckpoints((checkpoints) => insertCheckpoint(checkpoints, checkpoint, index)).catch(showFailure);
       }
       updateCheckpoints((checkpoints) => removeCheckpoint(checkpoints, checkpoint.id)).then(
-        () => showToast(`Deleted ${checkpoint.name}`, { label: 'Undo', onPress: undoDeletion }),
+        () => showToast(`Deleted ${maskCheckpoint(checkpoint).name}`, { label: 'Undo', onPress: undoDeletion }),
         showFailure,
       );
     },

@@ -20,7 +20,6 @@ import { Column, Row } from '@/components/stack';
 import { ErrorNotice, QueryContent } from '@/components/states';
 import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
-import { HIDDEN_CHECKPOINT_NAME } from '@/features/plan-editor/checkpoint-card';
 import { useChangeDescriber } from '@/features/plan-sync/use-change-describer';
 import { useHiddenContent } from '@/features/reports/use-hidden-content';
 import { hasEqualContent } from '@/sync/plans/plan-edits';
@@ -88,12 +87,11 @@ export function VersionDialog({ plan, summary, onClose, onRestored }: VersionDia
 
 function CheckpointList({ checkpoints }: { checkpoints: Checkpoint[] }): ReactNode {
   const styles = useStyles();
-  const { isHidden } = useHiddenContent();
+  const { maskCheckpoint } = useHiddenContent();
   if (checkpoints.length === 0) return <AppText color="textSecondary">This version has no checkpoints.</AppText>;
   return (
     <Column role="list" aria-label="Checkpoints in this version" tabIndex={0} gap={12}>
-      {checkpoints.map(({ id, name, notes, photoKeys }, index) => {
-        const isMasked = isHidden('checkpoint', id);
+      {checkpoints.map(maskCheckpoint).map(({ id, name, notes, photoKeys }, index) => {
         const details = joinMetadata(photoKeys.length > 0 && formatCount(photoKeys.length, 'photo'), notes);
         return (
           <Row key={id} role="listitem" gap={12}>
@@ -103,8 +101,8 @@ function CheckpointList({ checkpoints }: { checkpoints: Checkpoint[] }): ReactNo
               </AppText>
             </View>
             <Column isFlexible>
-              <AppText variant="bodyStrong">{isMasked ? HIDDEN_CHECKPOINT_NAME : name}</AppText>
-              {details && !isMasked ? (
+              <AppText variant="bodyStrong">{name}</AppText>
+              {details ? (
                 <AppText variant="secondary" numberOfLines={3}>
                   {details}
                 </AppText>

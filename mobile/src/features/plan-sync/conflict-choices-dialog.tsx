@@ -17,6 +17,7 @@ import { Dialog } from '@/components/dialog';
 import { Column, Row } from '@/components/stack';
 import { ErrorNotice } from '@/components/states';
 import { PhotoThumbnail } from '@/features/photos/photo-thumbnail';
+import { useHiddenContent } from '@/features/reports/use-hidden-content';
 import { SIZE } from '@/theme/tokens';
 
 const SIDES: { value: MergeSide; label: string }[] = [
@@ -30,6 +31,12 @@ const FIELDS: Record<CheckpointField, { label: string; formatValue(checkpoint: C
   notes: { label: 'Notes', formatValue: ({ notes }) => notes || 'No notes' },
   photos: { label: 'Photos', formatValue: ({ photoKeys }) => formatCount(photoKeys.length, 'photo') },
 };
+
+/** Deleting a hidden checkpoint that another member has edited must not show its content. */
+function maskDeletion(conflict: MergeConflict, maskCheckpoint: (checkpoint: Checkpoint) => Checkpoint): MergeConflict {
+  if (conflict.kind !== 'deletion' || !conflict.latest) return conflict;
+  return { ...conflict, base: maskCheckpoint(conflict.base), latest: maskCheckpoint(conflict.latest) };
+}
 
 function describeSubject(conflict: MergeConflict): string {
   switch (conflict.kind) {
@@ -80,6 +87,7 @@ export function ConflictChoicesDialog({
   onClose,
 }: ConflictChoicesDialogProps): ReactNode {
   const [resolutions, setResolutions] = useState<ConflictResolutions>({});
+  const { maskCheckpoint } = useHiddenContent();
   const unresolvedCount = conflicts.filter(({ id }) => !resolutions[id]).length;
   return (
     <Dialog
@@ -99,7 +107,7 @@ export function ConflictChoicesDialog({
         <ConflictChoice
           key={conflict.id}
           planId={planId}
-          conflict={conflict}
+          conflict={maskDeletion(conflict, maskCheckpoint)}
           value={resolutions[conflict.id]}
           onChange={(side) => setResolutions({ ...resolutions, [conflict.id]: side })}
         />

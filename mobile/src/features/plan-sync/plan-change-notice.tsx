@@ -13,10 +13,10 @@ import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
 import { planModule } from '@/sync/plans/plan-module';
 import { createThemedStyles } from '@/theme/styles';
-import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { useChangeDescriber } from './use-change-describer';
 import { ChangeList } from './change-list';
+import { useChangeDescriber } from './use-change-describer';
 
 /** Marks the changes up to `shownVersion` as seen when the user leaves the screen. */
 function useMarkSeenOnBlur(planId: string, shownVersion: number): void {
@@ -34,7 +34,7 @@ function useMarkSeenOnBlur(planId: string, shownVersion: number): void {
 export function PlanChangeNotice({ planId }: { planId: string }): ReactNode {
   const styles = useStyles();
   const { describeVersions } = useChangeDescriber();
-  const { markChangesSeen, setReviewRequested } = useAccountModule(planModule);
+  const { markChangesSeen } = useAccountModule(planModule);
   const { versions } = useUnseenChanges(planId);
   const needsReview = usePlanSyncStatus(planId) === 'needs-review';
   const [isListOpen, setIsListOpen] = useState(false);
@@ -51,17 +51,14 @@ export function PlanChangeNotice({ planId }: { planId: string }): ReactNode {
 
   return (
     <Row role="status" style={styles.notice}>
-      <TouchTarget
-        style={styles.summary}
-        onPress={() => (needsReview ? void setReviewRequested(planId, true) : setIsListOpen(true))}
-      >
+      <TouchTarget style={styles.summary} onPress={() => setIsListOpen(true)}>
         <Icon name="refresh-cw" size={18} color="primary" />
         <Column isFlexible>
-          <AppText variant="label" color="primary" numberOfLines={2}>
+          <AppText variant="label" color="primary" numberOfLines={3} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
             {newestText}
           </AppText>
           {changes.length > 1 && (
-            <AppText variant="secondary" color="primary">
+            <AppText variant="secondary" color="primary" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
               {`See ${formatCount(changes.length - 1, 'more change')}`}
             </AppText>
           )}

@@ -1,19 +1,27 @@
-import type { Plan } from '@waypact/core';
+import { formatCount, type Plan } from '@waypact/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { usePlan, usePlanEdits, usePlanSyncStatus } from '@/api/plans';
+import { useQueuedUploadCount } from '@/api/photos';
+import { usePlanEdits, usePlanSyncStatus } from '@/api/plans';
 import { useAccount, useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Icon, type IconName } from '@/components/icon';
 import { Row } from '@/components/stack';
+import { collectPhotoKeys } from '@/sync/photos/photo-cache';
 import { planModule } from '@/sync/plans/plan-module';
 import type { PlanSyncStatus } from '@/sync/plans/plan-status';
-import { type ColorName, SIZE, SPACE } from '@/theme/tokens';
+import { type ColorName, MAX_BAR_FONT_SCALE, SIZE, SPACE } from '@/theme/tokens';
 
-const STATUS_APPEARANCES: Record<PlanSyncStatus, { label: string; icon: IconName; color: ColorName }> = {
+interface StatusAppearance {
+  label: string;
+  icon: IconName;
+  color: ColorName;
+}
+
+const STATUS_APPEARANCES: Record<PlanSyncStatus, StatusAppearance> = {
   'up-to-date': { label: 'Up to date', icon: 'check-circle', color: 'textSecondary' },
   unsaved: { label: 'Not saved yet', icon: 'edit-2', color: 'textSecondary' },
   saving: { label: 'Saving', icon: 'upload-cloud', color: 'primary' },
@@ -30,34 +38,43 @@ function describeDelivery({ members, version, updatedBy }: Plan, userId: string)
   return `Delivered to ${deliveredCount} of ${recipients.length}`;
 }
 
-export function SyncStatusLine({ planId }: { planId: string }): ReactNode {
-  const status = usePlanSyncStatus(planId);
-  const { label, icon, color } = STATUS_APPEARANCES[status];
+export function SyncStatusLine({ plan }: { plan: Plan }): ReactNode {
+  const status = usePlanSyncStatus(plan.id);
+  const uploadCount = useQueuedUploadCount(collectPhotoKeys(plan));
+  const { label, icon, color } =
+    status === 'up-to-date' && uploadCount > 0
+      ? { ...STATUS_APPEARANCES.saving, label: `${formatCount(uploadCount, 'photo')} to upload` }
+      : STATUS_APPEARANCES[status];
   return (
     <Row canWrap style={styles.line}>
       <Row role="status" aria-live="polite" gap={8} style={styles.shrinkable}>
         <Icon name={icon} size={16} color={color} />
-        <AppText variant="secondary" color={color} style={styles.shrinkable}>
+        <AppText variant="secondary" color={color} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.shrinkable}>
           {label}
         </AppText>
       </Row>
-      <StatusDetail planId={planId} status={status} />
+      <StatusDetail plan={plan} status={status} />
     </Row>
   );
 }
 
-function StatusDetail({ planId, status }: { planId: string; status: PlanSyncStatus }): ReactNode {
+function StatusDetail({ plan, status }: { plan: Plan; status: PlanSyncStatus }): ReactNode {
   const { userId } = useAccount();
   const { setReviewRequested } = useAccountModule(planModule);
-  const plan = usePlan(planId);
-  const edits = usePlanEdits(planId);
+  const edits = usePlanEdits(plan.id);
 
   if (status === 'needs-review') {
-    return <Button label="Review" variant="text" size="compact" onPress={() => setReviewRequested(planId, true)} />;
+    return <Button label="Review" variant="text" size="compact" onPress={() => setReviewRequested(plan.id, true)} />;
   }
   if (edits?.queuedSaves.length)
-    return status === 'waiting' && <AppText variant="caption">Saved on this device</AppText>;
-  const delivery = plan && status !== 'waiting' && describeDelivery(plan, userId);
+    return (
+      status === 'waiting' && (
+        <AppText variant="caption" maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}>
+          Saved on this device
+        </AppText>
+      )
+    );
+  const delivery = status !== 'waiting' && describeDelivery(plan, userId);
   if (!delivery) return null;
   return (
     <Button label={delivery} variant="text" size="compact" onPress={() => router.setParams({ section: 'people' })} />

@@ -1,4 +1,4 @@
-import type { PublicUser, ReportTargetType } from '@waypact/core';
+import type { Checkpoint, PublicUser, ReportTargetType } from '@waypact/core';
 
 import { useReportedTargets } from '@/api/reports';
 import { useAccountModule } from '@/auth/hooks';
@@ -9,6 +9,8 @@ interface HiddenContent {
   isHidden(targetType: ReportTargetType, targetId: string): boolean;
   /** Returns `user` without the name and avatar if their profile is hidden. */
   maskUser<User extends PublicUser>(user: User): User;
+  /** Returns `checkpoint` without its name, notes and photos if it is hidden. */
+  maskCheckpoint(checkpoint: Checkpoint): Checkpoint;
   /** Applies to reported targets only. */
   hideContent(targetType: ReportTargetType, targetId: string): Promise<void>;
   unhideContent(targetType: ReportTargetType, targetId: string): Promise<void>;
@@ -27,6 +29,10 @@ export function useHiddenContent(): HiddenContent {
     isHidden,
     maskUser: (user) =>
       isHidden('profile', user.userId) ? { ...user, displayName: 'Hidden profile', avatarUrl: null } : user,
+    maskCheckpoint: (checkpoint) =>
+      isHidden('checkpoint', checkpoint.id)
+        ? { ...checkpoint, name: 'Hidden checkpoint', notes: '', photoKeys: [] }
+        : checkpoint,
     hideContent: (targetType, targetId) => setTargetHidden({ targetType, targetId }, true),
     unhideContent: (targetType, targetId) => setTargetHidden({ targetType, targetId }, false),
   };

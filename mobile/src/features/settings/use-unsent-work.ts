@@ -2,6 +2,7 @@ import { formatCount } from '@waypact/core';
 import { useStore } from 'zustand';
 
 import { useAccount, useAccountModule } from '@/auth/hooks';
+import { checkpointFormModule } from '@/sync/checkpoint-forms/checkpoint-form-module';
 import { planModule } from '@/sync/plans/plan-module';
 import { recorderModule } from '@/sync/trips/recorder-module';
 
@@ -18,9 +19,10 @@ const LABELS_BY_KIND_PATTERN: [RegExp, string | null][] = [
 export function useUnsentWork(): string[] {
   const { entries } = useStore(useAccount().outbox.store);
   const isRecording = useStore(useAccountModule(recorderModule).store, ({ recording }) => recording !== undefined);
+  const { getForm } = useAccountModule(checkpointFormModule);
   const editedPlanCount = useStore(
     useAccountModule(planModule).store,
-    ({ records }) => Object.values(records).filter(({ edits }) => edits).length,
+    ({ records }) => Object.entries(records).filter(([planId, { edits }]) => edits ?? getForm(planId)).length,
   );
   const labels = new Set([
     isRecording && 'A recording that is not saved',

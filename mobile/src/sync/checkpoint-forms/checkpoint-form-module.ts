@@ -18,6 +18,8 @@ interface StoredForm {
 
 interface CheckpointFormModule {
   getForm(planId: string): StoredForm | undefined;
+  /** Reads storage, which also has the form of another browser tab. */
+  readAddedPhotoKeys(planId: string): Promise<string[]>;
   storeForm(form: StoredForm): Promise<void>;
   deleteForm(planId: string): Promise<void>;
 }
@@ -31,9 +33,19 @@ export async function checkpointFormModule(account: Account): Promise<Checkpoint
     if (formByPlanId.delete(planId)) await account.storage.writeValues({ [KEY_PREFIX + planId]: undefined });
   }
 
-  account.getModule(planModule).addRemovalListener(deleteForm);
+  const plans = account.getModule(planModule);
+  plans.addRemovalListener(deleteForm);
+  // No listener is called for a plan that was lost while an expired session had erased its replica.
+  account.connection.addEventListener('sync:state', ({ plans: planCounters }) => {
+    for (const planId of formByPlanId.keys()) {
+      const isMember = planCounters.some((counters) => counters.planId === planId);
+      if (!isMember && !plans.store.getState().plans[planId]) void deleteForm(planId);
+    }
+  });
   return {
     getForm: (planId) => formByPlanId.get(planId),
+    readAddedPhotoKeys: async (planId) =>
+      (await account.storage.getValue<StoredForm>(KEY_PREFIX + planId))?.edits.addedPhotoKeys ?? [],
     storeForm(form) {
       formByPlanId.set(form.planId, form);
       return account.storage.writeValues({ [KEY_PREFIX + form.planId]: form });

@@ -44,6 +44,22 @@ export class PhotoCache {
     return load;
   }
 
+  async downloadPhoto(photo: PhotoReference, size: PhotoSize): Promise<PhotoState> {
+    try {
+      const { data } = await this.account.api.get<ArrayBuffer>(`/photos/${photo.photoKey}`, {
+        params: { size },
+        responseType: 'arraybuffer',
+        timeout: DOWNLOAD_TIMEOUT_MS_BY_SIZE[size],
+      });
+      await this.storePhoto(photo, size, data);
+    } catch (error) {
+      if (hasErrorCode(error, 'photo_pending')) return { status: 'pending' };
+      if (!hasErrorCode(error, 'photo_deleted', 'not_found')) throw error;
+    }
+    const uri = await this.getPhotoUri(photo, size);
+    return uri ? { status: 'stored', uri } : { status: 'deleted' };
+  }
+
   /** Resolves when the photo's request in flight, if any, has ended. */
   async waitForLoad(photo: PhotoReference, size: PhotoSize): Promise<void> {
     await Promise.allSettled([this.activeLoads.get(this.getPath(photo, size))]);
@@ -57,10 +73,10 @@ export class PhotoCache {
     if (this.isPlanStored(photo.planId)) await this.imageStore.writeImage(this.getPath(photo, size), source);
   }
 
-  /** Deletes the plan's photos outside `getUsedKeys()`. Returns the keys of the remaining thumbnails. */
-  async prunePhotos(planId: string, getUsedKeys: () => Set<string>): Promise<Set<string>> {
+  /** Deletes the plan's photos outside `readUsedKeys()`. Returns the keys of the remaining thumbnails. */
+  async prunePhotos(planId: string, readUsedKeys: () => Promise<Set<string>>): Promise<Set<string>> {
     const fileNames = await this.imageStore.listNames(`${this.directory}/${planId}`);
-    const usedKeys = getUsedKeys();
+    const usedKeys = await readUsedKeys();
     const thumbnailKeys = new Set<string>();
     for (const fileName of fileNames) {
       const [photoKey, size] = fileName.split('.') as [string, PhotoSize];
@@ -75,20 +91,7 @@ export class PhotoCache {
   }
 
   private async readOrDownloadPhoto(photo: PhotoReference, size: PhotoSize): Promise<PhotoState> {
-    const storedUri = await this.getPhotoUri(photo, size);
-    if (storedUri) return { status: 'stored', uri: storedUri };
-    try {
-      const { data } = await this.account.api.get<ArrayBuffer>(`/photos/${photo.photoKey}`, {
-        params: { size },
-        responseType: 'arraybuffer',
-        timeout: DOWNLOAD_TIMEOUT_MS_BY_SIZE[size],
-      });
-      await this.storePhoto(photo, size, data);
-    } catch (error) {
-      if (hasErrorCode(error, 'photo_pending')) return { status: 'pending' };
-      if (!hasErrorCode(error, 'photo_deleted', 'not_found')) throw error;
-    }
     const uri = await this.getPhotoUri(photo, size);
-    return uri ? { status: 'stored', uri } : { status: 'deleted' };
+    return uri ? { status: 'stored', uri } : this.downloadPhoto(photo, size);
   }
 }

@@ -4,6 +4,7 @@ import PQueue from 'p-queue';
 import { RequestError } from '@/api/client';
 
 import type { Account, CloseReason } from '../account';
+import { checkpointFormModule } from '../checkpoint-forms/checkpoint-form-module';
 import { isCreationQueued, type PlanModule, planModule } from '../plans/plan-module';
 import { collectPhotoKeys, PhotoCache, type PhotoReference, type PhotoSize, type PhotoState } from './photo-cache';
 import { PhotoUploads } from './photo-uploads';
@@ -23,7 +24,7 @@ class PhotoController {
   private readonly cache: PhotoCache;
   private readonly syncQueue = new PQueue({ concurrency: CONCURRENT_PLAN_COUNT });
   private readonly queuedPlanIds = new Set<string>();
-  /** Photos added since start-up. An open form can hold one that no plan or draft uses yet. */
+  /** Photos added since start-up. Each is stored before the form that uses it. */
   private readonly addedPhotoKeys = new Set<string>();
   private retryTimer?: ReturnType<typeof setTimeout>;
   private isClosed = false;
@@ -95,8 +96,8 @@ class PhotoController {
     this.queuedPlanIds.delete(planId);
     const plan = this.getPlan(planId);
     if (!plan) return;
-    await this.uploads.resumeRefusedUploads(plan);
-    const thumbnailKeys = await this.cache.prunePhotos(planId, () => this.collectUsedPhotoKeys(planId));
+    await this.uploads.reconcileUploads(plan, () => this.readUsedPhotoKeys(planId));
+    const thumbnailKeys = await this.cache.prunePhotos(planId, () => this.readUsedPhotoKeys(planId));
     for (const photoKey of collectPhotoKeys(plan)) {
       if (thumbnailKeys.has(photoKey) || !this.getPlan(planId)) continue;
       const photo = { planId, photoKey };
@@ -107,9 +108,10 @@ class PhotoController {
     }
   }
 
-  private collectUsedPhotoKeys(planId: string): Set<string> {
+  private async readUsedPhotoKeys(planId: string): Promise<Set<string>> {
+    const formPhotoKeys = await this.account.getModule(checkpointFormModule).readAddedPhotoKeys(planId);
     const contents = [this.getPlan(planId), ...this.plans.listUnsentContents(planId)];
-    return new Set([...contents.flatMap(collectPhotoKeys), ...this.addedPhotoKeys]);
+    return new Set([...contents.flatMap(collectPhotoKeys), ...formPhotoKeys, ...this.addedPhotoKeys]);
   }
 
   private async erasePlanPhotos(planId: string): Promise<void> {

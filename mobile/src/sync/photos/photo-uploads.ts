@@ -6,10 +6,12 @@ import type { ImageStore } from '@/platform/images/types';
 
 import type { Account } from '../account';
 import type { OutboxEntry } from '../outbox';
-import { isCreationQueued } from '../plans/plan-module';
+import { isCreationQueued, planModule } from '../plans/plan-module';
 import { collectPhotoKeys, type PhotoCache, type PhotoReference } from './photo-cache';
 
 const ENTRY_KIND = 'photo-upload';
+/** Held while a file has no outbox entry yet, so that no browser tab takes it for an uploaded one. */
+const LOCK_NAME = 'photo-uploads';
 /** A slow upload may take minutes, so the timeout restarts at each progress event. */
 const IDLE_TIMEOUT_MS = 45_000;
 
@@ -17,16 +19,19 @@ function getUploadEntryId(photoKey: string): string {
   return `photo-${photoKey}`;
 }
 
-export function findUploadEntry(entries: OutboxEntry[], photoKey: string): OutboxEntry | undefined {
-  return entries.find(({ id }) => id === getUploadEntryId(photoKey));
+export function isUploadQueued(entries: OutboxEntry[], photoKey: string): boolean {
+  return entries.some(({ id, failureMessage }) => id === getUploadEntryId(photoKey) && !failureMessage);
 }
 
 /** Separate from the queue of the plan's saves, so that an upload never delays a save. */
-function getQueueName(planId: string): string {
+export function getUploadQueueName(planId: string): string {
   return `photos/${planId}`;
 }
 
-/** Photos that the server has not confirmed, at `<directory>/<planId>/<photoKey>.jpg`, and their outbox entries. */
+/**
+ * The photos added on this device, at `<directory>/<planId>/<photoKey>.jpg`, and their outbox entries. A file stays until
+ * a saved version uses the uploaded photo, because the server deletes an unused one after 30 days.
+ */
 export class PhotoUploads {
   /** The sent fraction of each request in flight, by photo key. */
   readonly progressStore = createStore<Record<string, number | undefined>>(() => ({}));
@@ -49,9 +54,11 @@ export class PhotoUploads {
     return this.imageStore.getImageUri(this.getPath(photo));
   }
 
-  async addUpload(photo: PhotoReference, jpegUri: string): Promise<void> {
-    await this.imageStore.writeImage(this.getPath(photo), jpegUri);
-    await this.enqueueUpload(photo);
+  addUpload(photo: PhotoReference, jpegUri: string): Promise<void> {
+    return this.account.storage.runExclusive(LOCK_NAME, async () => {
+      await this.imageStore.writeImage(this.getPath(photo), jpegUri);
+      await this.enqueueUpload(photo);
+    });
   }
 
   async cancelUpload(photo: PhotoReference): Promise<void> {
@@ -60,23 +67,47 @@ export class PhotoUploads {
   }
 
   async cancelPlanUploads(planId: string): Promise<void> {
-    await this.account.outbox.removeEntries(({ queueName }) => queueName === getQueueName(planId));
+    await this.account.outbox.removeEntries(({ queueName }) => queueName === getUploadQueueName(planId));
     await this.imageStore.deleteDirectory(`${this.directory}/${planId}`);
   }
 
   /** Attempts the plan's queued uploads without waiting for their retry delay. */
   flushUploads(planId: string): Promise<void> {
-    return this.account.outbox.flushQueue(getQueueName(planId));
+    return this.account.outbox.flushQueue(getUploadQueueName(planId));
   }
 
-  /** Queues again each refused photo that `plan` uses: a demoted editor may be promoted, and save the kept draft. */
-  async resumeRefusedUploads(plan: Plan): Promise<void> {
-    if (!isPlanEditable(plan)) return;
-    const fileNames = new Set(await this.imageStore.listNames(`${this.directory}/${plan.id}`));
-    for (const photoKey of collectPhotoKeys(plan).filter((key) => fileNames.has(`${key}.jpg`))) {
-      const entry = findUploadEntry(this.account.outbox.store.getState().entries, photoKey);
-      if (!entry || entry.failureMessage) await this.enqueueUpload({ planId: plan.id, photoKey });
+  /**
+   * Handles the plan's files that have no queued upload: deletes the unused ones, and uploads a saved one again if the
+   * server refused it during a demotion or deleted it while it was in a draft.
+   */
+  async reconcileUploads(plan: Plan, readUsedKeys: () => Promise<Set<string>>): Promise<void> {
+    const { storage, outbox } = this.account;
+    const fileNames = await storage.runExclusive(LOCK_NAME, () =>
+      this.imageStore.listNames(`${this.directory}/${plan.id}`),
+    );
+    if (fileNames.length === 0) return;
+    const [entries, usedKeys] = await Promise.all([outbox.loadEntries(), readUsedKeys()]);
+    for (const fileName of fileNames) {
+      const photo = { planId: plan.id, photoKey: fileName.split('.')[0]! };
+      if (isUploadQueued(entries, photo.photoKey)) continue;
+      if (this.isSaved(photo)) {
+        const { status } = await this.cache.downloadPhoto(photo, 'thumbnail');
+        if (status !== 'pending') await this.moveToCache(photo);
+        else if (isPlanEditable(plan)) await this.enqueueUpload(photo);
+      } else if (!usedKeys.has(photo.photoKey)) await this.imageStore.deleteImage(this.getPath(photo));
     }
+  }
+
+  /** True if the server's version of the plan uses the photo. */
+  private isSaved({ planId, photoKey }: PhotoReference): boolean {
+    const { records } = this.account.getModule(planModule).store.getState();
+    return collectPhotoKeys(records[planId]?.replica?.plan).includes(photoKey);
+  }
+
+  private async moveToCache(photo: PhotoReference): Promise<void> {
+    const uri = await this.getPhotoUri(photo);
+    if (uri) await this.cache.storePhoto(photo, 'full', uri);
+    await this.imageStore.deleteImage(this.getPath(photo));
   }
 
   private getPath({ planId, photoKey }: PhotoReference): string {
@@ -87,7 +118,7 @@ export class PhotoUploads {
     return this.account.outbox.enqueueEntry({
       id: getUploadEntryId(photo.photoKey),
       kind: ENTRY_KIND,
-      queueName: getQueueName(photo.planId),
+      queueName: getUploadQueueName(photo.planId),
       payload: photo,
     });
   }
@@ -102,12 +133,11 @@ export class PhotoUploads {
     if (!uri) return;
     try {
       await this.postPhoto(photo, uri);
-      await this.cache.storePhoto(photo, 'full', uri);
+      if (this.isSaved(photo)) await this.moveToCache(photo);
     } catch (error) {
       // Cancelling an upload deletes the file that is being read.
       if (await this.getPhotoUri(photo)) throw error;
     }
-    await this.imageStore.deleteImage(this.getPath(photo));
   }
 
   private async postPhoto({ planId, photoKey }: PhotoReference, uri: string): Promise<void> {
@@ -142,7 +172,7 @@ export class PhotoUploads {
   }
 
   private async handleRejection(photo: PhotoReference, error: RequestError): Promise<string> {
-    // `resumeRefusedUploads` needs the file if the role is restored.
+    // `reconcileUploads` needs the file if the role is restored.
     if (!hasErrorCode(error, 'forbidden')) await this.imageStore.deleteImage(this.getPath(photo));
     const plan = this.getPlan(photo.planId);
     return plan ? `A photo for “${plan.title}” was not uploaded.` : 'A photo was not uploaded.';

@@ -2,6 +2,7 @@ import {
   type Checkpoint,
   type ConflictResolutions,
   hasPermission,
+  MAX_CHECKPOINT_COUNT,
   type Plan,
   type PlanContent,
   planContentSchema,
@@ -27,7 +28,7 @@ export interface DraftOperations {
   /** Returns the new plan's ID. */
   createPlan(content: PlanContent): Promise<string>;
   updateDraft(planId: string, computeContent: (content: PlanContent) => PlanContent): Promise<void>;
-  /** Queues the draft as one version. Does nothing without a draft. */
+  /** Queues the draft as one version. Does nothing without a draft, and rejects one with too many checkpoints. */
   saveDraft(planId: string, options?: Pick<QueuedSave, 'overwrittenVersion'>): Promise<void>;
   discardDraft(planId: string): Promise<void>;
   /** Replaces the draft's checkpoints. A stale draft restarts from the current version, which it is meant to undo. */
@@ -74,6 +75,10 @@ export function createDraftOperations(account: Account, store: PlanStore, sender
       }
       return sender.enqueueSave(planId, ({ replica, edits }, saveId) => {
         if (!edits?.draft) return edits;
+        const checkpointCount = edits.draft.checkpoints.length;
+        if (checkpointCount > MAX_CHECKPOINT_COUNT) {
+          throw new RangeError(`checkpointCount=${checkpointCount} exceeds maxCheckpointCount=${MAX_CHECKPOINT_COUNT}`);
+        }
         // A title that was drafted before a transfer of ownership would make the server refuse every save.
         const canRename = !replica || hasPermission(replica.plan.role, 'renamePlan');
         const content = canRename ? edits.draft : { ...edits.draft, title: getDraftBase(edits).title };

@@ -8,7 +8,7 @@ export type VersionedContent = Pick<Plan, 'version' | 'title' | 'checkpoints'>;
 export interface QueuedSave {
   saveId: string;
   content: PlanContent;
-  /** Set on an overwrite: the newest version that the owner chose to replace. */
+  /** Set on an overwrite: the version that the owner chose to replace. */
   overwrittenVersion?: number;
 }
 

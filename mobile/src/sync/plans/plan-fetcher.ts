@@ -1,17 +1,20 @@
 import type { ItemList, Plan, PlanVersionSummary } from '@waypact/core';
+import { isCancel } from 'axios';
 import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
 import { hasErrorCode, RequestError } from '@/api/client';
 
 import type { Account } from '../account';
-import { UNCREATED_VERSION } from './plan-edits';
+import { getDraftBase, UNCREATED_VERSION } from './plan-edits';
 import { addSummaries, mergeSnapshot } from './plan-replica';
 import type { PlanStore } from './plan-store';
 
 const MAX_CONCURRENT_REFRESH_COUNT = 4;
 const INITIAL_RETRY_DELAY_MS = 500;
 const MAX_RETRY_DELAY_MS = 15_000;
+/** On a slow connection, a long plan never arrives within the default timeout. */
+const RETRY_TIMEOUT_MS = 90_000;
 
 interface RefreshState {
   /** The last refresh requested. */
@@ -20,6 +23,8 @@ interface RefreshState {
   isQueued?: boolean;
   /** Incremented by each removal, which invalidates the responses to earlier requests. */
   removalCount: number;
+  /** True while the user's own request to leave or delete the plan is in flight. */
+  isRemovalRequested?: boolean;
   failureCount: number;
   retryTimer?: ReturnType<typeof setTimeout>;
 }
@@ -31,12 +36,19 @@ export class PlanFetcher {
   private readonly refreshStates = new Map<string, RefreshState>();
   private readonly requestQueue = new PQueue({ concurrency: MAX_CONCURRENT_REFRESH_COUNT });
   private activeListRefresh?: Promise<void>;
+  /** Aborted when the socket closes, because a request on the lost network would delay the next refresh. */
+  private connectionController = new AbortController();
   private isClosed = false;
 
   constructor(
     private readonly account: Account,
     private readonly store: PlanStore,
   ) {
+    account.connection.store.subscribe(({ status }) => {
+      if (status !== 'offline') return;
+      this.connectionController.abort();
+      this.connectionController = new AbortController();
+    });
     account.addCloseHandler(() => {
       this.isClosed = true;
       for (const { retryTimer } of this.refreshStates.values()) clearTimeout(retryTimer);
@@ -45,13 +57,7 @@ export class PlanFetcher {
 
   /** Stores a Plan from any response. */
   async storePlan(plan: Plan): Promise<void> {
-    if (plan.version === UNCREATED_VERSION) return;
-    await this.store.updateRecord(plan.id, ({ replica }) =>
-      this.isRemoved(plan.id) ? {} : { replica: mergeSnapshot(replica, plan) },
-    );
-    // `plan` may predate the removal. Only a request that starts after it can show that the user has rejoined.
-    if (this.isRemoved(plan.id)) await this.requestRefresh(plan.id);
-    else this.fetchSummaries(plan.id).catch(() => this.requestRefresh(plan.id));
+    if (plan.version !== UNCREATED_VERSION) await this.storePlans([plan]);
   }
 
   /** Resolves once a request that started after this call is stored. A failure rejects and is retried. */
@@ -76,26 +82,51 @@ export class PlanFetcher {
     return this.activeListRefresh;
   }
 
-  /** Erases the plan with the user's unsent work on it. */
-  removePlan(planId: string): Promise<void> {
-    this.getRefreshState(planId).removalCount += 1;
-    this.outcomes.setState({ [planId]: 'removed' });
-    this.account.queryClient.removeQueries({ queryKey: ['plans', planId] });
-    return this.store.updateRecord(planId, () => ({ replica: undefined, edits: undefined }));
+  /** Erases the plan once `request`, by which the user leaves or deletes it, has succeeded. */
+  async removePlan(planId: string, request?: Promise<unknown>): Promise<void> {
+    const state = this.getRefreshState(planId);
+    // `plan:removed` precedes the response.
+    state.isRemovalRequested = true;
+    try {
+      await request;
+      await this.erasePlan(planId);
+    } finally {
+      state.isRemovalRequested = false;
+    }
   }
 
-  /** `removePlan` for a removal that the server reported. The user is told if it discards a save. */
+  /** Erases a plan whose removal the server reported. The user is told if that discards unsent work. */
   async handleAccessLoss(planId: string): Promise<void> {
-    const lastSave = this.store.getRecord(planId).edits?.queuedSaves.at(-1);
-    await this.removePlan(planId);
-    if (!lastSave) return;
+    const { edits } = this.store.getRecord(planId);
+    const { isRemovalRequested } = this.getRefreshState(planId);
+    await this.erasePlan(planId);
+    if (!edits || isRemovalRequested) return;
     await this.account.outbox.enqueueEntry({
       id: `plan-removed/${planId}`,
       kind: 'plan-removed',
       queueName: 'plan-removed',
       payload: { planId },
-      failureMessage: `Your changes to “${lastSave.content.title}” were not saved. You no longer have access to that plan.`,
+      failureMessage: `Your changes to “${getDraftBase(edits).title}” were not saved. You no longer have access to that plan.`,
     });
+  }
+
+  private async storePlans(plans: Plan[]): Promise<void> {
+    const planIds = plans.map(({ id }) => id);
+    await this.store.updateRecords(planIds, ({ replica }, index) =>
+      this.isRemoved(planIds[index]!) ? {} : { replica: mergeSnapshot(replica, plans[index]!) },
+    );
+    for (const planId of planIds) {
+      // The plan may predate the removal. Only a request that starts after it can show that the user has rejoined.
+      if (this.isRemoved(planId)) await this.requestRefresh(planId);
+      else this.fetchSummaries(planId).catch(() => this.requestRefresh(planId));
+    }
+  }
+
+  private erasePlan(planId: string): Promise<void> {
+    this.getRefreshState(planId).removalCount += 1;
+    this.outcomes.setState({ [planId]: 'removed' });
+    this.account.queryClient.removeQueries({ queryKey: ['plans', planId] });
+    return this.store.updateRecord(planId, () => ({ replica: undefined, edits: undefined }));
   }
 
   private isRemoved(planId: string): boolean {
@@ -134,7 +165,15 @@ export class PlanFetcher {
 
   private async fetchPlan(planId: string, state: RefreshState): Promise<void> {
     const { removalCount } = state;
-    const { data: plan } = await this.account.api.get<Plan>(`/plans/${encodeURIComponent(planId)}`);
+    const { api, connection } = this.account;
+    const timeout = state.failureCount > 0 ? RETRY_TIMEOUT_MS : undefined;
+    const options =
+      connection.store.getState().status === 'online' ? { timeout, signal: this.connectionController.signal } : {};
+    const { data: plan } = await api
+      .get<Plan>(`/plans/${encodeURIComponent(planId)}`, options)
+      .catch((error: unknown) => {
+        throw isCancel(error) ? new RequestError('unreachable', 'socket closed during the request') : error;
+      });
     await this.store.updateRecord(plan.id, ({ replica }) =>
       state.removalCount === removalCount ? { replica: mergeSnapshot(replica, plan) } : {},
     );
@@ -158,7 +197,7 @@ export class PlanFetcher {
     let cursor: string | null | undefined;
     do {
       const { data } = await this.account.api.get<ItemList<Plan>>('/plans', { params: { cursor } });
-      await Promise.all(data.items.map((plan) => this.storePlan(plan)));
+      await this.storePlans(data.items);
       cursor = data.nextCursor;
     } while (cursor);
     await this.store.markListLoaded();

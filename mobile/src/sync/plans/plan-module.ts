@@ -26,7 +26,7 @@ export interface PlanModule
   markChangesSeen(planId: string, version: number): Promise<void>;
   /** Calls `listener` after any tab stores a new or changed plan. Returns a function that removes it. */
   addPlanListener(listener: (plan: Plan, previousPlan: Plan | undefined) => unknown): () => void;
-  addRemovalListener(listener: (planId: string, previousPlan: Plan) => unknown): () => void;
+  addRemovalListener(listener: (planId: string) => unknown): () => void;
 }
 
 /** True while the plan exists on this device only. The server answers 404 for it. */
@@ -51,7 +51,7 @@ export async function planModule(account: Account): Promise<PlanModule> {
     storePlan: (plan) => fetcher.storePlan(plan),
     refreshPlan: (planId) => fetcher.refreshPlan(planId),
     refreshPlanList: () => fetcher.refreshPlanList(),
-    removePlan: (planId) => fetcher.removePlan(planId),
+    removePlan: (planId, request) => fetcher.removePlan(planId, request),
     deletePlan: (planId) => sender.deletePlan(planId),
     listUnsentContents(planId) {
       const { queuedSaves = [], draft = [] } = store.getRecord(planId).edits ?? {};
@@ -70,7 +70,7 @@ export async function planModule(account: Account): Promise<PlanModule> {
       }),
     addRemovalListener: (listener) =>
       store.state.subscribe(({ plans }, { plans: previousPlans }) => {
-        for (const plan of Object.values(previousPlans)) if (!plans[plan.id]) listener(plan.id, plan);
+        for (const planId of Object.keys(previousPlans)) if (!plans[planId]) listener(planId);
       }),
   };
 }

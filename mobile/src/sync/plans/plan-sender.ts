@@ -1,6 +1,5 @@
 import {
   diffPlans,
-  MAX_CHECKPOINT_COUNT,
   type PatchPlanRequest,
   type Plan,
   type PlanContent,
@@ -73,14 +72,13 @@ export class PlanSender {
   /** A plan that awaits creation can be deleted offline. The request is queued, in case a response was lost. */
   async deletePlan(planId: string): Promise<void> {
     const { api, outbox, services } = this.account;
-    const isUncreated = this.store.getRecord(planId).edits?.base.version === UNCREATED_VERSION;
-    if (!isUncreated) {
-      await api.delete(`/plans/${planId}`).catch((error: unknown) => {
+    if (this.store.getRecord(planId).edits?.base.version !== UNCREATED_VERSION) {
+      const request = api.delete(`/plans/${planId}`).catch((error: unknown) => {
         if (!hasErrorCode(error, 'not_found')) throw error;
       });
+      return this.fetcher.removePlan(planId, request);
     }
     await this.fetcher.removePlan(planId);
-    if (!isUncreated) return;
     const queueName = getPlanQueueName(planId);
     await outbox.enqueueEntry({ id: services.generateId(), kind: DELETION_KIND, queueName, payload: { planId } });
   }
@@ -122,7 +120,9 @@ export class PlanSender {
   ): Promise<number> {
     const identity = { saveId, version: base.version };
     if (base.version === UNCREATED_VERSION) return this.requestCreation(planId, content);
-    if (overwrittenVersion) return this.requestOverwrite(planId, { ...identity, ...content }, overwrittenVersion);
+    if (overwrittenVersion) {
+      return this.requestOverwrite(planId, { ...identity, ...content, overwrite: true, overwrittenVersion });
+    }
     return this.requestPatch(planId, { ...identity, diff: diffPlans(base, content) });
   }
 
@@ -136,18 +136,8 @@ export class PlanSender {
     return UNCREATED_VERSION + 1;
   }
 
-  private async requestOverwrite(
-    planId: string,
-    request: SavePlanRequest,
-    overwrittenVersion: number,
-  ): Promise<number> {
-    await this.fetcher.refreshPlan(planId);
-    // The owner has not seen a later version. Without `overwrite` the request gets 409, or 200 if it is a retry.
-    const overwrite = this.getStoredVersion(planId) <= overwrittenVersion;
-    const response = await this.account.api.put<Plan & { savedVersion: number }>(`/plans/${planId}`, {
-      ...request,
-      overwrite,
-    });
+  private async requestOverwrite(planId: string, request: SavePlanRequest): Promise<number> {
+    const response = await this.account.api.put<Plan & { savedVersion: number }>(`/plans/${planId}`, request);
     const { savedVersion, ...plan } = response.data;
     await this.fetcher.storePlan(plan);
     return savedVersion;
@@ -177,10 +167,6 @@ export class PlanSender {
       revertQueuedSaves({ ...currentEdits, isReviewRequested }),
     );
     if (!edits || isReviewRequested) return undefined;
-    const { title, checkpoints } = edits.queuedSaves[0]!.content;
-    const message = `Your changes to “${title}” were not saved and are kept as a draft.`;
-    return checkpoints.length > MAX_CHECKPOINT_COUNT
-      ? `${message} A plan can have ${MAX_CHECKPOINT_COUNT} checkpoints.`
-      : message;
+    return `Your changes to “${edits.queuedSaves[0]!.content.title}” were not saved and are kept as a draft.`;
   }
 }

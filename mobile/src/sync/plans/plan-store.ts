@@ -13,6 +13,8 @@ const LIST_LOADED_KEY = `${CACHE_KEY_PREFIX}plan-list-loaded`;
 const EDITS_KEY_PREFIX = 'plan-edits/';
 const LOCK_NAME = 'plans';
 
+type CommitFunction = (writes: StorageWrites) => Promise<void>;
+
 /** All that the device stores about one plan. */
 export interface PlanRecord {
   replica?: PlanReplica;
@@ -78,34 +80,37 @@ export class PlanStore {
   }
 
   /**
-   * Replaces the parts of a record that `computeChanges` returns, atomically across tabs. Memory changes only after
+   * Replaces the parts of each record that `computeChanges` returns, atomically across tabs. Memory changes only after
    * `commitWrites` has stored them.
    */
+  updateRecords(
+    planIds: string[],
+    computeChanges: (record: PlanRecord, index: number) => PlanRecord,
+    commitWrites: CommitFunction = this.account.storage.writeValues,
+  ): Promise<void> {
+    return this.account.storage.runExclusive(LOCK_NAME, async () => {
+      const storedRecords = await Promise.all(planIds.map((planId) => this.readRecord(planId)));
+      const records = { ...this.state.getState().records };
+      const writes: StorageWrites = {};
+      planIds.forEach((planId, index) => {
+        const storedRecord = storedRecords[index]!;
+        const record = replaceEqualDeep(storedRecord, { ...storedRecord, ...computeChanges(storedRecord, index) });
+        if (record.replica !== storedRecord.replica) writes[REPLICA_KEY_PREFIX + planId] = record.replica;
+        if (record.edits !== storedRecord.edits) writes[EDITS_KEY_PREFIX + planId] = record.edits;
+        if (record.replica || record.edits) records[planId] = record;
+        else delete records[planId];
+      });
+      if (Object.keys(writes).length > 0) await commitWrites(writes);
+      this.publishRecords(records);
+    });
+  }
+
   updateRecord(
     planId: string,
     computeChanges: (record: PlanRecord) => PlanRecord,
-    commitWrites: (writes: StorageWrites) => Promise<void> = this.account.storage.writeValues,
+    commitWrites?: CommitFunction,
   ): Promise<void> {
-    const { storage } = this.account;
-    const replicaKey = REPLICA_KEY_PREFIX + planId;
-    const editsKey = EDITS_KEY_PREFIX + planId;
-    return storage.runExclusive(LOCK_NAME, async () => {
-      const [replica, edits] = await Promise.all([
-        storage.getValue<PlanReplica>(replicaKey),
-        storage.getValue<PlanEdits>(editsKey),
-      ]);
-      const storedRecord = { replica, edits };
-      const record = replaceEqualDeep(storedRecord, { ...storedRecord, ...computeChanges(storedRecord) });
-      if (record !== storedRecord) {
-        await commitWrites({
-          ...(record.replica !== replica && { [replicaKey]: record.replica }),
-          ...(record.edits !== edits && { [editsKey]: record.edits }),
-        });
-      }
-      const records: Record<string, PlanRecord> = { ...this.state.getState().records, [planId]: record };
-      if (!record.replica && !record.edits) delete records[planId];
-      this.publishRecords(records);
-    });
+    return this.updateRecords([planId], computeChanges, commitWrites);
   }
 
   /** Does nothing if the device has no replica of the plan. */
@@ -116,6 +121,14 @@ export class PlanStore {
   async markListLoaded(): Promise<void> {
     await this.account.storage.writeValues({ [LIST_LOADED_KEY]: true });
     this.state.setState({ isListLoaded: true });
+  }
+
+  private async readRecord(planId: string): Promise<PlanRecord> {
+    const [replica, edits] = await Promise.all([
+      this.account.storage.getValue<PlanReplica>(REPLICA_KEY_PREFIX + planId),
+      this.account.storage.getValue<PlanEdits>(EDITS_KEY_PREFIX + planId),
+    ]);
+    return { replica, edits };
   }
 
   private async loadRecords(): Promise<void> {

@@ -106,7 +106,7 @@ export const planResources = pgTable(
       .references(() => plans.id, { onDelete: 'cascade' }),
     /** When the resource was uploaded, or last entered or left the plan's content. */
     changedAt: timestamp(UTC_MILLISECONDS).notNull(),
-    /** Distinguishes a deleted photo from one whose upload is pending. */
+    /** Blocks further uploads. It stays true for a photo that was deleted by a moderator or with its uploader. */
     wasUploaded: boolean().notNull().default(false),
   },
   (table) => [uniqueIndex().on(table.planId, table.id)],
