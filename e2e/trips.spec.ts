@@ -64,6 +64,7 @@ test('acceptance check 1: Record and save', async ({ server, openDevice }) => {
 
 test('acceptance check 2: Empty name', async ({ server, openDevice }) => {
   const page = await openDevice({ user: await createTestUser(server), location: ORIGIN, path: '/record' });
+  await getButton(page, 'Start recording').click();
   await expect(page.getByText('GPS good')).toBeVisible();
   await getButton(page, 'Stop').click();
   await expect(getButton(page, 'Save')).toBeDisabled();
@@ -77,7 +78,8 @@ test('acceptance check 2: Empty name', async ({ server, openDevice }) => {
 });
 
 test('a recording comes back paused after its tab is closed', async ({ server, openDevice }) => {
-  const firstPage = await openDevice({ user: await createTestUser(server), location: ORIGIN, path: '/record' });
+  const firstPage = await openDevice({ user: await createTestUser(server), location: ORIGIN, path: '/' });
+  await getButton(firstPage, 'Record').click();
   await expect(firstPage.getByText('GPS good')).toBeVisible();
   const page = await firstPage.context().newPage();
   await page.goto('/trips');
@@ -187,10 +189,11 @@ test('makes an achievement image, and a video that plays for 15 s', async ({ ser
   await page.locator('video').waitFor({ timeout: 240_000 });
   const playedSec = await page.locator('video').evaluate(async (video: HTMLVideoElement) => {
     await video.play();
-    video.playbackRate = 8;
+    video.playbackRate = 16;
     await new Promise((resolve) => video.addEventListener('ended', resolve));
     return video.played.end(0) - video.played.start(0);
   });
   expect(playedSec).toBeCloseTo(15, 1);
-  expect((await downloadFile(page, 'Save')).name).toBe('Harbour loop.mp4');
+  const { name, bytes } = await downloadFile(page, 'Save');
+  expect({ name, isH264: bytes.includes('avc1') }).toEqual({ name: 'Harbour loop.mp4', isH264: true });
 });

@@ -62,6 +62,7 @@ describe('parseGpx', () => {
       'UTF-16BE': Buffer.from(`\uFEFF${CLEAN_GPX.replace('UTF-8', 'UTF-16')}`, 'utf16le').swap16(),
       'declared Latin-1': Buffer.from(CLEAN_GPX.replace('UTF-8', 'ISO-8859-1'), 'latin1'),
       'CRLF and leading blank lines': `\n\n${CLEAN_GPX}\n`.replaceAll('\n', '\r\n'),
+      'trailing NUL bytes': CLEAN_GPX.padEnd(1024, '\0'),
       'prefixed elements': CLEAN_GPX.replace(/<(\/?)(?=[a-z])/g, '<$1g:').replace('xmlns', 'xmlns:g'),
       CDATA: CLEAN_GPX.replace('&amp;', '<![CDATA[&]]>').replace('460', '<![CDATA[460]]>'),
       'character references': CLEAN_GPX.replace('é', '&#233;').replace('ü', '&#xFC;'),
@@ -96,10 +97,16 @@ describe('parseGpx', () => {
     ['no times', [undefined, undefined], 0],
     ['some times', [undefined, '2026-06-06T09:00:00Z', 'soon', '2026-06-06T09:02:00Z'], 120],
     ['time running backwards', ['2026-06-06T09:00:00Z', '2026-06-06T08:00:00Z', '2026-06-06T08:00:30Z'], 30],
+    ['one early time', ['2026-06-06T09:00:00Z', '2026-06-05T09:01:00Z', '2026-06-06T09:02:00Z'], 120],
   ])('computes the duration of a track with %s', (_title, times, expectedSec) => {
     const segments = parseTimes(...times);
     expect(segments[0]).toHaveLength(times.length);
     expect(computeTrackStats(segments).movingSec).toBe(expectedSec);
+  });
+
+  test.each(['1970-01-01T00:00:00Z', '1989-12-31T00:00:00Z'])('ignores %s from a clock that was not set', (time) => {
+    const segments = parseTimes(time, '2026-06-06T09:00:00Z', time, '2026-06-06T09:02:00Z');
+    expect(summarizeTrack(segments, 0)).toMatchObject({ movingSec: 120, startedAt: '2026-06-06T09:00:00.000Z' });
   });
 
   test('skips and counts points with invalid coordinates', () => {

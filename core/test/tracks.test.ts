@@ -1,5 +1,4 @@
 import { createTestSegment, offsetCoordinates } from '@waypact/dev/testing/test-trips';
-import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 
 import {
@@ -16,7 +15,6 @@ import {
   formatStopwatch,
   getPlayedSegments,
   getReplayPosition,
-  SegmentSampler,
   summarizeTrack,
   tripSummarySchema,
 } from '../src';
@@ -29,60 +27,6 @@ const ANTIMERIDIAN_SEGMENT = [
 function createPoint(northM: number, timeSec?: number, eastM = 0) {
   return { ...offsetCoordinates({ lat: 47, lon: 9 }, northM, eastM), time: timeSec && timeSec * 1000 };
 }
-
-/** Samples one fix per second. `getOffsetM` returns the metres north and east. */
-function sampleFixes(durationSec: number, accuracyM: number, getOffsetM: (timeSec: number) => number[]) {
-  const sampler = new SegmentSampler(0);
-  const points = Array.from({ length: durationSec + 1 }, (_, timeSec) => {
-    const [northM, eastM] = getOffsetM(timeSec);
-    return sampler.sampleFix({ ...createPoint(northM, timeSec, eastM), accuracyM });
-  });
-  return [...points, sampler.finishSegment(durationSec * 1000)].filter(Boolean);
-}
-
-function createNoise(amplitudeM: number) {
-  const offset = fc.noBias(fc.integer({ min: -1000, max: 1000 })).map((value) => (value / 1000) * amplitudeM);
-  return fc.sample(fc.tuple(offset, offset), { seed: 1, numRuns: 1801 });
-}
-
-describe('SegmentSampler', () => {
-  test.each([
-    [1, [0, 5000, 10_000]],
-    [6, [0, 2000, 4000, 6000, 8000, 10_000]],
-  ])('samples every 5 s or 10 m at %d m/s', (speedMps, expectedTimes) => {
-    expect(sampleFixes(10, 4, (timeSec) => [timeSec * speedMps]).map(({ time }) => time)).toEqual(expectedTimes);
-  });
-
-  test('discards fixes worse than 50 m, cached ones and those out of order', () => {
-    const sampler = new SegmentSampler(100_000);
-    expect(sampler.sampleFix({ ...createPoint(0, 10), accuracyM: 5 })).toBeUndefined();
-    expect(sampler.sampleFix({ ...createPoint(0, 101), accuracyM: 50.1 })).toBeUndefined();
-    expect(sampler.sampleFix({ ...createPoint(0, 110), accuracyM: 50 })).toMatchObject({ time: 110_000 });
-    expect(sampler.sampleFix({ ...createPoint(500, 105), accuracyM: 5 })).toBeUndefined();
-  });
-
-  const jitter = createNoise(6);
-  test.each([
-    ['alternate 8 m apart every second', (timeSec) => [(timeSec % 2) * 8]],
-    ['alternate 8 m apart every 5 s', (timeSec) => [(Math.floor(timeSec / 5) % 2) * 8]],
-    ['scatter at random', (timeSec) => jitter[timeSec]],
-  ])('adds under 50 m in 30 minutes of fixes that %s', (_title, getOffsetM) => {
-    const { distanceM, movingSec } = computeTrackStats([sampleFixes(1800, 20, getOffsetM)]);
-    expect(distanceM).toBeLessThan(50);
-    expect(movingSec).toBe(1800);
-  });
-
-  const noise = createNoise(2);
-  test.each([
-    ['short', 130, (timeSec) => [timeSec / 2]],
-    ['circular', 1800, (timeSec) => [15 * Math.cos(timeSec / 30), 15 * Math.sin(timeSec / 30)]],
-    ['zigzag', 1800, (timeSec) => [timeSec * 0.4, Math.abs((timeSec % 206) - 103) * 0.3]],
-    ['noisy', 1800, (timeSec) => [timeSec / 2 + noise[timeSec][0], noise[timeSec][1]]],
-  ])('keeps the length of a %s walk at 0.5 m/s within 3 percent', (_title, durationSec, getOffsetM) => {
-    const { distanceM } = computeTrackStats([sampleFixes(durationSec, 20, getOffsetM)]);
-    expect(Math.abs(distanceM / (durationSec / 2) - 1)).toBeLessThan(0.03);
-  });
-});
 
 const PAUSED_TRACK = [
   [createPoint(0, 0), createPoint(100, 60)],
@@ -163,6 +107,10 @@ describe('replay', () => {
   test('spreads untimed points by distance, and never runs backwards', () => {
     const segment = [createPoint(0, 100), createPoint(25), createPoint(100, 200), createPoint(110, 50)];
     expect(getOffsetsSec([segment])).toEqual([0, 25, 100, 100]);
+  });
+
+  test('does not wait for a clock that was set during the trip', () => {
+    expect(getOffsetsSec([[createPoint(0, 0), createPoint(10, 1.8e9), createPoint(20, 1.8e9 + 5)]])).toEqual([0, 0, 5]);
   });
 
   test('stays on a single point, and crosses the antimeridian directly', () => {

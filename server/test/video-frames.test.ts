@@ -21,3 +21,9 @@ it('draws markup in a trip name as text', async () => {
   expect(new Set(frameHashes).size).toBe(tripNames.length);
   expect(await hashFirstFrame('A')).toBe(frameHashes[0]);
 });
+
+it('has glyphs for emoji, Chinese, Japanese and Korean', async () => {
+  // Missing glyphs would all be drawn as the same box.
+  const tripNames = ['🥾', '🏔', '长', 'さ', '한', '산'];
+  expect(new Set(await Promise.all(tripNames.map(hashFirstFrame))).size).toBe(tripNames.length);
+});

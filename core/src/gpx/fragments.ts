@@ -64,5 +64,6 @@ export function* splitGpxText(text: string): Generator<GpxFragment> {
     else if (openNames.length === 0) hasRootEndTag = true;
   }
   if (!hasRootEndTag) throw new GpxError('truncated', 'text ends before </gpx>');
-  yield createFragment(text.length, []);
+  // Loggers pad their files with NUL bytes, and DOS tools add a Ctrl-Z.
+  yield { ...createFragment(text.lastIndexOf('>') + 1, []), endIndex: text.length };
 }

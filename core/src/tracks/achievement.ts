@@ -36,8 +36,8 @@ const MAX_FRAME_ZOOM = 17;
 const mercator = new SphericalMercator();
 const WORLD_WIDTH_M = 2 * mercator.forward([180, 0])[0];
 
-/** `points` must not be empty. */
-export function fitTrackFrame(points: readonly Coordinates[]): TrackFrame {
+/** `points` must not be empty. Above `maxZoom`, tiles are enlarged up to twice their size. */
+export function fitTrackFrame(points: readonly Coordinates[], maxZoom = MAX_FRAME_ZOOM): TrackFrame {
   const { size: width, mapHeight: height } = ACHIEVEMENT_LAYOUT;
   const { north, south, east, west } = computeBounds(points)!;
 
@@ -52,9 +52,9 @@ export function fitTrackFrame(points: readonly Coordinates[]): TrackFrame {
   const fittedWorldSize = Math.min(
     (width - 2 * TRACK_PADDING) / (maxX - minX),
     (height - 2 * TRACK_PADDING) / (maxY - minY),
-    PREFERRED_TILE_SIZE * 2 ** MAX_FRAME_ZOOM,
+    PREFERRED_TILE_SIZE * 2 ** Math.min(MAX_FRAME_ZOOM, maxZoom + 1),
   );
-  const z = Math.max(0, Math.round(Math.log2(fittedWorldSize / PREFERRED_TILE_SIZE)));
+  const z = Math.min(maxZoom, Math.max(0, Math.round(Math.log2(fittedWorldSize / PREFERRED_TILE_SIZE))));
   // Whole pixels leave no seams between tiles.
   const size = Math.floor(fittedWorldSize / 2 ** z);
   const worldSize = size * 2 ** z;

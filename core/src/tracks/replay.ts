@@ -1,7 +1,7 @@
 import { computeDistanceM, interpolateCoordinates } from '../geo/distance';
 import type { Coordinates } from '../schemas/common';
 import { downsampleTrack } from './downsampling';
-import { computeTrackStats, type TrackPoint, type TrackSegments } from './stats';
+import { computeTrackStats, createSegmentTimer, type TrackPoint, type TrackSegments } from './stats';
 
 export interface ReplayPoint extends Coordinates {
   /** Replay time at 1×, from the start. */
@@ -29,13 +29,14 @@ function buildSegmentTimeline(
   const points: ReplayPoint[] = [];
   let { offsetMs, distanceM } = start;
   let lastTimedIndex = -1;
+  const measureStepMs = createSegmentTimer();
   segment.forEach(({ lat, lon, time }, index) => {
     const stepM = index === 0 ? 0 : computeDistanceM(segment[index - 1]!, segment[index]!);
     distanceM += stepM;
     offsetMs += stepM * paceMsPerM;
-    if (time !== undefined && lastTimedIndex >= 0) {
+    const spanMs = time === undefined ? undefined : measureStepMs(time);
+    if (spanMs !== undefined && lastTimedIndex >= 0) {
       const origin = points[lastTimedIndex]!;
-      const spanMs = Math.max(0, time - segment[lastTimedIndex]!.time!);
       offsetMs = origin.offsetMs + spanMs;
       for (let untimedIndex = lastTimedIndex + 1; untimedIndex < index; untimedIndex++) {
         const point = points[untimedIndex]!;

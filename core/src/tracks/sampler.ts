@@ -1,7 +1,8 @@
 import { computeDistanceM } from '../geo/distance';
-import { computeTrackStats, type TrackPoint } from './stats';
+import { detectMotion, estimateNoiseM, findCorners, isOutlier, MIN_MOVING_SPEED_MPS, type MotionFix } from './motion';
+import type { TrackPoint } from './stats';
 
-export interface SampledPoint extends TrackPoint {
+interface SampledPoint extends TrackPoint {
   time: number;
   accuracyM: number;
 }
@@ -9,40 +10,46 @@ export interface SampledPoint extends TrackPoint {
 export const MAX_RECORDING_ACCURACY_M = 50;
 const SAMPLE_INTERVAL_MS = 5000;
 const SAMPLE_DISTANCE_M = 10;
-const MIN_JITTER_RADIUS_M = 5;
 /** A fix from before the segment comes from the system's cache. One that is this recent still marks its start. */
 const MAX_CACHED_FIX_AGE_MS = 15_000;
+const RECENT_FIX_COUNT = 30;
+const MAX_PENDING_FIX_COUNT = 180;
 
-// Fixes within their accuracy of the last point still count as movement if the latest ones line up.
-const PROGRESS_FIX_COUNT = 6;
-const MIN_PROGRESS_STRAIGHTNESS = 0.9;
-const MIN_PROGRESS_SPEED_MPS = 0.25;
+/** Receivers report accuracies that their drift exceeds. */
+const MIN_ACCURACY_M = 5;
+/** A reported accuracy covers about 68% of fixes. This multiple covers nearly all. */
+const MAX_ACCURACY_FACTOR = 2.5;
+/** In motion, noise adds about 1% to a step of this many times the noise. */
+const MOVING_NOISE_FACTOR = 10;
+/** At rest, a receiver's position wanders up to this many times its noise. */
+const RESTING_NOISE_FACTOR = 12;
+/** A corner counts if it is wider than this many times the noise. */
+const CORNER_NOISE_FACTOR = 4.5;
+const MIN_CORNER_OFFSET_M = 1;
 
 function roundDecimal(value: number, fractionDigits: number): number {
   return Number(value.toFixed(fractionDigits));
 }
 
-function isSteadyProgress(fixes: SampledPoint[]): boolean {
-  const isEveryStepMoving = fixes.slice(1).every((fix, index) => {
-    const { distanceM, movingSec } = computeTrackStats([[fixes[index]!, fix]]);
-    return distanceM > movingSec * MIN_PROGRESS_SPEED_MPS;
-  });
-  const displacementM = computeDistanceM(fixes[0]!, fixes.at(-1)!);
-  return isEveryStepMoving && displacementM > computeTrackStats([fixes]).distanceM * MIN_PROGRESS_STRAIGHTNESS;
-}
-
 /** Turns the fixes of one segment into its points. */
 export class SegmentSampler {
   private lastPoint?: SampledPoint;
-  private recentFixes: SampledPoint[] = [];
+  private recentFixes: MotionFix[] = [];
+  /** The fixes since the track last moved. */
+  private pendingFixes: SampledPoint[] = [];
+  private wasOutlier = false;
 
-  constructor(private readonly startTime: number) {}
+  /** No point is dated before `minTime`. */
+  constructor(private minTime: number) {}
 
-  /** Returns the point to append, if one is due. While fixes only jitter, it repeats the last coordinates. */
-  sampleFix(rawFix: SampledPoint): SampledPoint | undefined {
-    const time = Math.max(rawFix.time, this.startTime);
+  /** Returns the points that are due. While fixes only jitter, they repeat the last coordinates. */
+  sampleFix(rawFix: SampledPoint & MotionFix): SampledPoint[] {
+    const time = Math.max(rawFix.time, this.minTime);
     const isStale = time - rawFix.time > MAX_CACHED_FIX_AGE_MS || time < (this.recentFixes.at(-1)?.time ?? time);
-    if (isStale || rawFix.accuracyM > MAX_RECORDING_ACCURACY_M) return undefined;
+    if (isStale || rawFix.accuracyM > MAX_RECORDING_ACCURACY_M) return [];
+    // A second distant fix confirms the first.
+    this.wasOutlier = !this.wasOutlier && isOutlier(this.recentFixes, rawFix);
+    if (this.wasOutlier) return [];
 
     const fix: SampledPoint = {
       lat: roundDecimal(rawFix.lat, 7),
@@ -51,27 +58,49 @@ export class SegmentSampler {
       time,
       accuracyM: roundDecimal(rawFix.accuracyM, 1),
     };
-    this.recentFixes = [...this.recentFixes, fix].slice(-PROGRESS_FIX_COUNT);
-
+    this.recentFixes = [...this.recentFixes, { ...rawFix, time }].slice(-RECENT_FIX_COUNT);
     const { lastPoint } = this;
-    if (!lastPoint) return (this.lastPoint = fix);
-    const hasMoved = this.hasMovedFrom(lastPoint);
-    const isFarEnough = hasMoved && computeDistanceM(lastPoint, fix) >= SAMPLE_DISTANCE_M;
-    if (!isFarEnough && time - lastPoint.time < SAMPLE_INTERVAL_MS) return undefined;
-    return (this.lastPoint = hasMoved ? fix : { ...lastPoint, time });
+    if (!lastPoint) return [(this.lastPoint = fix)];
+    // Drift at rest must not come back as a corner.
+    const isAtRest = (rawFix.speedMps ?? Infinity) < MIN_MOVING_SPEED_MPS;
+    this.pendingFixes = isAtRest ? [fix] : [...this.pendingFixes, fix].slice(-MAX_PENDING_FIX_COUNT);
+
+    const isIntervalOver = time - lastPoint.time >= SAMPLE_INTERVAL_MS;
+    if (!isIntervalOver && computeDistanceM(lastPoint, fix) < SAMPLE_DISTANCE_M) return [];
+    if (this.hasMoved(lastPoint, MAX_ACCURACY_FACTOR)) return this.advanceTrack(lastPoint, time);
+    return isIntervalOver ? [(this.lastPoint = { ...lastPoint, time })] : [];
   }
 
-  /** Returns a last point at `time`, so that the time and distance since the previous sample count. */
-  finishSegment(time: number): SampledPoint | undefined {
+  /** Returns the points up to `time`, so that the time and distance since the last sample count at a pause or a stop. */
+  flushPoints(time: number): SampledPoint[] {
     const { lastPoint } = this;
-    if (!lastPoint || time <= lastPoint.time) return undefined;
-    return { ...(this.hasMovedFrom(lastPoint) ? this.recentFixes.at(-1)! : lastPoint), time };
+    if (!lastPoint || time <= lastPoint.time) return [];
+    this.minTime = time;
+    // A single step cannot accumulate jitter, so it only has to exceed the accuracy.
+    return this.hasMoved(lastPoint, 1)
+      ? this.advanceTrack(lastPoint, time)
+      : [(this.lastPoint = { ...lastPoint, time })];
   }
 
-  private hasMovedFrom(point: SampledPoint): boolean {
-    const latestFix = this.recentFixes.at(-1)!;
-    const jitterRadiusM = Math.max(MIN_JITTER_RADIUS_M, point.accuracyM, latestFix.accuracyM);
-    if (computeDistanceM(point, latestFix) > jitterRadiusM) return true;
-    return this.recentFixes.length === PROGRESS_FIX_COUNT && isSteadyProgress(this.recentFixes);
+  private hasMoved(lastPoint: SampledPoint, maxAccuracyFactor: number): boolean {
+    const fix = this.pendingFixes.at(-1) ?? lastPoint;
+    const accuracyM = Math.max(MIN_ACCURACY_M, lastPoint.accuracyM, fix.accuracyM);
+    const noiseM = estimateNoiseM(this.recentFixes);
+    const jitterRadiusM = detectMotion(this.recentFixes, noiseM)
+      ? MOVING_NOISE_FACTOR * noiseM
+      : accuracyM + RESTING_NOISE_FACTOR * noiseM;
+    return computeDistanceM(lastPoint, fix) > Math.min(jitterRadiusM, maxAccuracyFactor * accuracyM);
+  }
+
+  /** Moves to the latest fix by way of the corners since `lastPoint`, which a straight step would cut. */
+  private advanceTrack(lastPoint: SampledPoint, time: number): SampledPoint[] {
+    const toleranceM = Math.max(MIN_CORNER_OFFSET_M, CORNER_NOISE_FACTOR * estimateNoiseM(this.recentFixes));
+    const fixes = [...findCorners([lastPoint, ...this.pendingFixes], toleranceM), this.pendingFixes.at(-1)!];
+    // The corners' own times may precede `lastPoint`, which was repeated meanwhile.
+    const intervalMs = (time - lastPoint.time) / fixes.length;
+    const points = fixes.map((fix, index) => ({ ...fix, time: lastPoint.time + Math.round((index + 1) * intervalMs) }));
+    this.pendingFixes = [];
+    this.lastPoint = points.at(-1);
+    return points;
   }
 }

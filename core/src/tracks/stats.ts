@@ -17,17 +17,32 @@ export interface TrackStats {
   movingSec: number;
 }
 
-/** Sums distance and time within each segment. A step backwards in time adds no time. */
+/** Times further apart than this come from a clock that was not set, and read 1970, 1980 or 1989. */
+export const MAX_TRACK_SPAN_MS = 10 * 365 * 86_400_000;
+
+/**
+ * Returns a function that takes the times of one segment in order, and returns the milliseconds that each one adds.
+ * A step backwards adds nothing, and neither does the step that undoes it.
+ */
+export function createSegmentTimer(): (time: number) => number {
+  let [previousTime, latestTime] = [-Infinity, -Infinity];
+  return (time) => {
+    const stepMs = time - (time >= latestTime ? latestTime : previousTime);
+    previousTime = time;
+    latestTime = Math.max(latestTime, time);
+    return stepMs > 0 && stepMs <= MAX_TRACK_SPAN_MS ? stepMs : 0;
+  };
+}
+
+/** Sums distance and time within each segment. */
 export function computeTrackStats(segments: TrackSegments): TrackStats {
   let distanceM = 0;
   let movingMs = 0;
   for (const segment of segments) {
-    let previousTime: number | undefined;
+    const measureStepMs = createSegmentTimer();
     segment.forEach((point, index) => {
       if (index > 0) distanceM += computeDistanceM(segment[index - 1]!, point);
-      if (point.time === undefined) return;
-      movingMs += Math.max(0, point.time - (previousTime ?? point.time));
-      previousTime = point.time;
+      if (point.time !== undefined) movingMs += measureStepMs(point.time);
     });
   }
   return { distanceM, movingSec: movingMs / 1000 };

@@ -3,21 +3,18 @@ import { encodePolyline } from '../geo/polyline';
 import { MAX_NAME_LENGTH } from '../schemas/limits';
 import { MAX_PREVIEW_POINT_COUNT, type TripSummary } from '../schemas/trips';
 import { downsampleTrack } from './downsampling';
-import { computeTrackStats, countTrackPoints, type TrackSegments } from './stats';
+import { computeTrackStats, countTrackPoints, MAX_TRACK_SPAN_MS, type TrackSegments } from './stats';
 
 /** Returns the fields of a trip that follow from its track. `currentTime` dates a track without times. */
 export function summarizeTrack(
   segments: TrackSegments,
   currentTime: number,
 ): Omit<TripSummary, 'id' | 'name' | 'source'> {
-  let [startTime, endTime] = [Infinity, -Infinity];
-  for (const segment of segments) {
-    for (const { time } of segment) {
-      startTime = Math.min(startTime, time ?? startTime);
-      endTime = Math.max(endTime, time ?? endTime);
-    }
-  }
-  if (startTime > endTime) startTime = endTime = currentTime;
+  const times = segments.flatMap((segment) => segment.map(({ time }) => time)).filter((time) => time !== undefined);
+  const endTime = times.reduce((maxTime, time) => Math.max(maxTime, time), times[0] ?? currentTime);
+  const startTime = times
+    .filter((time) => endTime - time <= MAX_TRACK_SPAN_MS)
+    .reduce((minTime, time) => Math.min(minTime, time), endTime);
   return {
     ...computeTrackStats(segments),
     startedAt: new Date(startTime).toISOString(),

@@ -55,6 +55,7 @@ async function pressButton(name: string | RegExp) {
 test('records with a while-using warning, keeps recording on Cancel, and saves', async () => {
   const location = createFakeLocationSource('undetermined');
   await renderApp('/record', { services: { location } });
+  await pressButton('Start recording');
   await screen.findByText(/Recording may stop when you leave Waypact/);
   await act(() =>
     location.emitFixes([

@@ -1,10 +1,11 @@
-import { computeTrackStats, MAX_GPX_BYTES, planContentSchema, serializeGpx } from '@waypact/core';
+import { computeTrackStats, MAX_GPX_BYTES, MAX_OFFLINE_ZOOM, planContentSchema, serializeGpx } from '@waypact/core';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { createTestSegment, offsetCoordinates } from '@waypact/dev/testing/test-trips';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test, vi } from 'vitest';
 
 import { RequestError } from '@/api/client';
+import { loadStaticMap } from '@/features/achievement/static-map';
 import { convertWaypoints, importGpxFile } from '@/features/gpx-import/gpx-import';
 import { Account } from '@/sync/account';
 import { locationModule } from '@/sync/location/location-module';
@@ -82,7 +83,7 @@ describe('recorder', () => {
 
   async function startWalk(stepCount: number) {
     const device = await openDevice();
-    await device.recorder.resumeRecording();
+    await device.recorder.requestRecording();
     await emitWalk(device, 0, stepCount);
     return device;
   }
@@ -91,16 +92,29 @@ describe('recorder', () => {
     const device = await startWalk(6);
     await device.recorder.pauseRecording();
     await emitWalk(device, 120, 6);
-    await device.recorder.resumeRecording();
+    await device.recorder.requestRecording();
     await emitWalk(device, 240, 3);
     const { stats } = device.getRecording();
     expect(stats).toEqual({ distanceM: expect.closeTo(180, 1), movingSec: 90 });
 
-    await Promise.allSettled([device.recorder.saveRecording('Walk'), device.recorder.saveRecording('Walk')]);
+    const snapshot = device.recorder.takeSnapshot();
+    await Promise.allSettled(['Walk', 'Duplicate'].map((name) => device.recorder.saveRecording(name, snapshot)));
     expect(device.getTrips()).toMatchObject([
       { name: 'Walk', movingSec: 90, distanceM: expect.closeTo(stats.distanceM, 6) },
     ]);
     expect(await loadTrack(device.account, device.getTrips()[0])).toHaveLength(2);
+    expect(listKeys(device, /recording/)).toEqual([]);
+  });
+
+  test('continues in the same segment after a snapshot, and saves the track up to the snapshot', async () => {
+    const device = await startWalk(3);
+    vi.advanceTimersByTime(2000);
+    const snapshot = device.recorder.takeSnapshot();
+    await emitWalk(device, 60, 3);
+    expect(device.getRecording().segments).toHaveLength(1);
+    expect(device.getRecording().stats).toEqual({ distanceM: expect.closeTo(120, 1), movingSec: 62 });
+    await device.recorder.saveRecording('Walk', snapshot);
+    expect(device.getTrips()).toMatchObject([{ distanceM: expect.closeTo(60, 1), movingSec: 32 }]);
     expect(listKeys(device, /recording/)).toEqual([]);
   });
 
@@ -109,7 +123,7 @@ describe('recorder', () => {
     const restarted = await restartDevice(device);
     const { segments } = device.getRecording();
     expect(restarted.getRecording()).toMatchObject({ state: 'paused', pauseCause: 'interrupted', segments });
-    await restarted.recorder.resumeRecording();
+    await restarted.recorder.requestRecording();
     await emitWalk(restarted, 9000, 1);
     expect((await restartDevice(restarted)).getRecording().segments.map(({ length }) => length)).toEqual([121, 2]);
   });
@@ -148,7 +162,7 @@ describe('recorder', () => {
 test('shares one location subscription, in the highest mode that a consumer needs', async () => {
   const { location, recorder, source } = await openDevice();
   const [releaseMap, releaseGroup] = [location.acquire('foreground'), location.acquire('background')];
-  await recorder.resumeRecording();
+  await recorder.requestRecording();
   await recorder.pauseRecording();
   expect(source.mode).toBe('background');
   releaseGroup();
@@ -213,6 +227,15 @@ describe('trip store', () => {
   });
 });
 
+test('the achievement map comes from the offline areas when the server is unreachable', async () => {
+  const { account, services } = await openDevice({ blockedPattern: /tiles/ });
+  services.openTileStore = () => ({
+    readTile: async ({ z }) => (z <= MAX_OFFLINE_ZOOM ? new ArrayBuffer(1) : undefined),
+  });
+  const { frame, tiles } = await loadStaticMap(account, createTestSegment({ radiusM: 50 }), 'region');
+  expect(tiles).toMatchObject(frame.tiles);
+});
+
 describe('GPX import', () => {
   const bytes = Buffer.from(serializeGpx({ segments: SEGMENTS }));
   const file = { name: `${'x'.repeat(59)}🥾.GPX`, sizeBytes: bytes.length, readBytes: async () => bytes };
@@ -221,6 +244,13 @@ describe('GPX import', () => {
     const { account, getTrips } = await openDevice();
     await importGpxFile(account, file, new AbortController().signal, () => {});
     await expect.poll(getTrips).toMatchObject([{ name: 'x'.repeat(59), isUploaded: true }]);
+  });
+
+  test('warns about names that are not in the declared encoding', async () => {
+    const { account } = await openDevice();
+    const readBytes = async () => Buffer.from(serializeGpx({ name: 'Hütte', segments: [] }), 'latin1');
+    const { warnings } = await importGpxFile(account, { ...file, readBytes }, new AbortController().signal, () => {});
+    expect(warnings).toEqual([expect.stringContaining('text encoding')]);
   });
 
   test('stores nothing when it is cancelled or the file is too large', async () => {

@@ -1,7 +1,7 @@
-import { createRequire } from 'node:module';
-
-import { type Canvas, createCanvas, GlobalFonts, loadImage, type SKRSContext2D } from '@napi-rs/canvas';
+import { type Canvas, createCanvas, loadImage, type SKRSContext2D } from '@napi-rs/canvas';
 import { ACHIEVEMENT_LAYOUT, type FrameTile, MAP_ATTRIBUTION } from '@waypact/core';
+
+import { registerFonts } from './fonts';
 
 type Point = [x: number, y: number];
 
@@ -30,11 +30,8 @@ const { size, mapHeight, margin, lineWidth, fontSizes } = ACHIEVEMENT_LAYOUT;
 const NAME_BASELINE = mapHeight + 82;
 const FIGURES_BASELINE = size - 52;
 
-function setFont(context: SKRSContext2D, fontSize: number, color: string, textAlign: 'left' | 'right'): void {
-  // The system's fonts supply the scripts and emoji that Geist lacks.
-  const families = ['Geist', ...GlobalFonts.families.map(({ family }) => family)];
-  context.font = `${fontSize}px ${families.map((family) => `"${family}"`).join()}`;
-  Object.assign(context, { fillStyle: color, textAlign });
+function createTextStyle(fontFamilies: string, fontSize: number, fillStyle: string, textAlign = 'left'): object {
+  return { font: `600 ${fontSize}px ${fontFamilies}`, fontVariationSettings: "'wght' 600", fillStyle, textAlign };
 }
 
 function drawLines(context: SKRSContext2D, lines: Point[][], color: string, width: number): void {
@@ -61,7 +58,7 @@ function createScaledCanvas(): [Canvas, SKRSContext2D] {
 }
 
 /** Returns what all frames have in common, as a PNG. */
-async function drawBackground({ tripName, tiles, lines }: VideoScene): Promise<Buffer> {
+async function drawBackground({ tripName, tiles, lines }: VideoScene, fontFamilies: string): Promise<Buffer> {
   const [canvas, context] = createScaledCanvas();
   Object.assign(context, { fillStyle: COLORS.land, imageSmoothingQuality: 'high' }).fillRect(0, 0, size, mapHeight);
   // The extra pixel covers the seams that scaling would leave between tiles.
@@ -70,27 +67,26 @@ async function drawBackground({ tripName, tiles, lines }: VideoScene): Promise<B
   drawLines(context, lines, COLORS.casing, lineWidth * 1.5);
   drawLines(context, lines, COLORS.unplayedTrack, lineWidth / 2);
 
-  setFont(context, fontSizes.attribution, COLORS.casing, 'right');
+  Object.assign(context, createTextStyle(fontFamilies, fontSizes.attribution, COLORS.casing, 'right'));
   context.fillRect(size, mapHeight, -context.measureText(MAP_ATTRIBUTION).width - 16, -fontSizes.attribution - 16);
   Object.assign(context, { fillStyle: COLORS.attribution }).fillText(MAP_ATTRIBUTION, size - 8, mapHeight - 11);
 
   Object.assign(context, { fillStyle: COLORS.caption }).fillRect(0, mapHeight, size, size - mapHeight);
-  setFont(context, fontSizes.name, COLORS.captionText, 'left');
+  Object.assign(context, createTextStyle(fontFamilies, fontSizes.name, COLORS.captionText));
   const nameScale = Math.min(1, (size - 2 * margin) / context.measureText(tripName).width);
-  setFont(context, Math.floor(fontSizes.name * nameScale), COLORS.captionText, 'left');
+  Object.assign(context, createTextStyle(fontFamilies, Math.floor(fontSizes.name * nameScale), COLORS.captionText));
   context.fillText(tripName, margin, NAME_BASELINE);
-  setFont(context, fontSizes.brand, COLORS.captionText, 'right');
+  Object.assign(context, createTextStyle(fontFamilies, fontSizes.brand, COLORS.captionText, 'right'));
   context.fillText('Waypact', size - margin, FIGURES_BASELINE);
   return canvas.encode('png');
 }
 
 /** Yields the RGBA pixels of each frame. */
 export async function* drawVideoFrames(scene: VideoScene): AsyncGenerator<Uint8Array> {
-  const fontPath = createRequire(import.meta.url).resolve('@expo-google-fonts/geist/600SemiBold/Geist_600SemiBold.ttf');
-  GlobalFonts.registerFromPath(fontPath, 'Geist');
-  const background = await loadImage(await drawBackground(scene));
+  const fontFamilies = registerFonts(scene.tripName);
+  const background = await loadImage(await drawBackground(scene, fontFamilies));
   const [canvas, context] = createScaledCanvas();
-  setFont(context, fontSizes.figures, COLORS.casing, 'left');
+  Object.assign(context, createTextStyle(fontFamilies, fontSizes.figures, COLORS.casing));
 
   for (const { marker, playedPointCounts, figures } of scene.frames) {
     const playedLines = playedPointCounts.map((pointCount, index) => scene.lines[index]!.slice(0, pointCount));

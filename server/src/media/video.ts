@@ -7,7 +7,7 @@ import type { VideoScene } from './video-frames';
 
 export type VideoWorkerMessage = { progress: number } | { mp4: Uint8Array };
 
-export const VIDEO_FRAME_RATE = 30;
+export const VIDEO_FRAME_RATE = 24;
 const ENCODING_TIMEOUT_MS = 5 * 60_000;
 
 /** The worker runs in the same form as this module: TypeScript source, or the bundle in `dist/`. */

@@ -18,8 +18,9 @@ import { getTile } from './tiles';
 import { loadTrack } from './trip-tracks';
 import type { TripKey } from './trips';
 
-/** The video ends on the finished track for this long. */
-const FINAL_FRAME_SEC = 1.5;
+/** The finished track also precedes the replay, because messaging apps take the first frame as the thumbnail. */
+const REPLAY_START_SEC = 0.75;
+const REPLAY_DURATION_SEC = 13;
 
 /** A server without map data draws the track on a plain background. */
 async function loadTiles(context: ServerContext, tiles: FrameTile[]): Promise<VideoScene['tiles']> {
@@ -42,7 +43,8 @@ export async function buildVideoScene(
   const { tiles, projectPoint } = fitTrackFrame(timeline.displaySegments.flat());
 
   const frames = Array.from({ length: VIDEO_DURATION_SEC * VIDEO_FRAME_RATE }, (_, frameIndex) => {
-    const fraction = Math.min(1, frameIndex / VIDEO_FRAME_RATE / (VIDEO_DURATION_SEC - FINAL_FRAME_SEC));
+    const replaySec = frameIndex / VIDEO_FRAME_RATE - REPLAY_START_SEC;
+    const fraction = replaySec < 0 ? 1 : Math.min(1, replaySec / REPLAY_DURATION_SEC);
     const offsetMs = fraction * timeline.durationMs;
     const position = getReplayPosition(timeline, offsetMs);
     return {

@@ -31,7 +31,7 @@ export function GpxImportButton(): ReactNode {
 
     const result = await importGpxFile(account, file, abortController.signal, showProgress);
     if (!result) return;
-    const needsDialog = !result.tripId || result.waypoints.length > 0 || result.skippedPointCount > 0;
+    const needsDialog = !result.tripId || result.waypoints.length > 0 || result.warnings.length > 0;
     setState(needsDialog ? { status: 'finished', result } : undefined);
     if (!needsDialog) router.push(`/trips/${result.tripId}`);
   }

@@ -1,6 +1,7 @@
 import {
   assertGpxSize,
   type Checkpoint,
+  formatCount,
   formatNumber,
   type GpxDocument,
   GpxError,
@@ -15,8 +16,10 @@ import type { PickedFile } from '@/platform/files/types';
 import type { Account } from '@/sync/account';
 import { tripModule } from '@/sync/trips/trip-module';
 
-export interface GpxImportResult extends Pick<GpxDocument, 'waypoints' | 'skippedPointCount'> {
+export interface GpxImportResult {
   name: string;
+  waypoints: GpxWaypoint[];
+  warnings: string[];
   /** Undefined if the file has no track. */
   tripId?: string;
 }
@@ -38,6 +41,17 @@ export function describeImportError(error: unknown): string {
   return MESSAGE_BY_ERROR_CODE[error.code] + position;
 }
 
+function listWarnings({ name, waypoints, skippedPointCount }: GpxDocument): string[] {
+  const texts = [name, ...waypoints.flatMap((waypoint) => [waypoint.name, waypoint.description])];
+  return [
+    skippedPointCount > 0 &&
+      `Skipped ${formatCount(skippedPointCount, 'point')} with an invalid latitude or longitude.`,
+    // The decoder substitutes U+FFFD for invalid bytes.
+    texts.some((text) => text?.includes('\uFFFD')) &&
+      "Some letters couldn't be read, because the file isn't saved in the text encoding that it declares. Check the names.",
+  ].filter((warning) => warning !== false);
+}
+
 /** Stores the file's track as a trip. Resolves to undefined, and stores nothing, if `signal` aborts first. */
 export async function importGpxFile(
   account: Account,
@@ -57,12 +71,12 @@ export async function importGpxFile(
   }
   if (!step.done || signal.aborted) return undefined;
 
-  const { segments, waypoints, skippedPointCount } = step.value;
+  const { segments, waypoints } = step.value;
   const rawName = step.value.name ?? file.name.replace(/\.(gpx|xml)$/i, '');
   const name = createName(rawName) || 'Imported trip';
   const trips = account.getModule(tripModule);
   const tripId = segments.length > 0 ? await trips.saveTrip({ name, source: 'imported', segments }) : undefined;
-  return { name, tripId, waypoints, skippedPointCount };
+  return { name, tripId, waypoints, warnings: listWarnings(step.value) };
 }
 
 function createName(text = ''): string {

@@ -12,7 +12,7 @@ import { useServices } from '@/platform/services';
 import { convertWaypoints, type GpxImportResult } from './gpx-import';
 
 export function ImportResultDialog({ result, onClose }: { result: GpxImportResult; onClose(): void }): ReactNode {
-  const { name, tripId, waypoints, skippedPointCount } = result;
+  const { name, tripId, waypoints, warnings } = result;
   const { generateId } = useServices();
   const [checkpoints, setCheckpoints] = useState<Checkpoint[]>();
   if (checkpoints) {
@@ -43,12 +43,9 @@ export function ImportResultDialog({ result, onClose }: { result: GpxImportResul
       <AppText color="textSecondary">
         {tripId ? `“${name}” is now in your trips.` : 'This file has no usable track points, so no trip was created.'}
       </AppText>
-      {skippedPointCount > 0 && (
-        <Notice
-          tone="warning"
-          message={`Skipped ${formatCount(skippedPointCount, 'point')} with an invalid latitude or longitude.`}
-        />
-      )}
+      {warnings.map((warning) => (
+        <Notice key={warning} tone="warning" message={warning} />
+      ))}
       {hasWaypoints && (
         <Notice
           tone="primary"

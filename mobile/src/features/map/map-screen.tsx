@@ -1,4 +1,4 @@
-import { router, useIsFocused } from 'expo-router';
+import { useIsFocused } from 'expo-router';
 import { type ReactNode, useEffect, useState } from 'react';
 import { BackHandler, Platform } from 'react-native';
 
@@ -6,6 +6,7 @@ import { Button } from '@/components/button';
 import { useMemberMarkers } from '@/features/member-markers/use-member-markers';
 import type { Pin } from '@/features/place-search/pin-details';
 import { SearchableMap } from '@/features/place-search/searchable-map';
+import { useRecordAction } from '@/features/trips/use-record-action';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
@@ -15,6 +16,7 @@ export function MapScreen(): ReactNode {
   const styles = useStyles();
   const isFocused = useIsFocused();
   const memberMarkers = useMemberMarkers();
+  const startRecording = useRecordAction();
   const [pin, setPin] = useState<Pin>();
   const isSheetOpen = isFocused && pin !== undefined;
 
@@ -34,9 +36,7 @@ export function MapScreen(): ReactNode {
       isActive={isFocused}
       markers={memberMarkers}
       fitMarkersLabel="Show everyone"
-      controls={
-        !pin && <Button label="Record" icon="disc" style={styles.recordButton} onPress={() => router.push('/record')} />
-      }
+      controls={!pin && <Button label="Record" icon="disc" style={styles.recordButton} onPress={startRecording} />}
       bottom={pin && <PinSheet pin={pin} onClose={() => setPin(undefined)} />}
     />
   );

@@ -12,7 +12,7 @@ import { useCurrentTime } from '@/components/use-current-time';
 import { TripFigures } from '@/features/trips/trip-figures';
 import type { LocationFix } from '@/platform/location/types';
 import { usePreference } from '@/platform/preferences';
-import { isLocationPermitted, locationModule } from '@/sync/location/location-module';
+import { useServices } from '@/platform/services';
 import { recorderModule, type Recording } from '@/sync/trips/recorder-module';
 
 import { RecordingNotices } from './recording-notices';
@@ -24,15 +24,24 @@ interface RecordingCardProps {
   fix?: LocationFix;
 }
 
+const SIGNAL_TIMEOUT_MS = 30_000;
+
 function StatusPill({ recording, fix }: RecordingCardProps): ReactNode {
+  const { supportsBackground } = useServices().location;
+  const currentTime = useCurrentTime(5000);
   if (recording.state === 'paused') return <Pill label="Paused" icon="pause" />;
-  if (fix && fix.accuracyM > MAX_RECORDING_ACCURACY_M)
+  if (fix && fix.accuracyM > MAX_RECORDING_ACCURACY_M) {
     return <Pill label="Weak GPS signal" tone="warning" icon="radio" />;
-  if (recording.lastSampleTime === undefined) return <Pill label="Waiting for GPS" tone="warning" icon="radio" />;
+  }
+  // A browser reports only changes of position, so only on a phone does an old fix mean a lost signal.
+  const isSignalLost = supportsBackground && fix && currentTime - fix.time > SIGNAL_TIMEOUT_MS;
+  if (isSignalLost || recording.lastSampleTime === undefined) {
+    return <Pill label="Waiting for GPS" tone="warning" icon="radio" />;
+  }
   return <Pill label="GPS good" tone="primary" icon="radio" />;
 }
 
-function LiveFigures({ recording, fix }: RecordingCardProps): ReactNode {
+function LiveFigures({ recording, status }: { recording: Recording; status: ReactNode }): ReactNode {
   const [units] = usePreference('units');
   const stopwatchText = useStopwatchText(recording);
   const currentTime = useCurrentTime(5000);
@@ -43,7 +52,7 @@ function LiveFigures({ recording, fix }: RecordingCardProps): ReactNode {
         <AppText role="timer" variant="figure" maxFontSizeMultiplier={1.4}>
           {stopwatchText}
         </AppText>
-        <StatusPill recording={recording} fix={fix} />
+        {status}
       </Row>
       <TripFigures
         valuesByLabel={{
@@ -57,45 +66,35 @@ function LiveFigures({ recording, fix }: RecordingCardProps): ReactNode {
 
 export function RecordingCard({ recording, fix }: RecordingCardProps): ReactNode {
   const recorder = useAccountModule(recorderModule);
-  const location = useAccountModule(locationModule);
-  /** Set while the stop dialog is open. The recording is paused meanwhile, so that typing a name adds no time. */
-  const [stateBeforeStop, setStateBeforeStop] = useState<Recording['state']>();
+  // Save ends the trip at the press of Stop. Recording continues behind the dialog, so that Cancel leaves no gap.
+  const [stopSnapshot, setStopSnapshot] = useState<Recording>();
   const isPaused = recording.state === 'paused';
-
-  async function resumeRecording(): Promise<void> {
-    if (isLocationPermitted(await location.requestPermission('foreground'))) await recorder.resumeRecording();
-  }
-
-  function requestStop(): void {
-    setStateBeforeStop(recording.state);
-    void recorder.pauseRecording();
-  }
-
-  function cancelStop(): void {
-    setStateBeforeStop(undefined);
-    // The dialog also closes after a discard, which must not start another recording.
-    if (stateBeforeStop === 'recording' && recorder.store.getState().recording) void recorder.resumeRecording();
-  }
 
   return (
     <>
       <MapCard
         footer={
           <Row gap={12}>
-            <Button label="Stop" icon="square" variant="outlined" onPress={requestStop} style={styles.action} />
+            <Button
+              label="Stop"
+              icon="square"
+              variant="outlined"
+              onPress={() => setStopSnapshot(recorder.takeSnapshot())}
+              style={styles.action}
+            />
             <Button
               label={isPaused ? 'Resume' : 'Pause'}
               icon={isPaused ? 'play' : 'pause'}
-              onPress={isPaused ? resumeRecording : () => recorder.pauseRecording()}
+              onPress={() => (isPaused ? recorder.requestRecording() : recorder.pauseRecording())}
               style={styles.action}
             />
           </Row>
         }
       >
-        <LiveFigures recording={recording} fix={fix} />
+        <LiveFigures recording={stopSnapshot ?? recording} status={<StatusPill recording={recording} fix={fix} />} />
         <RecordingNotices recording={recording} />
       </MapCard>
-      {stateBeforeStop && <StopDialog hasPoints={recording.segments.length > 0} onCancel={cancelStop} />}
+      {stopSnapshot && <StopDialog snapshot={stopSnapshot} onCancel={() => setStopSnapshot(undefined)} />}
     </>
   );
 }

@@ -6,12 +6,13 @@ import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/dialog';
 import { navigateBack } from '@/components/page';
 import { Row } from '@/components/stack';
-import { recorderModule } from '@/sync/trips/recorder-module';
 import { TripNameDialog } from '@/features/trips/trip-name-dialog';
+import { recorderModule, type Recording } from '@/sync/trips/recorder-module';
 
-export function StopDialog({ hasPoints, onCancel }: { hasPoints: boolean; onCancel(): void }): ReactNode {
+export function StopDialog({ snapshot, onCancel }: { snapshot: Recording; onCancel(): void }): ReactNode {
   const recorder = useAccountModule(recorderModule);
   const [isDiscarding, setIsDiscarding] = useState(false);
+  const hasPoints = snapshot.segments.length > 0;
 
   if (isDiscarding || !hasPoints) {
     return (
@@ -28,7 +29,7 @@ export function StopDialog({ hasPoints, onCancel }: { hasPoints: boolean; onCanc
   return (
     <TripNameDialog
       title="Save your trip"
-      onSave={async (name) => router.replace(`/trips/${await recorder.saveRecording(name)}`)}
+      onSave={async (name) => router.replace(`/trips/${await recorder.saveRecording(name, snapshot)}`)}
       onClose={onCancel}
     >
       <Row>

@@ -1,5 +1,4 @@
 import { FlashList } from '@shopify/flash-list';
-import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -15,6 +14,7 @@ import { useBreakpoint } from '@/theme/breakpoints';
 import { SPACE } from '@/theme/tokens';
 
 import { TripCard } from './trip-card';
+import { useRecordAction } from './use-record-action';
 
 function renderTrip({ item }: { item: DeviceTrip }): ReactElement {
   return (
@@ -27,6 +27,7 @@ function renderTrip({ item }: { item: DeviceTrip }): ReactElement {
 export function TripListScreen(): ReactNode {
   const controller = useAccountModule(tripModule);
   const { trips, hasSynced, isSyncing, syncError } = useTrips();
+  const startRecording = useRecordAction();
   const isOffline = useIsOffline();
   const isWide = useBreakpoint('tablet');
   const hasNotice = isOffline || Boolean(syncError);
@@ -62,7 +63,7 @@ export function TripListScreen(): ReactNode {
                 icon="activity"
                 title="No trips yet — tap Record"
                 message="The journeys you record or import are kept here, for you only."
-                action={{ label: 'Record', icon: 'disc', onPress: () => router.push('/record') }}
+                action={{ label: 'Record', icon: 'disc', onPress: startRecording }}
               />
             ) : (
               <Skeleton rowHeight={180} />

@@ -74,29 +74,38 @@ export class Recorder {
     this.account.addCloseHandler(() => this.stopSampling());
   }
 
-  /** Starts a recording, or a new segment of a paused one. */
-  async resumeRecording(): Promise<void> {
-    if (this.sampler) return;
+  /** Starts a recording, or a new segment of a paused one. Prompts for the permission, and does nothing without it. */
+  async requestRecording(): Promise<void> {
+    const location = this.account.getModule(locationModule);
+    const isPermitted =
+      isLocationPermitted(location.store.getState().permission) ||
+      isLocationPermitted(await location.requestPermission('foreground'));
+    if (!isPermitted || this.sampler) return;
     this.startSampling(Date.now(), -Infinity);
     await this.storeRecording();
   }
 
   async pauseRecording(): Promise<void> {
     if (!this.sampler) return;
-    const lastPoint = this.sampler.finishSegment(Date.now());
-    if (lastPoint) this.appendPoints([lastPoint]);
+    this.takeSnapshot();
     this.stopSampling();
     this.updateRecording({ state: 'paused', lastSampleTime: undefined });
     await this.storeRecording();
   }
 
-  /** Turns the recording into a trip in one atomic write, and returns the trip's ID. */
-  saveRecording(name: string): Promise<string> {
+  /** Returns the recording up to this moment, without pausing it. */
+  takeSnapshot(): Recording | undefined {
+    this.appendPoints(this.sampler?.flushPoints(Date.now()) ?? []);
+    const { recording } = this.store.getState();
+    return recording && { ...recording, lastSampleTime: undefined };
+  }
+
+  /** Replaces the recording with a trip made from its snapshot, in one atomic write. Returns the trip's ID. */
+  saveRecording(name: string, { segments }: Recording): Promise<string> {
     // The lock makes a second press, or a second tab, find the recording gone instead of saving it again.
     return this.account.storage.runExclusive(STATE_KEY, async () => {
       await this.pauseRecording();
-      const segments = this.store.getState().recording?.segments ?? [];
-      if (segments.length === 0) throw new Error('recording has no points');
+      if (this.rows.length === 0) throw new Error('recording has no points');
       const trips = this.account.getModule(tripModule);
       const tripId = await trips.saveTrip({ name, source: 'recorded', segments }, this.createDeletions());
       this.resetRecording();
