@@ -17,6 +17,8 @@ import { useMeasuredSize } from './use-measured-size';
 const MARGIN = SPACE[12];
 /** From this width the map is free beside the overlays, not between them. */
 const SIDE_LAYOUT_MIN_WIDTH = 2 * SIZE.mapOverlayWidth;
+/** A phone in landscape has no room between the overlays, so it takes the side layout at a smaller width. */
+const LANDSCAPE_PHONE = { minWidth: 640, maxHeight: 480 };
 /** Keeps the attribution visible between the overlays. */
 const MIN_MAP_GAP = 40;
 
@@ -46,10 +48,14 @@ export function MapScreenLayout({
   const [topSize, handleTopLayout] = useMeasuredSize();
   const [bottomSize, handleBottomLayout] = useMeasuredSize();
 
-  const isSideLayout = (screenSize?.width ?? 0) >= SIDE_LAYOUT_MIN_WIDTH;
+  const { width = 0, height = 0 } = screenSize ?? {};
+  const isSideLayout =
+    width >= (height <= LANDSCAPE_PHONE.maxHeight ? LANDSCAPE_PHONE.minWidth : SIDE_LAYOUT_MIN_WIDTH);
+  const panelWidth = isSideLayout ? Math.min(SIZE.mapOverlayWidth, width / 2) : SIZE.mapOverlayWidth;
+  const panelStyle = [styles.panel, { maxWidth: panelWidth }];
   const insets =
     isSideLayout && bottom
-      ? { ...safeArea, left: safeArea.left + MARGIN + SIZE.mapOverlayWidth }
+      ? { ...safeArea, left: safeArea.left + MARGIN + panelWidth }
       : {
           ...safeArea,
           top: safeArea.top + (topSize?.height ? MARGIN + topSize.height : 0),
@@ -69,11 +75,11 @@ export function MapScreenLayout({
       {children}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={frame.y} style={styles.overlayFrame}>
         <View style={[styles.overlays, overlayMargins]}>
-          <View style={styles.panel} onLayout={handleTopLayout}>
+          <View style={panelStyle} onLayout={handleTopLayout}>
             {top}
           </View>
-          {dropdown ? <View style={[styles.panel, styles.shrinking, styles.dropdown]}>{dropdown}</View> : null}
-          <View style={styles.gap} />
+          {dropdown ? <View style={[panelStyle, styles.shrinking, styles.dropdown]}>{dropdown}</View> : null}
+          <View style={[styles.gap, { minHeight: isSideLayout ? SPACE[8] : MIN_MAP_GAP }]} />
           {controls ? (
             <View
               style={[
@@ -85,7 +91,7 @@ export function MapScreenLayout({
               {controls}
             </View>
           ) : null}
-          <View style={[styles.panel, styles.shrinking, hiddenStyle]} onLayout={handleBottomLayout}>
+          <View style={[panelStyle, styles.shrinking, hiddenStyle]} onLayout={handleBottomLayout}>
             {bottom}
           </View>
         </View>
@@ -160,10 +166,10 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   overlayFrame: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   overlays: { flex: 1, pointerEvents: 'box-none' },
-  panel: { width: '100%', maxWidth: SIZE.mapOverlayWidth, gap: SPACE[8], pointerEvents: 'box-none' },
+  panel: { width: '100%', gap: SPACE[8], pointerEvents: 'box-none' },
   shrinking: { flexShrink: 1 },
   dropdown: { marginTop: SPACE[8] },
-  gap: { flexGrow: 1, minHeight: MIN_MAP_GAP, pointerEvents: 'none' },
+  gap: { flexGrow: 1, pointerEvents: 'none' },
   controls: { alignSelf: 'flex-end', alignItems: 'flex-end', gap: SPACE[8], pointerEvents: 'box-none' },
   controlsAboveCard: { marginBottom: MARGIN },
   cornerControls: { position: 'absolute', right: 0, bottom: 0 },

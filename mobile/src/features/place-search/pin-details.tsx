@@ -43,7 +43,7 @@ export function PinDetails({ description, action }: { description: PinDescriptio
     <Row gap={8} style={styles.details}>
       <Column aria-live="polite" isFlexible>
         <AppText variant="overline">{overline}</AppText>
-        <AppText role="heading" aria-level={2} variant="header">
+        <AppText role="heading" aria-level={2} variant="header" maxFontSizeMultiplier={1.4}>
           {name}
         </AppText>
         {addressLine ? <AppText variant="secondary">{addressLine}</AppText> : null}
