@@ -43,20 +43,14 @@ const config: ExpoConfig = {
       category: ['BROWSABLE', 'DEFAULT'],
       data: [{ scheme: 'https', host, path: '/join' }],
     })),
-    // Libraries and the project template declare these; the app uses none of them.
-    blockedPermissions: [
-      'RECORD_AUDIO',
-      'SYSTEM_ALERT_WINDOW',
-      'READ_MEDIA_AUDIO',
-      'READ_MEDIA_IMAGES',
-      'READ_MEDIA_VIDEO',
-      'READ_MEDIA_VISUAL_USER_SELECTED',
-    ].map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: `${ASSET_DIRECTORY}/logo.png`, themeColor: BRAND_COLOR },
   plugins: [
+    // Mods run in reverse order, so the first plugin sees what all the others added.
+    '../mobile/plugins/with-minimal-permissions',
+    '../mobile/plugins/with-scene-lifecycle',
+    '../mobile/plugins/with-head-unit-icons',
     'expo-router',
-    '../mobile/plugins/with-vehicle-display',
     'expo-sqlite',
     'expo-video',
     ['expo-secure-store', { faceIDPermission: false }],
@@ -80,7 +74,6 @@ const config: ExpoConfig = {
         locationAlwaysAndWhenInUsePermission:
           'Waypact keeps recording your trip, and sharing your position with your group, while the screen is off.',
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
         isIosBackgroundLocationEnabled: true,
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: true,
