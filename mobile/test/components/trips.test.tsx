@@ -14,6 +14,7 @@ jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'UE5H' }));
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 jest.mock('expo-location', () => ({
   Accuracy: {},
+  hasServicesEnabledAsync: async () => true,
   hasStartedLocationUpdatesAsync: async () => true,
   startLocationUpdatesAsync: jest.fn(),
   stopLocationUpdatesAsync: jest.fn(),

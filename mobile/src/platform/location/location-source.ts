@@ -27,6 +27,8 @@ const TASK_OPTIONS: Location.LocationTaskOptions = {
 let listener: ((fixes: LocationFix[]) => Promise<void>) | undefined;
 let currentMode: LocationMode | 'off' | undefined;
 let foregroundWatch: Location.LocationSubscription | undefined;
+/** Android's settings dialog pauses the app and each return sets the mode again, so a refusal would reopen it. */
+let mayShowUserSettingsDialog = true;
 const listenerWaiters = new Set<() => void>();
 
 function waitForListener(): Promise<void> {
@@ -48,6 +50,17 @@ async function deliverLocations(locations: Location.LocationObject[]): Promise<v
 
 async function stopTask(): Promise<void> {
   if (await Location.hasStartedLocationUpdatesAsync(TASK_NAME)) await Location.stopLocationUpdatesAsync(TASK_NAME);
+}
+
+async function startForegroundWatch(): Promise<void> {
+  try {
+    foregroundWatch = await Location.watchPositionAsync({ ...WATCH_OPTIONS, mayShowUserSettingsDialog }, (location) =>
+      deliverLocations([location]),
+    );
+  } catch (error) {
+    mayShowUserSettingsDialog = false;
+    throw error;
+  }
 }
 
 // Defined at module scope, because the system starts the app for this task without mounting a view.
@@ -80,8 +93,10 @@ export const locationSource: LocationSource = {
     foregroundWatch = undefined;
     if (mode === 'background') await Location.startLocationUpdatesAsync(TASK_NAME, TASK_OPTIONS);
     else await stopTask();
-    if (mode === 'foreground') {
-      foregroundWatch = await Location.watchPositionAsync(WATCH_OPTIONS, (location) => deliverLocations([location]));
+    if (mode === 'foreground') await startForegroundWatch();
+    // Android accepts the task while location is switched off, but subscribes only when it is registered again.
+    if (mode !== 'off' && !(await Location.hasServicesEnabledAsync())) {
+      throw new Error(`mode=${mode} requires location services, which are disabled`);
     }
     currentMode = mode;
   },
