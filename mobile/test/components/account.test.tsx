@@ -135,6 +135,7 @@ it('lists owned plans, and deletes the account only after DELETE is typed', asyn
 it.each([
   ['/settings/blocked', 'ID BEN2-3456'],
   ['/settings/about', 'SOS never contacts emergency services'],
+  ['/unknown', 'Page not found'],
 ])('renders %s', async (path, expectedText) => {
   await renderApp(path, { responses: { 'GET /blocks': { items: [FRIEND] } } });
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();

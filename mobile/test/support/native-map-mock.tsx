@@ -1,4 +1,4 @@
-import { useEffect, useImperativeHandle } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle } from 'react';
 import { View } from 'react-native';
 
 const DEGREES_PER_POINT = 0.0001;
@@ -16,7 +16,8 @@ export const mapViewMethods = {
 
 export default function MapView({ ref, onMapReady, ...props }) {
   useImperativeHandle(ref, () => mapViewMethods);
-  useEffect(() => onMapReady(), [onMapReady]);
+  const reportReady = useEffectEvent(onMapReady);
+  useEffect(() => reportReady(), []);
   return <View testID="map-view" {...props} />;
 }
 

@@ -63,7 +63,8 @@ export function MapSurface({
 }: MapSurfaceProps): ReactNode {
   const mapRef = useRef<MapView>(null);
   const schemeName = useSchemeName();
-  const [isReady, setIsReady] = useState(false);
+  // Android creates its map again when a covered screen returns, and restores each line with its first points.
+  const [loadCount, setLoadCount] = useState(0);
   // Both providers fit a region into the part of the view that `mapPadding` leaves.
   const freeSize = getFreeSize(size, insets);
   const [initialRegion] = useState(() => computeRegion(initialPosition.center, initialPosition.zoom, size));
@@ -87,8 +88,8 @@ export function MapSurface({
       ref={mapRef}
       style={[StyleSheet.absoluteFill, !isInteractive && styles.inert]}
       initialRegion={initialRegion}
-      // Android throws if the padding is set before its map exists.
-      mapPadding={isReady ? insets : undefined}
+      // `initialRegion` is for the whole view.
+      mapPadding={loadCount > 0 ? insets : undefined}
       userInterfaceStyle={schemeName}
       scrollEnabled={isInteractive}
       zoomEnabled={isInteractive}
@@ -100,7 +101,7 @@ export function MapSurface({
       moveOnMarkerPress={false}
       poiClickEnabled={false}
       onMapReady={() => {
-        setIsReady(true);
+        setLoadCount((count) => count + 1);
         onReady();
       }}
       onPress={handlePress}
@@ -112,7 +113,7 @@ export function MapSurface({
       onDoublePress={onGestureStart}
       onRegionChangeComplete={onMoveEnd}
     >
-      <MapOverlays lines={lines} />
+      <MapOverlays lines={lines} loadCount={loadCount} />
       {markers.map((marker) => (
         <MarkerOverlay key={marker.id} {...marker} />
       ))}
@@ -121,7 +122,7 @@ export function MapSurface({
 }
 
 /** iOS stacks overlays in mounting order, so each layer's key includes what mounts the layers below it. */
-function MapOverlays({ lines }: Pick<MapSurfaceProps, 'lines'>): ReactNode {
+function MapOverlays({ lines, loadCount }: Pick<MapSurfaceProps, 'lines'> & { loadCount: number }): ReactNode {
   const { serverOrigin } = useServices();
   const { tileStore } = useAccountModule(offlineAreaModule);
   const { serverPathTemplate, offlineRevision, offlineBrightness, isOnline } = useTileLayers();
@@ -159,7 +160,7 @@ function MapOverlays({ lines }: Pick<MapSurfaceProps, 'lines'>): ReactNode {
           zIndex={2}
         />
       )}
-      <Fragment key={`lines/${serverLayerKey}`}>
+      <Fragment key={`lines/${serverLayerKey}/${loadCount}`}>
         {LINE_STYLES.flatMap(({ kind }) =>
           lines
             .filter((line) => line.kind === kind && line.points.length > 1)

@@ -1,12 +1,12 @@
 import { useIsFocused } from 'expo-router';
-import { type ReactNode, useEffect, useState } from 'react';
-import { BackHandler, Platform } from 'react-native';
+import { type ReactNode, useState } from 'react';
 
 import { Button } from '@/components/button';
 import { useMemberMarkers } from '@/features/member-markers/use-member-markers';
 import type { Pin } from '@/features/place-search/pin-details';
 import { SearchableMap } from '@/features/place-search/searchable-map';
 import { useRecordAction } from '@/features/trips/use-record-action';
+import { useBackButton } from '@/platform/back-button';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SPACE } from '@/theme/tokens';
 
@@ -18,16 +18,7 @@ export function MapScreen(): ReactNode {
   const memberMarkers = useMemberMarkers();
   const startRecording = useRecordAction();
   const [pin, setPin] = useState<Pin>();
-  const isSheetOpen = isFocused && pin !== undefined;
-
-  useEffect(() => {
-    if (!isSheetOpen || Platform.OS !== 'android') return;
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      setPin(undefined);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isSheetOpen]);
+  useBackButton(isFocused && pin !== undefined, () => setPin(undefined));
 
   return (
     <SearchableMap

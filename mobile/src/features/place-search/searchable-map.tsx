@@ -12,6 +12,7 @@ import { MapScreenLayout } from '@/components/map/map-screen-layout';
 import { createOwnPositionMarker, createPinMarker } from '@/components/map/markers';
 import type { MapCamera, MapCanvasHandle, MapMarker } from '@/components/map/types';
 import { Notice } from '@/components/notice';
+import { useBackButton } from '@/platform/back-button';
 import { useOwnLocation } from '@/sync/location/use-own-location';
 
 import type { Pin } from './pin-details';
@@ -37,7 +38,7 @@ interface SearchableMapProps {
   initialCamera?: MapCamera;
   /** A plain press drops the pin too. */
   dropsPinOnPress?: boolean;
-  /** False releases the location subscription. */
+  /** False releases the location subscription and the back button. */
   isActive?: boolean;
   searchLeading?: ReactNode;
   controls?: ReactNode;
@@ -52,7 +53,7 @@ export function SearchableMap({
   fitMarkersLabel,
   initialCamera,
   dropsPinOnPress,
-  isActive,
+  isActive = true,
   searchLeading,
   controls,
   bottom,
@@ -88,6 +89,7 @@ export function SearchableMap({
     setText('');
     Keyboard.dismiss();
   }
+  useBackButton(isActive && text !== '', closeSearch);
 
   /** Centres the pin, which the bottom card could otherwise cover. */
   function showPin(nextPin: Pin, zoom?: number): void {

@@ -45,7 +45,8 @@ function AccountFrame(): ReactNode {
         <SafeAreaProvider>
           <DeadLetterBanner />
           <SafeAreaProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            {/* From iOS 26, a drag on the map or the replay's scrubber would otherwise go back. */}
+            <Stack screenOptions={{ headerShown: false, fullScreenGestureEnabled: false }} />
             <ToastHost />
             <InviteLinkRedirect />
           </SafeAreaProvider>

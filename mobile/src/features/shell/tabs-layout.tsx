@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
 import { Column } from '@/components/stack';
 import { ToastAnchor } from '@/components/toast';
@@ -39,7 +39,7 @@ export function TabsLayout(): ReactNode {
         <PlanReviewBar />
         <GroupTripBar />
         <RecordingBar />
-        {!isWide && <BottomNavigation />}
+        {isWide ? <SafeAreaView edges={['bottom']} /> : <BottomNavigation />}
       </ToastAnchor>
     </Column>
   );
