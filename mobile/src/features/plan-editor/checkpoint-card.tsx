@@ -1,6 +1,6 @@
-import { type Checkpoint, isPlanEditable, type Plan } from '@waypact/core';
+import { type Checkpoint, isPlanEditable } from '@waypact/core';
 import { router } from 'expo-router';
-import type { ReactNode } from 'react';
+import { type ReactNode, use } from 'react';
 import { View } from 'react-native';
 
 import { ActionMenu } from '@/components/action-menu';
@@ -15,6 +15,7 @@ import { useReportActions } from '@/features/reports/use-report-actions';
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
+import { TimelineContext } from './timeline-context';
 import { useCheckpointActions } from './use-checkpoint-actions';
 
 const MIN_CARD_HEIGHT = 56;
@@ -22,38 +23,23 @@ const MIN_CARD_HEIGHT = 56;
 const THUMBNAIL_SIZE = 48;
 
 interface CheckpointCardProps {
-  plan: Plan;
   checkpoint: Checkpoint;
   index: number;
-  isLast: boolean;
-  /** Changed by a version that the user has not acknowledged. */
-  isChanged: boolean;
-  /** Selected on the map. */
-  isSelected: boolean;
   dragHandle?: ReactNode;
-  onOpen(checkpointId: string): void;
-  onShowOnMap(checkpointId: string): void;
 }
 
-export function CheckpointCard({
-  plan,
-  checkpoint,
-  index,
-  isLast,
-  isChanged,
-  isSelected,
-  dragHandle,
-  onOpen,
-  onShowOnMap,
-}: CheckpointCardProps): ReactNode {
+export function CheckpointCard({ checkpoint, index, dragHandle }: CheckpointCardProps): ReactNode {
   const styles = useStyles();
+  const { plan, checkpoints, changedIds, selectedId, onOpen, onShowOnMap } = use(TimelineContext)!;
   const { id, name, notes, photoKeys } = useHiddenContent().maskCheckpoint(checkpoint);
   const { reorderCheckpoint, deleteCheckpoint } = useCheckpointActions(plan.id);
   const report = useReportActions('checkpoint', id);
   const isEditable = isPlanEditable(plan);
+  const isLast = index === checkpoints.length - 1;
+  const isChanged = changedIds.has(id);
   const controlsInset = { marginRight: SIZE.touchTarget * (dragHandle ? 2 : 1) };
   return (
-    <View style={[styles.card, isChanged && styles.changedCard, isSelected && styles.selectedCard]}>
+    <View style={[styles.card, isChanged && styles.changedCard, id === selectedId && styles.selectedCard]}>
       <View>
         {report.isHidden ? (
           <Row style={[styles.hiddenSummary, controlsInset]}>

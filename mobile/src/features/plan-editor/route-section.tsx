@@ -13,12 +13,12 @@ import { TravelModeControl } from '@/components/travel-mode-control';
 import { createThemedStyles } from '@/theme/styles';
 import { SIZE, SPACE } from '@/theme/tokens';
 
-import { CheckpointCard } from './checkpoint-card';
 import { CHECKPOINT_LIMIT_MESSAGE } from './checkpoint-operations';
 import { EditableRows } from './editable-rows';
 import { RouteTotal } from './route-total';
 import { StaticRows } from './static-rows';
-import { CARD_INDENT, TimelineRow } from './timeline-row';
+import { TimelineContext } from './timeline-context';
+import { CARD_INDENT } from './timeline-row';
 import type { TimelineViewport } from './timeline-viewport';
 import { useCheckpointActions } from './use-checkpoint-actions';
 
@@ -57,24 +57,6 @@ export function RouteSection({
     [viewport, scrollRef],
   );
   useLayoutEffect(() => viewport.setRowIds(checkpoints.map(({ id }) => id)), [viewport, checkpoints]);
-
-  function renderRow(checkpoint: Checkpoint, index: number, dragHandle?: ReactNode): ReactNode {
-    return (
-      <TimelineRow viewport={viewport} index={index} checkpoint={checkpoint} nextCheckpoint={checkpoints[index + 1]}>
-        <CheckpointCard
-          plan={plan}
-          checkpoint={checkpoint}
-          index={index}
-          isLast={index === checkpoints.length - 1}
-          isChanged={changedIds.has(checkpoint.id)}
-          isSelected={checkpoint.id === selectedId}
-          dragHandle={checkpoints.length > 1 && dragHandle}
-          onOpen={onOpen}
-          onShowOnMap={onShowOnMap}
-        />
-      </TimelineRow>
-    );
-  }
 
   return (
     <ScrollView
@@ -115,13 +97,9 @@ export function RouteSection({
             </Row>
           </View>
           <Suspense fallback={<Skeleton rowHeight={SIZE.control} />}>
-            <Rows
-              checkpoints={checkpoints}
-              viewport={viewport}
-              scrollRef={scrollRef}
-              renderRow={renderRow}
-              onReorder={reorderCheckpoint}
-            />
+            <TimelineContext value={{ plan, checkpoints, changedIds, selectedId, onOpen, onShowOnMap }}>
+              <Rows checkpoints={checkpoints} viewport={viewport} scrollRef={scrollRef} onReorder={reorderCheckpoint} />
+            </TimelineContext>
             {isEditable && (
               <View style={styles.footer}>
                 {checkpoints.length < MAX_CHECKPOINT_COUNT ? (

@@ -8,6 +8,7 @@ import { playLightHaptic } from '@/platform/haptics';
 import { SIZE } from '@/theme/tokens';
 
 import type { TimelineRowsProps } from './static-rows';
+import { TimelineRow } from './timeline-row';
 
 const styles = StyleSheet.create({
   handle: {
@@ -28,19 +29,15 @@ const DRAG_HANDLE = (
   </Sortable.Handle>
 );
 
-export default function SortableRows({
-  checkpoints,
-  viewport,
-  scrollRef,
-  renderRow,
-  onReorder,
-}: TimelineRowsProps): ReactNode {
+export default function SortableRows({ checkpoints, viewport, scrollRef, onReorder }: TimelineRowsProps): ReactNode {
   // A demotion can unmount the list during a drag.
   useEffect(() => () => viewport.finishDrag(), [viewport]);
   return (
     <Sortable.Grid<Checkpoint>
       data={checkpoints}
-      renderItem={({ item, index }) => renderRow(item, index, DRAG_HANDLE)}
+      renderItem={({ item, index }) => (
+        <TimelineRow viewport={viewport} checkpointId={item.id} index={index} dragHandle={DRAG_HANDLE} />
+      )}
       scrollableRef={scrollRef}
       customHandle
       // The handle has no other gesture to wait for.

@@ -1,5 +1,4 @@
-import type { Checkpoint } from '@waypact/core';
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, use, useState } from 'react';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -9,7 +8,9 @@ import { Column } from '@/components/stack';
 import { createThemedStyles } from '@/theme/styles';
 import { FONTS, RADIUS, SPACE } from '@/theme/tokens';
 
+import { CheckpointCard } from './checkpoint-card';
 import { RouteLeg } from './route-leg';
+import { TimelineContext } from './timeline-context';
 import type { TimelineViewport } from './timeline-viewport';
 
 const DISC_SIZE = 28;
@@ -21,16 +22,13 @@ export const CARD_INDENT = DISC_SIZE + SPACE[8];
 
 interface TimelineRowProps {
   viewport: TimelineViewport;
+  checkpointId: string;
   index: number;
-  checkpoint: Checkpoint;
-  nextCheckpoint?: Checkpoint;
-  /** The checkpoint's card. */
-  children: ReactNode;
+  dragHandle?: ReactNode;
 }
 
-/** A numbered disc, a card and the leg after it. Until it first becomes visible, only its space is reserved. */
-export function TimelineRow({ viewport, index, checkpoint, nextCheckpoint, children }: TimelineRowProps): ReactNode {
-  const styles = useStyles();
+/** Until it first becomes visible, a row only reserves its space. */
+export function TimelineRow({ viewport, checkpointId, index, dragHandle }: TimelineRowProps): ReactNode {
   const visibility = useStore(viewport.store, ({ firstIndex, lastIndex, isDragging }) => {
     if (index < firstIndex || index > lastIndex) return 'offscreen';
     return isDragging ? 'reordering' : 'visible';
@@ -41,26 +39,42 @@ export function TimelineRow({ viewport, index, checkpoint, nextCheckpoint, child
 
   return (
     <View
-      style={!isMounted && { height: viewport.getRowHeight(checkpoint.id) }}
-      onLayout={({ nativeEvent }) => viewport.setRowHeight(checkpoint.id, nativeEvent.layout.height)}
+      style={!isMounted && { height: viewport.getRowHeight(checkpointId) }}
+      onLayout={({ nativeEvent }) => viewport.setRowHeight(checkpointId, nativeEvent.layout.height)}
     >
-      {isMounted && (
-        <FadeIn style={styles.row}>
-          {nextCheckpoint && visibility !== 'reordering' && <View style={styles.connector} />}
-          <View aria-hidden style={styles.disc}>
-            <AppText variant="caption" color="onPrimary" allowFontScaling={false} style={styles.discText}>
-              {index + 1}
-            </AppText>
-          </View>
-          <Column isFlexible>
-            {children}
-            <View style={styles.leg}>
-              {nextCheckpoint && visibility === 'visible' && <RouteLeg from={checkpoint} to={nextCheckpoint} />}
-            </View>
-          </Column>
-        </FadeIn>
-      )}
+      {isMounted && <RowContent checkpointId={checkpointId} visibility={visibility} dragHandle={dragHandle} />}
     </View>
+  );
+}
+
+interface RowContentProps extends Pick<TimelineRowProps, 'checkpointId' | 'dragHandle'> {
+  visibility: 'offscreen' | 'reordering' | 'visible';
+}
+
+/** A numbered disc, a card and the leg after it. */
+function RowContent({ checkpointId, visibility, dragHandle }: RowContentProps): ReactNode {
+  const styles = useStyles();
+  const { checkpoints } = use(TimelineContext)!;
+  // The sortable list updates its rows one render after the context.
+  const index = checkpoints.findIndex(({ id }) => id === checkpointId);
+  const checkpoint = checkpoints[index];
+  const nextCheckpoint = checkpoints[index + 1];
+  if (!checkpoint) return null;
+  return (
+    <FadeIn style={styles.row}>
+      {nextCheckpoint && visibility !== 'reordering' && <View style={styles.connector} />}
+      <View aria-hidden style={styles.disc}>
+        <AppText variant="caption" color="onPrimary" allowFontScaling={false} style={styles.discText}>
+          {index + 1}
+        </AppText>
+      </View>
+      <Column isFlexible>
+        <CheckpointCard checkpoint={checkpoint} index={index} dragHandle={checkpoints.length > 1 && dragHandle} />
+        <View style={styles.leg}>
+          {nextCheckpoint && visibility === 'visible' && <RouteLeg from={checkpoint} to={nextCheckpoint} />}
+        </View>
+      </Column>
+    </FadeIn>
   );
 }
 
