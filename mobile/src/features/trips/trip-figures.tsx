@@ -13,7 +13,7 @@ export function TripFigures({ valuesByLabel }: { valuesByLabel: Record<string, s
           value && (
             <Column key={label} role="group" aria-label={label} style={styles.figure}>
               <AppText variant="overline">{label}</AppText>
-              <AppText variant="section" style={styles.value}>
+              <AppText variant="section" maxFontSizeMultiplier={1.4} style={styles.value}>
                 {value}
               </AppText>
             </Column>
