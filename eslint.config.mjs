@@ -1,3 +1,6 @@
+import { readdirSync, readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import { defineConfig, globalIgnores } from 'eslint/config';
 import expoConfig from 'eslint-config-expo/flat.js';
 
@@ -11,7 +14,29 @@ function createLayerZones(sourceDirectory, layers) {
   }));
 }
 
+/** Returns zones that forbid each feature to import the features that depend on it, directly or not. */
+function createFeatureZones(featuresDirectory) {
+  const dependentsByFeature = new Map(readdirSync(featuresDirectory).map((feature) => [feature, new Set()]));
+  for (const filePath of readdirSync(featuresDirectory, { recursive: true }).filter((name) => /\.tsx?$/.test(name))) {
+    const source = readFileSync(path.join(featuresDirectory, filePath), 'utf8');
+    for (const [, feature] of source.matchAll(/'(?:@\/features|\.\.)\/([\w-]+)\//g))
+      dependentsByFeature.get(feature)?.add(filePath.split(path.sep)[0]);
+  }
+  return [...dependentsByFeature].flatMap(([feature, dependents]) => {
+    // A `Set` iterator also visits the items that are added during the loop.
+    for (const dependent of dependents) for (const name of dependentsByFeature.get(dependent)) dependents.add(name);
+    dependents.delete(feature);
+    if (dependents.size === 0) return [];
+    return {
+      target: path.join(featuresDirectory, feature),
+      from: [...dependents].map((dependent) => path.join(featuresDirectory, dependent)),
+      message: 'Features form no import cycle. Move the shared code to a lower layer.',
+    };
+  });
+}
+
 const IMPORT_ZONES = [
+  ...createFeatureZones(path.join(import.meta.dirname, 'mobile/src/features')),
   ...createLayerZones('server/src', [
     ['routers', 'jobs', 'cli'],
     ['services'],

@@ -19,7 +19,7 @@ export function DevToolbar({ location }: { location: SimulatedLocationSource }):
   return (
     <View style={styles.frame}>
       <TouchTarget aria-expanded={isExpanded} style={styles.handle} onPress={() => setIsExpanded(!isExpanded)}>
-        <AppText variant="overline" color="warning">
+        <AppText variant="overline" color="warning" style={styles.handleLabel}>
           Dev
         </AppText>
       </TouchTarget>
@@ -45,14 +45,17 @@ const useStyles = createThemedStyles((colors) => ({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  // Narrower than the page gutter, so that it covers none of the app's controls.
   handle: {
-    height: SIZE.touchTarget,
+    width: SPACE[16],
+    height: SIZE.touchTarget + SPACE[16],
+    alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: SPACE[4],
     borderTopLeftRadius: RADIUS.input,
     borderBottomLeftRadius: RADIUS.input,
     backgroundColor: colors.warningContainer,
   },
+  handleLabel: { width: SIZE.touchTarget, textAlign: 'center', transform: [{ rotate: '-90deg' }] },
   panel: {
     maxWidth: SIZE.mapOverlayWidth,
     maxHeight: '100%',

@@ -15,7 +15,14 @@ export function startBundler({ port, serverOrigin, isOnLan }: BundlerOptions): R
   return execa('expo', ['start', '--dev-client', '--port', String(port), isOnLan ? '--lan' : '--localhost'], {
     cwd: path.dirname(import.meta.dirname),
     preferLocal: true,
-    env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_NO_TYPESCRIPT_SETUP: '1', PUBLIC_URL: serverOrigin },
+    env: {
+      EXPO_OFFLINE: '1',
+      EXPO_NO_TELEMETRY: '1',
+      EXPO_NO_TYPESCRIPT_SETUP: '1',
+      // Headless, Expo neither advertises itself over mDNS nor downloads the phone debugger.
+      EXPO_UNSTABLE_HEADLESS: isOnLan ? '0' : '1',
+      PUBLIC_URL: serverOrigin,
+    },
     // A pipe keeps Expo's interactive terminal UI off, which would clear the screen and capture Ctrl-C.
     stdio: ['ignore', ['pipe', 'inherit'], 'inherit'],
     buffer: false,

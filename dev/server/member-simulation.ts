@@ -5,13 +5,16 @@ import {
   type Coordinates,
   decodePolyline,
   interpolateCoordinates,
+  type ItemList,
   type Plan,
   type PositionReport,
   type Route,
+  type TravelMode,
 } from '@waypact/core';
 
 import { formatRoutePath } from '../testing/geo-client';
-import type { ApiClient } from '../testing/test-users';
+import { listTestPositions, sendTestPosition } from '../testing/test-group-trips';
+import type { ApiClient, TestUser } from '../testing/test-users';
 
 interface SimulationOptions {
   /** Of the first member. Each further one is slower, so that their markers separate. */
@@ -21,11 +24,19 @@ interface SimulationOptions {
 
 type PathPoint = Coordinates & Pick<PositionReport, 'nextCheckpointId'>;
 
+/** Distinguishes the positions of simulated members from those that a signed-in app reports. */
+export const SIMULATED_MEMBER_ACCURACY_M = 7.5;
 const SPEED_FACTOR_PER_MEMBER = 0.7;
+const HEARTBEAT_INTERVAL_MS = 30_000;
 
-/** Returns the drive, else the walk, else no points, which makes the leg a straight line. */
-async function fetchLegPoints(member: ApiClient, from: Coordinates, to: Coordinates): Promise<Coordinates[]> {
-  for (const mode of ['drive', 'walk'] as const) {
+/** Returns the route in the first of `modes` that has one, or else no points. */
+export async function fetchLegPoints(
+  member: ApiClient,
+  from: Coordinates,
+  to: Coordinates,
+  modes: TravelMode[] = ['drive', 'walk'],
+): Promise<Coordinates[]> {
+  for (const mode of modes) {
     const { status, body } = await member.sendRequest<Route>('GET', formatRoutePath(mode, from, to));
     if (status === 200) return decodePolyline(body.polyline);
   }
@@ -74,7 +85,11 @@ export async function simulateMembers(
   const movements = Promise.allSettled(
     members.map(async (member, index) => {
       for (const point of iterateSteps(path, (speedMps * SPEED_FACTOR_PER_MEMBER ** index * intervalMs) / 1000)) {
-        await member.requestBody('PUT', positionPath, { ...point, accuracyM: 5, recordedAt: new Date().toISOString() });
+        await member.requestBody('PUT', positionPath, {
+          ...point,
+          accuracyM: SIMULATED_MEMBER_ACCURACY_M,
+          recordedAt: new Date().toISOString(),
+        });
         await delay(intervalMs, undefined, { signal: abortController.signal, ref: false });
       }
     }),
@@ -84,4 +99,22 @@ export async function simulateMembers(
     await movements;
     await Promise.allSettled(members.map((member) => member.sendRequest('DELETE', positionPath)));
   };
+}
+
+async function sendHeartbeats(member: TestUser): Promise<void> {
+  const { items: plans } = await member.requestBody<ItemList<Plan>>('GET', '/plans');
+  for (const plan of plans.filter(({ status }) => status === 'active')) {
+    const position = (await listTestPositions(member, plan.id)).find(({ userId }) => userId === member.id);
+    if (position?.accuracyM !== SIMULATED_MEMBER_ACCURACY_M) continue;
+    const { userId, updatedAt, ...report } = position;
+    await sendTestPosition(member, plan.id, { ...report, recordedAt: new Date().toISOString() });
+  }
+}
+
+/** Repeats the simulated positions of `members`, who would otherwise show as offline. */
+export function startSimulatedHeartbeats(members: TestUser[]): void {
+  // A request fails once a developer has ended that member's sessions.
+  const sendAllHeartbeats = (): void => void Promise.allSettled(members.map(sendHeartbeats));
+  sendAllHeartbeats();
+  setInterval(sendAllHeartbeats, HEARTBEAT_INTERVAL_MS);
 }
