@@ -2,7 +2,7 @@ import { computeDistanceM, interpolateCoordinates, projectOntoSegment } from '..
 import type { Coordinates } from '../schemas/common';
 import type { Checkpoint, Plan } from '../schemas/plans';
 
-const ARRIVAL_RADIUS_M = 50;
+export const CHECKPOINT_RADIUS_M = 50;
 /** Fixes further apart than this say nothing about the path between them. */
 const MAX_SEGMENT_DURATION_MS = 30_000;
 /** How long after End alerts are accepted and shown, and locations are kept. */
@@ -36,10 +36,10 @@ export function findReachedCheckpointIds(
   for (const checkpoint of checkpoints) {
     if (passedIds.includes(checkpoint.id)) continue;
     const { distanceM, fraction } = projectOntoSegment(checkpoint, start, fix);
-    if (distanceM > ARRIVAL_RADIUS_M) break;
+    if (distanceM > CHECKPOINT_RADIUS_M) break;
     reachedIds.push(checkpoint.id);
     // Only the rest of the move counts for the following checkpoint.
-    if (computeDistanceM(start, checkpoint) > ARRIVAL_RADIUS_M) start = interpolateCoordinates(start, fix, fraction);
+    if (computeDistanceM(start, checkpoint) > CHECKPOINT_RADIUS_M) start = interpolateCoordinates(start, fix, fraction);
   }
   return reachedIds;
 }

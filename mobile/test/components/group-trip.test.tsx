@@ -13,6 +13,7 @@ import { headUnitService } from '@/platform/head-unit/head-unit-service';
 import { createNotificationService } from '@/platform/notifications/notification-service';
 import { registerHeadUnit } from '@/register-head-unit';
 import { alertModule } from '@/sync/group-trips/alert-module';
+import { participationModule } from '@/sync/group-trips/participation-module';
 import { planModule } from '@/sync/plans/plan-module';
 
 import { createFakeLocationSource } from '../support/fake-location';
@@ -58,13 +59,15 @@ const CHECKPOINTS = ['Harbour', 'Lake hut'].map((name, index) => ({
   notes: '',
   photoKeys: [],
 }));
+/** About 75 m from the first checkpoint. */
+const ROUTE_END = { lat: 47.1, lon: 9.499 };
 const ROUTE = {
-  distanceM: 1870,
+  distanceM: 1790,
   durationSec: 240,
-  polyline: encodePolyline([ORIGIN, { lat: 47.1, lon: 9.49 }, CHECKPOINTS[0]]),
+  polyline: encodePolyline([ORIGIN, { lat: 47.1, lon: 9.49 }, ROUTE_END]),
   steps: [
     { instruction: 'Drive north', maneuver: 'depart', pointIndex: 0, distanceM: 1110, durationSec: 140 },
-    { instruction: 'Turn right onto Quay Road', maneuver: 'right', pointIndex: 1, distanceM: 760, durationSec: 100 },
+    { instruction: 'Turn right onto Quay Road', maneuver: 'right', pointIndex: 1, distanceM: 680, durationSec: 100 },
     { instruction: 'Arrive', maneuver: 'arrive', pointIndex: 2, distanceM: 0, durationSec: 0 },
   ],
 };
@@ -105,6 +108,7 @@ function createAlertList() {
     kind: 'sos',
     lat: 47.2,
     lon: 9.6,
+    recordedAt: getTimestamp(630),
     createdAt: getTimestamp(),
   };
   return { items: [{ ...alert, acknowledgedBy: [], resolvedAlertIds: [], stateVersion: 3 }], stateVersion: 3 };
@@ -126,12 +130,15 @@ async function pressControl(name, role = 'button') {
   await act(async () => fireEvent.press(control));
 }
 
-it('prepares and starts a trip', async () => {
+it('prepares a trip, and joins it although the response to Start is lost', async () => {
   const hours = [
     { time: getTimestamp(), temperatureC: 14, weatherCode: 61, windSpeedKmh: 9, precipitationProbability: 80 },
   ];
-  const startTrip = jest.fn(() => createPlan());
-  await renderTrip(`${PLAN_PATH}?section=prep`, {
+  const startTrip = jest.fn(async () => {
+    await account.getModule(planModule).storePlan(createPlan());
+    throw new Error('response lost');
+  });
+  const { account } = await renderTrip(`${PLAN_PATH}?section=prep`, {
     plan: createPlan({ status: 'draft', stateVersion: 1, startLocation: null, warningAcceptedAt: null }),
     responses: {
       'GET /weather': ({ params }) => (params.lat === '47.10' ? { hours } : Promise.reject(new Error('no forecast'))),
@@ -161,7 +168,7 @@ it('shows the age of a fix on the server clock, skips with undo, and queues an S
   });
   await act(async () => account.connection.store.setState({ status: 'online' }));
   expect(await screen.findByLabelText('Ben · offline · 5 min ago')).toBeOnTheScreen();
-  expect(await screen.findByText(/^4 min · 1\.9 km · Arrive/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^4 min · 1\.8 km · Arrive/)).toBeOnTheScreen();
 
   await pressControl('Skip');
   expect(await screen.findByRole('heading', { name: 'Lake hut' })).toBeOnTheScreen();
@@ -188,6 +195,7 @@ it('shows guidance and an incoming SOS on the vehicle screen, with no text entry
   await renderTrip(`${PLAN_PATH}/vehicle`, { responses: { [`GET ${PLAN_PATH}/alerts`]: createAlertList() } });
   expect(await screen.findByText('Turn right onto Quay Road')).toBeOnTheScreen();
   expect(await screen.findByText(/^47\.20000, 9\.60000/)).toBeOnTheScreen();
+  expect(screen.getByText('Position from 10 min ago')).toBeOnTheScreen();
   await pressControl('Acknowledge');
   expect(await screen.findByText(/^SOS from Ben · .* away$/)).toBeOnTheScreen();
   expect(screen.UNSAFE_queryAllByType(TextInput)).toEqual([]);
@@ -216,10 +224,16 @@ it('presents the trip on a head unit, where a second tap sends the SOS', async (
   );
   expect(template.startNavigation).toHaveBeenCalledTimes(1);
 
+  await act(() => account.services.location.emitFixes([ROUTE_END]));
+  const [skipPrompt] = template.showAlert.mock.lastCall;
+  expect(skipPrompt.title.text).toBe('The road ends near Harbour');
+  await act(async () => skipPrompt.primaryAction.onPress());
+  expect(account.getModule(participationModule).store.getState()[PLAN_ID].passedCheckpointIds).toHaveLength(1);
+
   await act(async () => headerActions.android[0].onPress());
   expect(account.outbox.store.getState().entries).toEqual([]);
   await act(async () => template.showAlert.mock.lastCall[0].primaryAction.onPress());
-  expect(account.outbox.store.getState().entries).toMatchObject([{ payload: { kind: 'sos', ...ORIGIN } }]);
+  expect(account.outbox.store.getState().entries).toMatchObject([{ payload: { kind: 'sos', ...ROUTE_END } }]);
   expect(template.setHeaderActions.mock.lastCall[0].ios.leadingNavigationBarButtons[0].title).toBe('SOS · Queued');
 
   responses[`GET ${PLAN_PATH}/alerts`] = createAlertList();
@@ -227,6 +241,7 @@ it('presents the trip on a head unit, where a second tap sends the SOS', async (
   expect(template.showAlert.mock.lastCall[0].title.text).toBe('SOS from Ben');
   expect(surface.getByText('SOS from Ben')).toBeTruthy();
 
+  template.stopNavigation.mockClear();
   await act(() => account.getModule(planModule).removePlan(PLAN_ID));
   expect(template.stopNavigation).toHaveBeenCalledTimes(1);
   expect(surface.getByText(/^Start or join a trip/)).toBeTruthy();

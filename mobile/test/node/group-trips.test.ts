@@ -1,6 +1,5 @@
 import { SOS_INTERVAL_MS } from '@waypact/core';
 import { simulateMembers } from '@waypact/dev/server/member-simulation';
-import { startTcpProxy } from '@waypact/dev/testing/tcp-proxy';
 import {
   listTestAlerts,
   listTestPositions,
@@ -8,26 +7,18 @@ import {
   sendTestPosition,
   startTestTrip,
 } from '@waypact/dev/testing/test-group-trips';
-import { createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
+import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
-import { PreferencesController } from '@/platform/preferences';
-import { Account } from '@/sync/account';
-import { alertModule } from '@/sync/group-trips/alert-module';
 import { addAlert, listIncomingAlerts, mergeAlertList } from '@/sync/group-trips/alert-state';
-import { participationModule } from '@/sync/group-trips/participation-module';
-import { positionModule } from '@/sync/group-trips/position-module';
-import { locationModule } from '@/sync/location/location-module';
-import { notificationModule } from '@/sync/notification-module';
+import { TripViewModel } from '@/sync/group-trips/trip-view-model';
 import { planModule } from '@/sync/plans/plan-module';
+import { routeModule } from '@/sync/routes/route-module';
 
-import { createFakeLocationSource } from '../support/fake-location';
-import { createMemoryNotifications } from '../support/memory-notifications';
-import { createMemoryServices } from '../support/memory-services';
+import { openGroupTripDevice } from '../support/group-trip-device';
 
-const MODULES = [planModule, locationModule, positionModule, alertModule, notificationModule, participationModule];
 const getRealTime = Date.now;
 let server, owner, member, plan, clockOffsetMs;
 
@@ -50,60 +41,8 @@ function advanceTime(durationMs: number) {
   vi.spyOn(Date, 'now').mockImplementation(() => getRealTime() + clockOffsetMs);
 }
 
-/** The group-trip modules of `member`, behind a network that the test controls. */
-async function openDevice() {
-  const proxy = await startTcpProxy(server.origin);
-  const storedEntries = new Map();
-  const services = {
-    ...createMemoryServices(new URL(proxy.url).origin, storedEntries),
-    location: createFakeLocationSource(),
-    notifications: createMemoryNotifications(),
-  };
-  const device = {
-    ...services,
-    proxy,
-    storedEntries,
-    account: undefined,
-    /** The latitude of each position that the server confirmed. */
-    reportedLatitudes: [],
-    getAlerts: () => device.account.getModule(alertModule),
-    getParticipations: () => device.account.getModule(participationModule),
-    getOwnStatus: () => device.getAlerts().store.getState().ownStatuses[0],
-    getIncomingAlerts: () => device.getAlerts().store.getState().incomingAlerts,
-    getPositions: () => device.account.getModule(positionModule).getState().positionsByPlanId[plan.id],
-    getQueuedEntries: () => device.account.outbox.store.getState().entries,
-    getNotificationTitles: () => services.notifications.shownNotifications.map(({ title }) => title),
-    emitFix: (lat, fields = {}) => services.location.emitFixes([{ lat, lon: 9.5, ...fields }]),
-    async restartApp() {
-      await device.account?.close('suspended');
-      const preferences = new PreferencesController(services.storage);
-      device.account = new Account({
-        services,
-        preferences,
-        token: member.token,
-        profile: member,
-        onUnauthenticated() {},
-      });
-      device.account.api.interceptors.response.use((response) => {
-        const { method, url, data } = response.config;
-        if (method === 'put' && url.endsWith('/position')) device.reportedLatitudes.push(JSON.parse(data).lat);
-        return response;
-      });
-      await device.account.open(MODULES);
-    },
-    async setOnline(isOnline) {
-      proxy.setMode(isOnline ? 'forwarding' : 'refusing');
-      services.lifecycle.setState({ hasNetwork: isOnline });
-      await expect.poll(() => device.account.connection.store.getState().status).toBe(isOnline ? 'online' : 'offline');
-    },
-  };
-  onTestFinished(async () => {
-    await device.account.close('suspended');
-    await proxy.close();
-  });
-  await device.restartApp();
-  await expect.poll(device.getPositions).toBeDefined();
-  return device;
+function openDevice() {
+  return openGroupTripDevice(server, member, plan.id);
 }
 
 async function openJoinedDevice() {
@@ -173,6 +112,17 @@ describe('position reports', () => {
 });
 
 describe('progress', () => {
+  it('requests the later legs of a trip that was opened offline once the connection returns', async () => {
+    const device = await openDevice();
+    const loadRoute = vi.spyOn(device.account.getModule(routeModule), 'loadRoute');
+    await device.setOnline(false);
+    await device.getParticipations().acknowledgeWarning(plan.id);
+    onTestFinished(new TripViewModel(device.account, plan.id, 'walk').start());
+    expect(loadRoute).not.toHaveBeenCalled();
+    await device.setOnline(true);
+    await expect.poll(() => loadRoute.mock.calls.map(([{ to }]) => to.lat)).toEqual([47.2, 47.3]);
+  });
+
   it('advances offline between two fixes, ignores a coarse fix, and follows a reordered plan', async () => {
     const device = await openJoinedDevice();
     const [first, second, third] = plan.checkpoints;
@@ -278,6 +228,42 @@ describe('alerts', () => {
     await expect.poll(device.getNotificationTitles).toEqual(['SOS from Ana', 'Ana is safe']);
     expect(device.getIncomingAlerts()).toEqual([]);
     expect(device.notifications.dismissedIds).toContain(alert.id);
+  });
+
+  it('shows a repeated SOS once, and announces a Safe that was sent during an outage', async () => {
+    const device = await openDevice();
+    const { body: firstAlert } = await sendTestAlert(owner, plan.id);
+    server.clock.advanceTime(SOS_INTERVAL_MS);
+    const { body: secondAlert } = await sendTestAlert(owner, plan.id);
+    server.clock.advanceTime(-SOS_INTERVAL_MS);
+    await expect.poll(device.getIncomingAlerts).toMatchObject([{ id: secondAlert.id }]);
+
+    await device.setOnline(false);
+    await sendTestAlert(owner, plan.id, { kind: 'safe', resolvedAlertIds: [firstAlert.id, secondAlert.id] });
+    await device.setOnline(true);
+    await expect.poll(() => device.getNotificationTitles().slice(-2)).toEqual(['SOS from Ana', 'Ana is safe']);
+  });
+
+  it('announces no Safe for an SOS that closed with its membership', async () => {
+    const sender = await createTestUser(server, 'Cleo');
+    await addTestMember(owner, plan.id, sender, 'view');
+    const device = await openDevice();
+    device.account.connection.close();
+    await sendTestAlert(sender, plan.id);
+    await device.getAlerts().fetchAlerts(plan.id);
+    await owner.requestBody('DELETE', `/plans/${plan.id}/members/${sender.id}`);
+    await device.getAlerts().fetchAlerts(plan.id);
+    expect([device.getIncomingAlerts(), device.getNotificationTitles()]).toEqual([[], ['SOS from Cleo']]);
+  });
+
+  it('sends the time of an old fix with the SOS', async () => {
+    const device = await openJoinedDevice();
+    const time = Date.now() - 600_000;
+    await device.emitFix(47, { time });
+    await device.getAlerts().sendAlert(plan.id, 'sos');
+    await expect
+      .poll(() => listTestAlerts(owner, plan.id))
+      .toMatchObject([{ recordedAt: new Date(time).toISOString() }]);
   });
 
   it('does not reopen an SOS from a list or an event that is older than its Safe', () => {

@@ -27,16 +27,26 @@ import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 /** More alerts than this share of the window scroll, so that the screen below stays usable. */
 const MAX_HEIGHT_FRACTION = 0.42;
+/** A fix that precedes its SOS by more than this shows its own age. */
+const MAX_UNLABELLED_FIX_LAG_MS = 60_000;
 
 function BannerText({
   variant = 'secondary',
+  numberOfLines,
   children,
 }: {
   variant?: 'section' | 'label' | 'secondary' | 'caption';
+  numberOfLines?: number;
   children: ReactNode;
 }): ReactNode {
   return (
-    <AppText variant={variant} color="onEmergency" maxFontSizeMultiplier={1.4} style={useStyles().text}>
+    <AppText
+      variant={variant}
+      numberOfLines={numberOfLines}
+      color="onEmergency"
+      maxFontSizeMultiplier={1.4}
+      style={useStyles().text}
+    >
       {children}
     </AppText>
   );
@@ -64,11 +74,11 @@ function BannerButton({
 function IncomingSos({ alert, onOpen }: { alert: IncomingAlert; onOpen?(): void }): ReactNode {
   const styles = useStyles();
   const alerts = useAccountModule(alertModule);
-  const coordinates = useMemberLocations(alert.planId).find(
-    ({ member }) => member.userId === alert.senderId,
-  )?.coordinates;
+  const { coordinates, fixAgeMs = 0 } =
+    useMemberLocations(alert.planId).find(({ member }) => member.userId === alert.senderId) ?? {};
   const distanceLabel = useDistanceLabel(coordinates);
-  const ageLabel = formatAge(useServerTime() - Date.parse(alert.createdAt));
+  const ageMs = useServerTime() - Date.parse(alert.createdAt);
+  const ageLabel = formatAge(ageMs);
   const showOnMap = coordinates && onOpen;
 
   if (alert.isAcknowledged) {
@@ -92,7 +102,10 @@ function IncomingSos({ alert, onOpen }: { alert: IncomingAlert; onOpen?(): void 
             <BannerText variant="label">
               {coordinates ? joinMetadata(formatCoordinates(coordinates), distanceLabel) : 'Position unknown'}
             </BannerText>
-            <BannerText>{joinMetadata(alert.planTitle, ageLabel)}</BannerText>
+            {fixAgeMs - ageMs > MAX_UNLABELLED_FIX_LAG_MS && (
+              <BannerText variant="label">Position from {formatAge(fixAgeMs)}</BannerText>
+            )}
+            <BannerText numberOfLines={1}>{joinMetadata(`Sent ${ageLabel}`, alert.planTitle)}</BannerText>
             <BannerText>{EMERGENCY_SERVICES_NOTICE}</BannerText>
           </Row>
         </Column>

@@ -33,6 +33,7 @@ const LATER_HOUR_INDEXES = [2, 4, 6, 8];
 const HOUR_MS = 3_600_000;
 const FORECAST_HEIGHT = 116;
 const MIN_CARD_WIDTH = 280;
+const MIN_MESSAGE_WIDTH = 160;
 
 function getCondition({ weatherCode, time }: ForecastHour): (typeof CONDITIONS)[number] {
   const condition = CONDITIONS.find(({ maxCode }) => weatherCode <= maxCode)!;
@@ -51,9 +52,9 @@ export function ForecastMessage({
   action?: ReactNode;
 }): ReactNode {
   return (
-    <Row gap={12} style={styles.message}>
+    <Row gap={12} canWrap style={styles.message}>
       <Icon name={icon} color="textSecondary" />
-      <Column isFlexible>
+      <Column style={styles.messageText}>
         <AppText color="textSecondary">{message}</AppText>
       </Column>
       {action}
@@ -81,7 +82,9 @@ export function ForecastDetails({ coordinates }: { coordinates: Coordinates }): 
       <Row gap={12}>
         <Icon name={condition.icon} size={32} color="primary" />
         <Column isFlexible>
-          <AppText variant="bodyStrong">{condition.label}</AppText>
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={1.4}>
+            {condition.label}
+          </AppText>
           <AppText variant="caption">
             {joinMetadata(
               `Wind ${formatSpeed(windSpeedKmh / 3.6, units)}`,
@@ -109,7 +112,7 @@ export function ForecastDetails({ coordinates }: { coordinates: Coordinates }): 
               isFlexible
               style={styles.hour}
             >
-              <AppText variant="caption" isCentered>
+              <AppText variant="caption" isCentered maxFontSizeMultiplier={1.4}>
                 {timeLabel}
               </AppText>
               <Icon name={icon} size={16} color="textSecondary" />
@@ -137,6 +140,7 @@ export function ForecastCard({ title, children }: { title: string; children: Rea
 
 const styles = StyleSheet.create({
   card: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_CARD_WIDTH, alignSelf: 'stretch' },
-  message: { minHeight: SIZE.touchTarget },
+  message: { minHeight: SIZE.touchTarget, justifyContent: 'flex-end' },
+  messageText: { flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH },
   hour: { alignItems: 'center' },
 });

@@ -1,7 +1,7 @@
 import { formatCount, joinMetadata, type Plan } from '@waypact/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { useBatteryStatus, useNotificationPermission } from '@/api/device-status';
 import { useOfflineCoverage } from '@/api/offline-areas';
@@ -9,7 +9,7 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
 import { ListGroup, ListRow } from '@/components/list';
-import { Column } from '@/components/stack';
+import { Column, Row } from '@/components/stack';
 import { showToast } from '@/components/toast';
 import { usePreference } from '@/platform/preferences';
 import { openSystemSettings } from '@/platform/system-settings';
@@ -32,16 +32,20 @@ const STATES = {
 function ChecklistRow({ label, description, isReady, action }: ChecklistRowProps): ReactNode {
   const state = isReady === undefined ? STATES.unknown : STATES[isReady ? 'ready' : 'unready'];
   return (
-    <ListRow
-      label={label}
-      description={description}
-      leading={
-        <View accessible role="img" aria-label={state.label}>
-          <Icon name={state.icon} size={22} color={state.color} />
-        </View>
-      }
-      trailing={isReady === false && action && <Button {...action} variant="text" size="compact" />}
-    />
+    <Row canWrap style={styles.row}>
+      <View style={styles.details}>
+        <ListRow
+          label={label}
+          description={description}
+          leading={
+            <View accessible role="img" aria-label={state.label}>
+              <Icon name={state.icon} size={22} color={state.color} />
+            </View>
+          }
+        />
+      </View>
+      {isReady === false && action && <Button {...action} variant="text" size="compact" />}
+    </Row>
   );
 }
 
@@ -111,3 +115,11 @@ export function PrepChecklist({ plan }: { plan: Plan }): ReactNode {
     </Column>
   );
 }
+
+/** With less beside the button, as at large text sizes, the button wraps below. */
+const MIN_DETAILS_WIDTH = 176;
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'flex-end' },
+  details: { flexGrow: 1, flexBasis: MIN_DETAILS_WIDTH },
+});

@@ -20,10 +20,19 @@ import { locationModule } from '@/sync/location/location-module';
 import { MEMBER_LIST_TITLE } from './member-status';
 import { enterTrip, WARNING_MESSAGE, WARNING_TITLE } from './trip-entry';
 
-/** Joins after the warning, for a member who came here without passing through Prep. */
-export function JoinTripButton({ plan }: { plan: Plan }): ReactNode {
+export function describeSharing({ isSharing, fix }: TripViewState, isOffline: boolean): string {
+  if (!isSharing) return 'Not sharing your position';
+  if (isOffline) return 'Sharing · offline';
+  return fix ? 'Sharing your position' : 'Sharing · no GPS yet';
+}
+
+/** Joins the trip or stops sharing. A member who has not confirmed the warning in Prep confirms it here. */
+export function SharingButton({ plan, state: { phase, isSharing } }: { plan: Plan; state: TripViewState }): ReactNode {
   const account = useAccount();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const toggle = useAsyncAction(() =>
+    isSharing ? account.getModule(participationModule).stopSharing(plan.id) : enterTrip(account, plan),
+  );
 
   async function joinTrip(): Promise<void> {
     await account.getModule(participationModule).acknowledgeWarning(plan.id);
@@ -32,7 +41,19 @@ export function JoinTripButton({ plan }: { plan: Plan }): ReactNode {
 
   return (
     <>
-      <Button label="Join trip" icon="navigation" style={styles.growing} onPress={() => setIsDialogOpen(true)} />
+      <Button
+        label={isSharing ? 'Stop sharing' : 'Join trip'}
+        variant={isSharing ? 'text' : 'filled'}
+        size="compact"
+        style={styles.growing}
+        disabled={toggle.isPending}
+        onPress={phase === 'unacknowledged' ? () => setIsDialogOpen(true) : toggle.runAction}
+      />
+      {toggle.error ? (
+        <Column style={styles.fullWidth}>
+          <ErrorNotice error={toggle.error} />
+        </Column>
+      ) : null}
       {isDialogOpen && (
         <ConfirmDialog
           title={WARNING_TITLE}
@@ -53,14 +74,12 @@ interface SharingControlsProps {
 }
 
 /** The travel mode, the sharing of the user's position, and the way to the others' positions. */
-export function SharingControls({ plan, state: { phase, isSharing }, onOpenMembers }: SharingControlsProps): ReactNode {
+export function SharingControls({ plan, state, onOpenMembers }: SharingControlsProps): ReactNode {
+  const { phase, isSharing } = state;
   const account = useAccount();
   const { store: locationStore } = account.getModule(locationModule);
   const permission = useStore(locationStore, (location) => location.permission);
   const isUnavailable = useStore(locationStore, (location) => location.isUnavailable);
-  const toggle = useAsyncAction(() =>
-    isSharing ? account.getModule(participationModule).stopSharing(plan.id) : enterTrip(account, plan),
-  );
   if (phase === 'inactive') {
     return <Button label={MEMBER_LIST_TITLE} icon="users" variant="outlined" size="compact" onPress={onOpenMembers} />;
   }
@@ -71,25 +90,13 @@ export function SharingControls({ plan, state: { phase, isSharing }, onOpenMembe
       {isUnavailable && (
         <Notice tone="warning" message="Your position is unavailable. Check that location is switched on." />
       )}
-      <ErrorNotice error={toggle.error} />
       <Row gap={8} canWrap>
         {phase === 'travelling' && (
           <Column style={styles.growing}>
             <TravelModeControl />
           </Column>
         )}
-        {phase === 'unacknowledged' ? (
-          <JoinTripButton plan={plan} />
-        ) : (
-          <Button
-            label={isSharing ? 'Stop sharing' : 'Join trip'}
-            variant={isSharing ? 'text' : 'filled'}
-            size="compact"
-            style={styles.growing}
-            disabled={toggle.isPending}
-            onPress={toggle.runAction}
-          />
-        )}
+        <SharingButton plan={plan} state={state} />
         <IconButton icon="users" label={MEMBER_LIST_TITLE} variant="tonal" onPress={onOpenMembers} />
       </Row>
       {isSharing && permission === 'while-using' && account.services.location.supportsBackground && (
@@ -101,4 +108,4 @@ export function SharingControls({ plan, state: { phase, isSharing }, onOpenMembe
   );
 }
 
-const styles = StyleSheet.create({ growing: { flexGrow: 1 } });
+const styles = StyleSheet.create({ growing: { flexGrow: 1 }, fullWidth: { width: '100%' } });

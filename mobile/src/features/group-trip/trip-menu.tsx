@@ -69,7 +69,8 @@ export function TripMenu({ plan, state, onSendSos }: TripProps & { onSendSos(): 
             icon: 'monitor',
             onPress: () => router.push(`/plans/${plan.id}/vehicle`),
           },
-          { label: 'Open plan', icon: 'list', onPress: () => router.push(`/plans/${plan.id}`) },
+          // The plan's screen links back here, so pushing it would mount another map on each round trip.
+          { label: 'Open plan', icon: 'list', onPress: () => router.dismissTo(`/plans/${plan.id}`) },
           isActive &&
             lastPassedCheckpoint && {
               label: `Go back to ${lastPassedCheckpoint.name}`,

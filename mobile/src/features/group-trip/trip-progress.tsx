@@ -32,10 +32,12 @@ export function TripProgress({ plan, state }: { plan: Plan; state: TripViewState
     const { title, message } = TEXT_BY_PHASE[state.phase];
     return (
       <Column aria-live="polite">
-        <AppText role="heading" aria-level={2} variant="section">
+        <AppText role="heading" aria-level={2} variant="section" maxFontSizeMultiplier={1.4}>
           {title}
         </AppText>
-        <AppText variant="secondary">{message}</AppText>
+        <AppText variant="secondary" maxFontSizeMultiplier={1.4}>
+          {message}
+        </AppText>
       </Column>
     );
   }
@@ -56,7 +58,7 @@ export function TripProgress({ plan, state }: { plan: Plan; state: TripViewState
     <Column>
       <Row gap={8}>
         <Column aria-live="polite" isFlexible>
-          <AppText variant="overline">
+          <AppText variant="overline" maxFontSizeMultiplier={1.1}>
             Next checkpoint · {plan.checkpoints.findIndex((checkpoint) => checkpoint.id === id) + 1} of{' '}
             {plan.checkpoints.length}
           </AppText>
@@ -64,11 +66,17 @@ export function TripProgress({ plan, state }: { plan: Plan; state: TripViewState
             {name}
           </AppText>
         </Column>
-        <Button label="Skip" icon="skip-forward" variant="text" size="compact" onPress={skipCheckpoint} />
+        <Button
+          label="Skip"
+          icon="skip-forward"
+          variant={state.isCheckpointUnreachable ? 'filled' : 'text'}
+          size="compact"
+          onPress={skipCheckpoint}
+        />
       </Row>
       {remainingLabel && (
         <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={1.4}>
-          {remainingLabel}
+          {state.isCheckpointUnreachable ? "Can't get closer? Skip to go on." : remainingLabel}
         </AppText>
       )}
     </Column>

@@ -1,6 +1,6 @@
 import { isGroupTripRetained, type Plan } from '@waypact/core';
-import { Redirect, useIsFocused, useLocalSearchParams } from 'expo-router';
-import type { ReactNode } from 'react';
+import { router, useIsFocused, useLocalSearchParams } from 'expo-router';
+import { type ReactNode, useEffect } from 'react';
 
 import { usePlan, usePlanLoadState } from '@/api/plans';
 import { Page } from '@/components/page';
@@ -14,8 +14,15 @@ export function TripRouteGuard({ children }: { children(plan: Plan): ReactNode }
   const { isRemoved, error, refetch } = usePlanLoadState(planId);
   const serverTime = useServerTime();
   const isFocused = useIsFocused();
-  if (plan && isGroupTripRetained(plan, serverTime)) return children(plan);
-  if (plan || isRemoved) return isFocused && <Redirect href={`/plans/${planId}?section=prep`} />;
+  const shouldLeave = plan ? !isGroupTripRetained(plan, serverTime) : isRemoved;
+
+  useEffect(() => {
+    // Unlike a redirect, this leaves no second copy of the plan's screen for Back to return to.
+    if (shouldLeave && isFocused) router.dismissTo(`/plans/${planId}?section=prep`);
+  }, [shouldLeave, isFocused, planId]);
+
+  if (shouldLeave) return null;
+  if (plan) return children(plan);
   return (
     <Page title="Trip" backHref="/plans">
       {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}

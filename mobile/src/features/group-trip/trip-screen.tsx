@@ -18,7 +18,7 @@ import { usePreference } from '@/platform/preferences';
 import type { TripViewState } from '@/sync/group-trips/trip-view-model';
 
 import { FocusedMember, MemberListDialog } from './member-status';
-import { SharingControls } from './sharing-controls';
+import { describeSharing, SharingControls } from './sharing-controls';
 import { EndTripButton, TripMenu } from './trip-menu';
 import { TripProgress } from './trip-progress';
 import { TripRouteGuard } from './trip-route-guard';
@@ -27,12 +27,6 @@ import { useTripViewModel } from './use-trip-view-model';
 
 /** With less, as below an SOS banner on a small phone, the map and the alert buttons need the space. */
 const MIN_HEIGHT_WITH_MANEUVER = 540;
-
-function describeSharing({ isSharing, fix }: TripViewState, isOffline: boolean): string {
-  if (!isSharing) return 'Not sharing your position';
-  if (isOffline) return 'Sharing · offline';
-  return fix ? 'Sharing your position' : 'Sharing · no GPS yet';
-}
 
 /** Fits the user, their next checkpoint and the members, again whenever one has moved about 100 m. */
 function createGroupCamera(plan: Plan, { fix, nextCheckpoint }: TripViewState, locations: MemberLocation[]): MapCamera {
@@ -113,6 +107,7 @@ function TripMap({ plan }: { plan: Plan }): ReactNode {
             ) : (
               <>
                 <TripProgress plan={plan} state={state} />
+                {plan.status === 'active' && <PlanChangeNotice planId={plan.id} />}
                 <SharingControls plan={plan} state={state} onOpenMembers={() => setIsMemberListOpen(true)} />
               </>
             )}

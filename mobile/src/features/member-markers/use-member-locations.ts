@@ -15,6 +15,7 @@ export interface MemberLocation {
   planId: string;
   member: Member;
   coordinates: Coordinates;
+  fixAgeMs: number;
   /** The age of the fix, preceded by "offline" after missed heartbeats. */
   statusLabel: string;
   isOffline: boolean;
@@ -32,10 +33,8 @@ function selectLatestFix(
   position?: Position,
   alert?: IncomingAlert,
 ): Pick<Position, 'lat' | 'lon' | 'recordedAt'> | undefined {
-  if (!alert || alert.lat === null || alert.lon === null) return position;
-  return position && position.recordedAt >= alert.createdAt
-    ? position
-    : { lat: alert.lat, lon: alert.lon, recordedAt: alert.createdAt };
+  if (!alert?.recordedAt || (position && position.recordedAt >= alert.recordedAt)) return position;
+  return { lat: alert.lat!, lon: alert.lon!, recordedAt: alert.recordedAt };
 }
 
 /** Returns the server's time in epoch milliseconds, updated often enough for an age in minutes. */
@@ -65,16 +64,18 @@ export function useMemberLocations(planId?: string): MemberLocation[] {
         );
         const fix = selectLatestFix(position, alert);
         if (!fix || member.userId === userId || (!planId && plan.status === 'ended' && !alert)) return [];
+        const fixAgeMs = serverTime - Date.parse(fix.recordedAt);
         const isOffline =
           canReceiveHeartbeats &&
           plan.status === 'active' &&
-          fix === position &&
-          serverTime - Date.parse(position.updatedAt) > OFFLINE_THRESHOLD_MS;
+          position !== undefined &&
+          Math.min(fixAgeMs, serverTime - Date.parse(position.updatedAt)) > OFFLINE_THRESHOLD_MS;
         return {
           planId: plan.id,
           member: maskUser(member),
           coordinates: { lat: fix.lat, lon: fix.lon },
-          statusLabel: joinMetadata(isOffline && 'offline', formatAge(serverTime - Date.parse(fix.recordedAt))),
+          fixAgeMs,
+          statusLabel: joinMetadata(isOffline && 'offline', formatAge(fixAgeMs)),
           isOffline,
           hasOpenSos: alert !== undefined,
           nextCheckpointId: position?.nextCheckpointId,

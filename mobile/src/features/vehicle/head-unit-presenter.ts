@@ -3,7 +3,7 @@ import { createStore } from 'zustand/vanilla';
 
 import type { SessionController } from '@/auth/session-controller';
 import { describeGuidance, ICON_BY_MANEUVER } from '@/features/guidance/maneuver-card';
-import type { HeadUnitAction, HeadUnitDisplay, HeadUnitGuidance } from '@/platform/head-unit/types';
+import type { HeadUnitAction, HeadUnitAlert, HeadUnitDisplay, HeadUnitGuidance } from '@/platform/head-unit/types';
 import type { Account } from '@/sync/account';
 import {
   DELIVERY_NOTICE,
@@ -54,13 +54,32 @@ function getActionTitle(kind: AlertKind, state: TripViewState | undefined): stri
   return state?.ownAlertStatus?.kind === kind ? getStatusTitle(state.ownAlertStatus) : LABEL_BY_ALERT_KIND[kind];
 }
 
+/** An unacknowledged SOS, or else the offer to skip a checkpoint that no road reaches. */
+function selectPrompt(viewModel: TripViewModel): { id: string; alert: HeadUnitAlert } | undefined {
+  const { incomingAlerts, nextCheckpoint, isCheckpointUnreachable } = viewModel.store.getState();
+  const sos = incomingAlerts.findLast(({ isAcknowledged }) => !isAcknowledged);
+  if (sos) {
+    const primaryAction = { title: 'Acknowledge', onPress: () => void viewModel.acknowledgeAlert(sos) };
+    const message = joinMetadata(sos.planTitle, EMERGENCY_SERVICES_NOTICE);
+    return { id: sos.id, alert: { title: getSosTitle(sos), message, primaryAction } };
+  }
+  if (!nextCheckpoint || !isCheckpointUnreachable) return undefined;
+  const alert = {
+    title: `The road ends near ${nextCheckpoint.name}`,
+    message: 'Skip this checkpoint to go on.',
+    primaryAction: { title: 'Skip', onPress: () => void viewModel.skipCheckpoint(nextCheckpoint) },
+    secondaryAction: { title: 'Not now', onPress: () => undefined },
+  };
+  return { id: nextCheckpoint.id, alert };
+}
+
 /** Presents the user's current trip on CarPlay or Android Auto, whether or not the phone shows the app. */
 export class HeadUnitPresenter {
   /** The view model that the map surface draws. */
   readonly store = createStore<{ viewModel?: TripViewModel }>(() => ({}));
   private display?: HeadUnitDisplay;
   private actionTitles?: string;
-  private shownSos?: { id: string; dismissAlert(): void };
+  private shownPrompt?: { id: string; dismissAlert(): void };
   private accountStopHandlers: (() => void)[] = [];
   private planStopHandlers: (() => void)[] = [];
 
@@ -75,7 +94,7 @@ export class HeadUnitPresenter {
     });
     return () => {
       unsubscribe();
-      this.display = this.actionTitles = this.shownSos = undefined;
+      this.display = this.actionTitles = this.shownPrompt = undefined;
       this.followAccount(undefined);
     };
   }
@@ -104,7 +123,8 @@ export class HeadUnitPresenter {
   private updateDisplay(): void {
     const { display } = this;
     if (!display) return;
-    const state = this.store.getState().viewModel?.store.getState();
+    const { viewModel } = this.store.getState();
+    const state = viewModel?.store.getState();
     const units = this.session.store.getState().account?.preferences.store.getState().units;
 
     const actions: [HeadUnitAction, HeadUnitAction] = [
@@ -117,20 +137,10 @@ export class HeadUnitPresenter {
 
     display.setGuidance(state && units && buildGuidance(state, units));
 
-    const alert = state?.incomingAlerts.findLast(({ isAcknowledged }) => !isAcknowledged);
-    if (alert?.id === this.shownSos?.id) return;
-    this.shownSos?.dismissAlert();
-    this.shownSos = alert && {
-      id: alert.id,
-      dismissAlert: display.showAlert({
-        title: getSosTitle(alert),
-        message: joinMetadata(alert.planTitle, EMERGENCY_SERVICES_NOTICE),
-        primaryAction: {
-          title: 'Acknowledge',
-          onPress: () => void this.store.getState().viewModel?.acknowledgeAlert(alert),
-        },
-      }),
-    };
+    const prompt = viewModel && selectPrompt(viewModel);
+    if (prompt?.id === this.shownPrompt?.id) return;
+    this.shownPrompt?.dismissAlert();
+    this.shownPrompt = prompt && { id: prompt.id, dismissAlert: display.showAlert(prompt.alert) };
   }
 
   /** A head unit has no hold gesture, so a second tap confirms. */

@@ -3,17 +3,22 @@ import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 
+import { useIsOffline } from '@/auth/hooks';
 import { IconButton } from '@/components/button';
+import { LocationDeniedNotice } from '@/components/location-denied-notice';
 import { LocateButton, useFollowCamera } from '@/components/map/follow-camera';
 import { MapScreenLayout } from '@/components/map/map-screen-layout';
+import { Pill } from '@/components/notice';
 import { navigateBack } from '@/components/page';
+import { Row } from '@/components/stack';
 import { AlertControls } from '@/features/alerts/alert-controls';
-import { JoinTripButton } from '@/features/group-trip/sharing-controls';
+import { describeSharing, SharingButton } from '@/features/group-trip/sharing-controls';
 import { TripProgress } from '@/features/group-trip/trip-progress';
 import { TripRouteGuard } from '@/features/group-trip/trip-route-guard';
 import { useTripMapContent } from '@/features/group-trip/use-trip-map-content';
 import { useTripViewModel } from '@/features/group-trip/use-trip-view-model';
 import { ManeuverCard } from '@/features/guidance/maneuver-card';
+import { PlanChangeNotice } from '@/features/plan-sync/plan-change-notice';
 import { useKeepScreenAwake } from '@/platform/keep-awake';
 import { useLandscapeLock } from '@/platform/orientation';
 import { createThemedStyles } from '@/theme/styles';
@@ -27,6 +32,7 @@ function VehicleDisplay({ plan }: { plan: Plan }): ReactNode {
   const [state, viewModel] = useTripViewModel(plan.id, 'drive');
   const mapContent = useTripMapContent(plan.id, state);
   const { camera, isFollowing, startFollowing, stopFollowing } = useFollowCamera(state.fix);
+  const isOffline = useIsOffline();
   // A browser cannot lock the orientation.
   const isLandscape = width > height;
   const tileLayout = height >= MIN_HEIGHT_WITH_STACKED_TILES ? 'stacked-tiles' : 'tiles';
@@ -41,12 +47,21 @@ function VehicleDisplay({ plan }: { plan: Plan }): ReactNode {
           camera={state.fix ? camera : { key: 'checkpoints', fitPoints: plan.checkpoints }}
           onGestureStart={stopFollowing}
           top={
-            <IconButton
-              icon="x"
-              label="Close vehicle display"
-              variant="floating"
-              onPress={() => navigateBack(`/plans/${plan.id}/trip`)}
-            />
+            <>
+              <Row gap={8} canWrap>
+                <IconButton
+                  icon="x"
+                  label="Close vehicle display"
+                  variant="floating"
+                  onPress={() => navigateBack(`/plans/${plan.id}/trip`)}
+                />
+                <Pill
+                  label={describeSharing(state, isOffline)}
+                  tone={state.isSharing && !isOffline ? 'primary' : 'warning'}
+                />
+              </Row>
+              <PlanChangeNotice planId={plan.id} />
+            </>
           }
           controls={!isFollowing && <LocateButton onPress={startFollowing} />}
         />
@@ -60,7 +75,8 @@ function VehicleDisplay({ plan }: { plan: Plan }): ReactNode {
             <ManeuverCard guidance={state.guidance} destinationName={state.nextCheckpoint.name} />
           )}
           <TripProgress plan={plan} state={state} />
-          {state.phase === 'unacknowledged' && <JoinTripButton plan={plan} />}
+          {state.phase !== 'inactive' && !state.isSharing && <SharingButton plan={plan} state={state} />}
+          <LocationDeniedNotice purpose="share your position and guide you" />
         </ScrollView>
         <AlertControls
           layout={isLandscape ? tileLayout : 'buttons'}

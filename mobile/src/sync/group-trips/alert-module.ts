@@ -21,6 +21,7 @@ import {
   type AlertRecord,
   getOwnAlertStatus,
   type IncomingAlert,
+  listClosedAlerts,
   listIncomingAlerts,
   mergeAlertList,
   type OwnAlertStatus,
@@ -30,7 +31,7 @@ import { LABEL_BY_ALERT_KIND } from './alert-wording';
 import { PlanRecords } from './plan-records';
 
 interface AlertState {
-  /** The open SOS alerts. */
+  /** The latest open SOS of each other member. */
   incomingAlerts: IncomingAlert[];
   ownStatuses: OwnAlertStatus[];
 }
@@ -98,6 +99,7 @@ class AlertController {
       createdAt: new Date().toISOString(),
       lat: fix?.lat,
       lon: fix?.lon,
+      recordedAt: fix && new Date(fix.time).toISOString(),
       resolvedAlertIds: kind === 'safe' ? openAlertIds?.slice(-MAX_RESOLVED_ALERT_COUNT) : undefined,
     };
     return this.account.outbox.enqueueEntry({
@@ -126,8 +128,25 @@ class AlertController {
   /** Collects the plan's open alerts without the socket. A failed request changes nothing. */
   async fetchAlerts(planId: string): Promise<void> {
     const response = await this.account.api.get<AlertList>(`/plans/${planId}/alerts`).catch(() => undefined);
-    if (response && response.data.stateVersion > this.getRecord(planId).stateVersion) {
-      await this.updateRecord(planId, (record) => mergeAlertList(record, response.data));
+    if (!response || response.data.stateVersion <= this.getRecord(planId).stateVersion) return;
+    let closedAlerts: Alert[] = [];
+    await this.updateRecord(planId, (record) => {
+      const mergedRecord = mergeAlertList(record, response.data);
+      closedAlerts = listClosedAlerts(record, mergedRecord);
+      return mergedRecord;
+    });
+    if (closedAlerts.length > 0) await this.announceMissedSafes(planId, closedAlerts).catch(() => undefined);
+  }
+
+  /** An SOS also closes when its sender's membership ends or the trip expires, so the current plan decides. */
+  private async announceMissedSafes(planId: string, closedAlerts: Alert[]): Promise<void> {
+    const plans = this.account.getModule(planModule);
+    await plans.refreshPlan(planId);
+    const plan = plans.store.getState().plans[planId];
+    if (plan?.status !== 'active') return;
+    for (const alert of closedAlerts) {
+      if (plan.members.some(({ userId, joinedAt }) => userId === alert.senderId && joinedAt <= alert.createdAt))
+        this.announceSafe(alert);
     }
   }
 

@@ -59,13 +59,24 @@ function selectOpenAlerts<Item extends SendAlertRequest & Pick<Alert, 'senderId'
   );
 }
 
+function selectLatestPerSender(alerts: Alert[]): Alert[] {
+  return alerts.filter((alert) => alert === alerts.findLast(({ senderId }) => senderId === alert.senderId));
+}
+
+/** Returns the SOS alerts that are open in `previousRecord` and no longer in `record`. */
+export function listClosedAlerts(previousRecord: AlertRecord, record: AlertRecord): Alert[] {
+  const openIds = selectOpenAlerts(record.alerts).map(({ id }) => id);
+  return selectLatestPerSender(selectOpenAlerts(previousRecord.alerts)).filter(({ id }) => !openIds.includes(id));
+}
+
+/** A sender's repeated SOS replaces their earlier one, so that it cannot crowd out another member's. */
 export function listIncomingAlerts(
   plan: Plan,
   { alerts }: AlertRecord,
   userId: string,
   queuedAcknowledgementIds: string[],
 ): IncomingAlert[] {
-  return selectOpenAlerts(alerts).flatMap((alert) => {
+  return selectLatestPerSender(selectOpenAlerts(alerts)).flatMap((alert) => {
     const sender = plan.members.find((member) => member.userId === alert.senderId);
     if (!sender || alert.senderId === userId) return [];
     const isAcknowledged = alert.acknowledgedBy.includes(userId) || queuedAcknowledgementIds.includes(alert.id);

@@ -1,4 +1,11 @@
-import { type AlertKind, type Checkpoint, findNextCheckpoint, type Plan, type TravelMode } from '@waypact/core';
+import {
+  type AlertKind,
+  type Checkpoint,
+  CHECKPOINT_RADIUS_M,
+  findNextCheckpoint,
+  type Plan,
+  type TravelMode,
+} from '@waypact/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 
@@ -24,6 +31,8 @@ export interface TripViewState {
   nextCheckpoint: Checkpoint | undefined;
   fix: LocationFix | undefined;
   guidance: GuidanceState;
+  /** The user is at the end of their route, and too far from `nextCheckpoint` for it to advance. */
+  isCheckpointUnreachable: boolean;
   /** From all of the user's plans. */
   incomingAlerts: IncomingAlert[];
   ownAlertStatus: OwnAlertStatus | undefined;
@@ -37,6 +46,7 @@ const NO_IDS: string[] = [];
 export class TripViewModel {
   readonly store: StoreApi<TripViewState>;
   private readonly follower: RouteFollower;
+  private prefetch?: { key: string; abortController: AbortController };
 
   constructor(
     private readonly account: Account,
@@ -55,12 +65,14 @@ export class TripViewModel {
       account.getModule(participationModule),
       account.getModule(locationModule),
       account.getModule(alertModule),
+      account.connection,
     ];
     const stopHandlers = [
       ...sources.map(({ store }) => store.subscribe(() => this.updateFollower())),
       follower.store.subscribe(() => this.publishState()),
       account.getModule(participationModule).trackProgress(this.planId),
       () => follower.dispose(),
+      () => this.prefetchLegs([]),
     ];
     this.updateFollower({});
     return () => stopHandlers.forEach((stopHandler) => stopHandler());
@@ -74,6 +86,10 @@ export class TripViewModel {
     return this.account.getModule(alertModule).acknowledgeAlert(alert);
   }
 
+  skipCheckpoint({ id }: Checkpoint): Promise<void> {
+    return this.account.getModule(participationModule).passCheckpoints(this.planId, [id]);
+  }
+
   private computeState(): TripViewState {
     const { account, planId } = this;
     const plan = account.getModule(planModule).store.getState().plans[planId];
@@ -81,6 +97,7 @@ export class TripViewModel {
     const { incomingAlerts, ownStatuses } = account.getModule(alertModule).store.getState();
     const passedCheckpointIds = participation?.passedCheckpointIds ?? NO_IDS;
     const nextCheckpoint = findNextCheckpoint(plan?.checkpoints ?? [], passedCheckpointIds);
+    const guidance = this.follower.store.getState();
     let phase: TripViewState['phase'] = nextCheckpoint ? 'travelling' : 'finished';
     if (plan?.status !== 'active') phase = 'inactive';
     else if (!hasAcknowledgedWarning(plan, participation)) phase = 'unacknowledged';
@@ -91,7 +108,8 @@ export class TripViewModel {
       passedCheckpointIds,
       nextCheckpoint: phase === 'travelling' ? nextCheckpoint : undefined,
       fix: account.getModule(locationModule).store.getState().fix,
-      guidance: this.follower.store.getState(),
+      guidance,
+      isCheckpointUnreachable: guidance.status === 'arrived' && guidance.distanceToDestinationM! > CHECKPOINT_RADIUS_M,
       incomingAlerts,
       ownAlertStatus: ownStatuses.find((status) => status.planId === planId),
     };
@@ -107,15 +125,22 @@ export class TripViewModel {
     if (fix && fix !== previousState.fix) this.follower.updatePosition(fix);
     this.follower.setTarget(nextCheckpoint && { destination: nextCheckpoint, mode: this.mode });
     this.publishState();
-    const hasNewLegs = nextCheckpoint !== previousState.nextCheckpoint || plan?.version !== previousState.plan?.version;
-    if (plan && nextCheckpoint && hasNewLegs)
-      void this.prefetchLegs(plan.checkpoints.slice(plan.checkpoints.indexOf(nextCheckpoint)));
+    const canPrefetch = plan && nextCheckpoint && this.account.connection.store.getState().status !== 'offline';
+    void this.prefetchLegs(canPrefetch ? plan.checkpoints.slice(plan.checkpoints.indexOf(nextCheckpoint)) : []);
   }
 
+  /** Replaces the previous prefetch if the legs differ, so that at most one request competes with an SOS. */
   private async prefetchLegs(checkpoints: Checkpoint[]): Promise<void> {
+    const points = checkpoints.slice(0, PREFETCHED_LEG_COUNT + 1);
+    const key = points.map(({ lat, lon }) => `${lat},${lon}`).join();
+    if (key === this.prefetch?.key) return;
+    this.prefetch?.abortController.abort();
+    this.prefetch = { key, abortController: new AbortController() };
+    const { signal } = this.prefetch.abortController;
     const routes = this.account.getModule(routeModule);
-    for (const [index, to] of checkpoints.slice(1, PREFETCHED_LEG_COUNT + 1).entries()) {
-      await routes.loadRoute({ mode: this.mode, from: checkpoints[index]!, to }).catch(() => undefined);
+    for (const [index, to] of points.slice(1).entries()) {
+      if (signal.aborted) return;
+      await routes.loadRoute({ mode: this.mode, from: points[index]!, to }, signal).catch(() => undefined);
     }
   }
 }
