@@ -88,7 +88,6 @@ function TripMap({ plan }: { plan: Plan }): ReactNode {
             {state.nextCheckpoint && isManeuverShown && (
               <ManeuverCard guidance={state.guidance} destinationName={state.nextCheckpoint.name} />
             )}
-            {isManeuverShown && <PlanChangeNotice planId={plan.id} />}
           </>
         }
         controls={
