@@ -9,6 +9,8 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 1366, height: 860 },
 ];
+/** Light comes last, so that a test continues in the scheme that it started in. */
+const COLOR_SCHEMES = ['dark', 'light'] as const;
 /** Lets map tiles load before a screenshot. */
 const SCREENSHOT_DELAY_MS = 700;
 
@@ -24,23 +26,27 @@ async function expectNoAccessibilityViolations(page: Page, description: string) 
   expect.soft(seriousViolations, `accessibility of ${description}`).toEqual([]);
 }
 
-/**
- * Checks the current screen with axe, in light and dark.
- * With `SCREENSHOT_DIRECTORY` set, does so at each of `VIEWPORTS`, and saves a screenshot of each.
- */
-export async function auditScreen(page: Page, screenName: string) {
+async function saveScreenshots(page: Page, pathPrefix: string) {
   const initialViewport = page.viewportSize();
-  for (const viewport of SCREENSHOT_DIRECTORY ? VIEWPORTS : [initialViewport]) {
+  for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
-    for (const colorScheme of ['dark', 'light'] as const) {
-      const description = `${screenName}.${colorScheme}.${viewport.width}`;
+    for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      if (SCREENSHOT_DIRECTORY) {
-        await page.waitForTimeout(SCREENSHOT_DELAY_MS);
-        await page.screenshot({ path: path.join(SCREENSHOT_DIRECTORY, `${description}.png`) });
-      }
-      await expectNoAccessibilityViolations(page, description);
+      await page.waitForTimeout(SCREENSHOT_DELAY_MS);
+      await page.screenshot({ path: `${pathPrefix}.${colorScheme}.${viewport.width}.png` });
     }
   }
   await page.setViewportSize(initialViewport);
+}
+
+/**
+ * Checks the current screen with axe, in light and dark.
+ * With `SCREENSHOT_DIRECTORY` set, also saves a screenshot of both at each of `VIEWPORTS`.
+ */
+export async function auditScreen(page: Page, screenName: string) {
+  for (const colorScheme of COLOR_SCHEMES) {
+    await page.emulateMedia({ colorScheme });
+    await expectNoAccessibilityViolations(page, `${screenName} (${colorScheme})`);
+  }
+  if (SCREENSHOT_DIRECTORY) await saveScreenshots(page, path.join(SCREENSHOT_DIRECTORY, screenName));
 }

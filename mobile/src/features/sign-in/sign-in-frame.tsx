@@ -34,7 +34,6 @@ export function SignInFrame({
   const isDesktop = useBreakpoint('desktop');
   return (
     <View style={styles.frame}>
-      {' '}
       <Page width="form">
         <Column gap={32} style={styles.content}>
           <Column gap={12}>
