@@ -146,7 +146,7 @@ test('the profile and preferences take effect and survive a reload', async ({ op
   await page.getByText('Max Power').waitFor();
   await auditScreen(page, 'blocked-users');
   await pressButton(page, 'Unblock Max Power');
-  await expect(page.getByText('Nobody is blocked')).toBeVisible();
+  await expect(page.getByText('No one is blocked')).toBeVisible();
   await pressButton(page, 'Back');
   await pressButton(page, 'About and safety');
   await expect(page.getByText('SOS never contacts emergency services')).toBeVisible();

@@ -95,7 +95,7 @@ test('edits collect in a draft that survives a reload and saves as one version',
 
   await page.getByRole('tab', { name: 'Map' }).click();
   await getButton(page, `Checkpoint 4: ${inn.name}`).click();
-  await expect(page.getByText('Stop 4 of 4')).toBeVisible();
+  await expect(page.getByText('Checkpoint 4 of 4')).toBeVisible();
   await auditScreen(page, 'plan-map');
 });
 

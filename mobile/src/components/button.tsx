@@ -7,6 +7,7 @@ import { type ColorName, RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { AppText } from './app-text';
 import { Icon, type IconName } from './icon';
+import { Row } from './stack';
 import { TouchTarget, type TouchTargetProps } from './touch-target';
 
 const LABEL_COLORS = {
@@ -20,7 +21,7 @@ export interface ButtonProps extends Omit<TouchTargetProps, 'children' | 'onPres
   label: string;
   onPress(): unknown;
   variant?: keyof typeof LABEL_COLORS;
-  /** `dialog` is for dialogs on wide screens only: it is below the touch target size. */
+  /** Text buttons default to `compact`. `dialog` is for dialogs on wide screens only: it is below the touch target size. */
   size?: 'regular' | 'compact' | 'dialog';
   icon?: IconName;
   /** Replaces the icon with a spinner and ignores presses. */
@@ -31,7 +32,7 @@ export function Button({
   label,
   onPress,
   variant = 'filled',
-  size = 'regular',
+  size: requestedSize,
   icon,
   isBusy,
   style,
@@ -40,6 +41,7 @@ export function Button({
   const styles = useStyles();
   const colors = useColors();
   const color = LABEL_COLORS[variant];
+  const size = requestedSize ?? (variant === 'text' ? 'compact' : 'regular');
 
   function handlePress(): void {
     if (isBusy) return;
@@ -63,6 +65,25 @@ export function Button({
         {label}
       </AppText>
     </TouchTarget>
+  );
+}
+
+interface ButtonRowProps {
+  /** The main action last. */
+  actions: ButtonProps[];
+  size?: ButtonProps['size'];
+  /** Keeps the buttons still when a label changes. Otherwise they fit their labels, and wrap at large text sizes. */
+  hasEqualWidths?: boolean;
+}
+
+export function ButtonRow({ actions, size, hasEqualWidths }: ButtonRowProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Row gap={8} canWrap={!hasEqualWidths}>
+      {actions.map((action, index) => (
+        <Button key={index} size={size} style={hasEqualWidths ? styles.equalWidth : styles.growing} {...action} />
+      ))}
+    </Row>
   );
 }
 
@@ -105,6 +126,8 @@ const useStyles = createThemedStyles((colors) => ({
     borderRadius: RADIUS.control,
   },
   label: { flexShrink: 1 },
+  growing: { flexGrow: 1 },
+  equalWidth: { flex: 1 },
   regular: { minHeight: SIZE.control, paddingHorizontal: SPACE[16] },
   compact: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACE[16] },
   dialog: { minHeight: SIZE.dialogControl, paddingHorizontal: SPACE[16] },

@@ -14,7 +14,7 @@ import { Column, Row } from './stack';
 import { ErrorNotice } from './states';
 import { useAsyncAction } from './use-async-action';
 
-interface DialogProps {
+export interface DialogProps {
   title: string;
   /** Called for Close, Escape, Android's back button and a press outside. */
   onClose(): void;

@@ -15,7 +15,7 @@ const TONES = {
   error: { foreground: 'error', background: 'errorContainer', icon: 'alert-circle' },
 } satisfies Record<string, { foreground: ColorName; background: ColorName; icon: IconName }>;
 
-export type Tone = keyof typeof TONES;
+type Tone = keyof typeof TONES;
 
 interface NoticeProps {
   message: string;

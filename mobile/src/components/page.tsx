@@ -28,7 +28,7 @@ interface PageHeaderProps {
   isRefreshing?: boolean;
 }
 
-export function PageHeader({ title, subtitle, backHref, actions, isRefreshing }: PageHeaderProps): ReactNode {
+function PageHeader({ title, subtitle, backHref, actions, isRefreshing }: PageHeaderProps): ReactNode {
   return (
     <Row gap={12} style={styles.header}>
       {backHref && (

@@ -9,7 +9,8 @@ import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { AppText } from './app-text';
 import { Button, type ButtonProps } from './button';
-import { Icon, type IconName } from './icon';
+import type { IconName } from './icon';
+import { IconDisc } from './icon-disc';
 import { Notice } from './notice';
 import { Column } from './stack';
 
@@ -39,9 +40,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
   const styles = useStyles();
   return (
     <Column gap={16} style={styles.emptyState}>
-      <View style={styles.iconDisc}>
-        <Icon name={icon} size={28} color="primary" />
-      </View>
+      <IconDisc icon={icon} size={64} />
       <Column gap={4} style={styles.emptyStateText}>
         <AppText role="heading" aria-level={2} variant="section" isCentered>
           {title}
@@ -86,6 +85,11 @@ export function ErrorNotice({ error, messages, onRetry }: ErrorProps): ReactNode
   );
 }
 
+/** Fills a screen whose data has not loaded: a skeleton until there is an `error`. */
+export function LoadingState({ error, onRetry }: Omit<ErrorProps, 'messages'>): ReactNode {
+  return error ? <ErrorState error={error} onRetry={onRetry} /> : <Skeleton />;
+}
+
 /** Renders a query's data, cached or new. Without data, renders a skeleton or the error. */
 export function QueryContent<Data>({
   query,
@@ -95,10 +99,8 @@ export function QueryContent<Data>({
   children(data: Data): ReactNode;
 }): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  return query.isError ? <ErrorState error={query.error} onRetry={query.refetch} /> : <Skeleton />;
+  return <LoadingState error={query.error} onRetry={query.refetch} />;
 }
-
-const ICON_DISC_SIZE = 64;
 
 const useStyles = createThemedStyles((colors) => ({
   skeletonRow: { borderRadius: RADIUS.card, backgroundColor: colors.surfaceVariant },
@@ -110,12 +112,4 @@ const useStyles = createThemedStyles((colors) => ({
     paddingVertical: SPACE[32],
   },
   emptyStateText: { alignSelf: 'stretch' },
-  iconDisc: {
-    width: ICON_DISC_SIZE,
-    height: ICON_DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.primaryContainer,
-  },
 }));

@@ -72,7 +72,7 @@ it('changes preferences, and keeps a typed name when its save fails', async () =
   fireEvent.press(screen.getByText('Save'));
   expect(await screen.findByText(/^Can't reach Waypact/)).toBeOnTheScreen();
   fireEvent.press(screen.getByLabelText('Close'));
-  expect(screen.getByText('Your new name has not been saved.')).toBeOnTheScreen();
+  expect(screen.getByText("Your new name hasn't been saved.")).toBeOnTheScreen();
 });
 
 it('lists unsent work before signing out', async () => {

@@ -121,7 +121,7 @@ it('shows an ended plan read-only to its owner, on the map too', async () => {
   await pressControl('Options for Lake hut');
   expect(screen.queryByText('Delete')).toBeNull();
   await pressControl('Show on map');
-  expect(screen.getByText('Stop 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByText('Checkpoint 2 of 2')).toBeOnTheScreen();
   await pressControl('Details');
   expect(screen.getByLabelText('Name')).toHaveProp('readOnly', true);
 });

@@ -6,10 +6,10 @@ import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-cont
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { AppText } from '../app-text';
-import { Button, type ButtonProps, IconButton } from '../button';
+import { IconButton } from '../button';
 import { FloatingCard } from '../card';
 import { navigateBack } from '../page';
-import { Column, Row } from '../stack';
+import { Column } from '../stack';
 import { MapCanvas } from './map-canvas';
 import type { MapCanvasProps } from './types';
 import { useMeasuredSize } from './use-measured-size';
@@ -151,17 +151,6 @@ export function MapCard({ children, footer }: { children?: ReactNode; footer?: R
   );
 }
 
-/** Buttons side by side in a card's footer, the main one last. They wrap at large text sizes. */
-export function MapCardActions({ actions }: { actions: ButtonProps[] }): ReactNode {
-  return (
-    <Row gap={8} canWrap>
-      {actions.map((action, index) => (
-        <Button key={index} style={styles.cardAction} {...action} />
-      ))}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   screen: { flex: 1 },
   overlayFrame: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
@@ -180,6 +169,5 @@ const styles = StyleSheet.create({
   cardScrollArea: { flexGrow: 0 },
   cardContent: { gap: SPACE[12], padding: SPACE[16] },
   contentAboveFooter: { paddingBottom: SPACE[4] },
-  cardAction: { flexGrow: 1 },
   cardFooter: { gap: SPACE[8], padding: SPACE[16], paddingTop: SPACE[8] },
 });

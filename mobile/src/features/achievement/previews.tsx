@@ -59,7 +59,7 @@ export function ImagePreview({ file, isMapMissing, onRetry }: ImagePreviewProps)
         <Notice
           icon="map"
           message="The map behind your track didn't load."
-          action={<Button label="Retry" variant="text" size="compact" onPress={onRetry} />}
+          action={<Button label="Retry" variant="text" onPress={onRetry} />}
         />
       )}
     </>

@@ -1,8 +1,6 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 
-import { Button } from '@/components/button';
-import { Row } from '@/components/stack';
+import { ButtonRow } from '@/components/button';
 import { ErrorNotice } from '@/components/states';
 import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
@@ -27,27 +25,20 @@ export function ShareActions({ file }: { file?: OutputFile }): ReactNode {
   return (
     <>
       <ErrorNotice error={saving.error ?? sharing.error} />
-      <Row gap={12}>
-        <Button
-          label="Save"
-          icon="download"
-          variant="outlined"
-          disabled={!file}
-          isBusy={saving.isPending}
-          onPress={saving.runAction}
-          style={styles.action}
-        />
-        <Button
-          label="Share"
-          icon="share"
-          disabled={!file}
-          isBusy={sharing.isPending}
-          onPress={sharing.runAction}
-          style={styles.action}
-        />
-      </Row>
+      <ButtonRow
+        hasEqualWidths
+        actions={[
+          {
+            label: 'Save',
+            icon: 'download',
+            variant: 'outlined',
+            disabled: !file,
+            isBusy: saving.isPending,
+            onPress: saving.runAction,
+          },
+          { label: 'Share', icon: 'share', disabled: !file, isBusy: sharing.isPending, onPress: sharing.runAction },
+        ]}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flex: 1 } });

@@ -1,6 +1,6 @@
 import { type AlertKind, formatAge } from '@waypact/core';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Icon } from '@/components/icon';
@@ -8,6 +8,7 @@ import { Notice, Pill } from '@/components/notice';
 import { Column, Row } from '@/components/stack';
 import { TouchTarget } from '@/components/touch-target';
 import { useAsyncAction } from '@/components/use-async-action';
+import { useIosAnnouncement } from '@/components/use-ios-announcement';
 import { useServerTime } from '@/features/member-markers/use-member-locations';
 import { playLightHaptic } from '@/platform/haptics';
 import type { OwnAlertStatus } from '@/sync/group-trips/alert-state';
@@ -51,12 +52,7 @@ function SafeStatus({ status }: { status: OwnAlertStatus }): ReactNode {
 export function AlertControls({ status, layout = 'buttons', onSend }: AlertControlsProps): ReactNode {
   const styles = useStyles();
   const { runAction: sendAlert, error } = useAsyncAction(onSend);
-  const statusTitle = status && getStatusTitle(status);
-
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios' && statusTitle) AccessibilityInfo.announceForAccessibility(statusTitle);
-  }, [statusTitle]);
+  useIosAnnouncement(status && getStatusTitle(status));
 
   function sendSafe(): void {
     playLightHaptic();

@@ -30,7 +30,7 @@ export function FieldConflictNotice({
       tone="warning"
       title={`Someone else just changed the ${fieldName}`}
       message={planValue || 'They removed the text.'}
-      action={<Button label="Use theirs" variant="text" size="compact" onPress={onRevert} />}
+      action={<Button label="Use theirs" variant="text" onPress={onRevert} />}
     />
   );
 }

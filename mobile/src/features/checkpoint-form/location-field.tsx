@@ -44,13 +44,7 @@ export function LocationField({ control, planValue, initialPlanValue, isReadOnly
           </AppText>
         </Column>
         {!isReadOnly && (
-          <Button
-            label="Change"
-            aria-label="Change location"
-            variant="text"
-            size="compact"
-            onPress={() => setIsPickerOpen(true)}
-          />
+          <Button label="Change" aria-label="Change location" variant="text" onPress={() => setIsPickerOpen(true)} />
         )}
       </Row>
       <FieldConflictNotice

@@ -91,7 +91,6 @@ function RoutePreview({ destination }: { destination: Destination }): ReactNode 
               label={chosenStart ? 'Reset' : 'Change'}
               aria-label={chosenStart ? 'Reset to your position' : 'Change where the route begins'}
               variant="text"
-              size="compact"
               onPress={() => (chosenStart ? setChosenStart(undefined) : setIsPickerOpen(true))}
             />
           }

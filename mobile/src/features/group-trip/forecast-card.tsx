@@ -71,7 +71,7 @@ export function ForecastDetails({ coordinates }: { coordinates: Coordinates }): 
   const [currentHour] = hours;
   if (isPending) return <Skeleton rowCount={1} rowHeight={FORECAST_HEIGHT} />;
   if (!currentHour) {
-    const retryButton = <Button label="Retry" variant="text" size="compact" isBusy={isFetching} onPress={refetch} />;
+    const retryButton = <Button label="Retry" variant="text" isBusy={isFetching} onPress={refetch} />;
     return <ForecastMessage icon="cloud-off" message="Forecast unavailable" action={retryButton} />;
   }
 

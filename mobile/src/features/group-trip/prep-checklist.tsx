@@ -44,7 +44,7 @@ function ChecklistRow({ label, description, isReady, action }: ChecklistRowProps
           }
         />
       </View>
-      {isReady === false && action && <Button {...action} variant="text" size="compact" />}
+      {isReady === false && action && <Button {...action} variant="text" />}
     </Row>
   );
 }

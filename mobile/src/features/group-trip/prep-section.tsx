@@ -43,11 +43,7 @@ function OwnLocationForecast(): ReactNode {
     <ForecastMessage
       icon="crosshair"
       message={isLocationPermitted(permission) ? 'Waiting for your position…' : 'This forecast needs your location'}
-      action={
-        permission === 'undetermined' && (
-          <Button label="Allow" variant="text" size="compact" onPress={requestPermission} />
-        )
-      }
+      action={permission === 'undetermined' && <Button label="Allow" variant="text" onPress={requestPermission} />}
     />
   );
 }

@@ -28,7 +28,7 @@ export function EndTripButton({ plan, state: { incomingAlerts, ownAlertStatus } 
   if (ownAlertStatus?.kind === 'sos') senderNames.add('you');
   return (
     <>
-      <Button label="End trip" variant="text" size="compact" onPress={() => setIsDialogOpen(true)} />
+      <Button label="End trip" variant="text" onPress={() => setIsDialogOpen(true)} />
       {isDialogOpen && (
         <ConfirmDialog
           title="End the trip for everyone?"

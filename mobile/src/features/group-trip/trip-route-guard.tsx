@@ -4,7 +4,7 @@ import { type ReactNode, useEffect } from 'react';
 
 import { usePlan, usePlanLoadState } from '@/api/plans';
 import { Page } from '@/components/page';
-import { ErrorState, Skeleton } from '@/components/states';
+import { LoadingState } from '@/components/states';
 import { useServerTime } from '@/features/member-markers/use-member-locations';
 
 /** Renders `children` for the route's plan while it has a trip. Otherwise the plan's screen explains its state. */
@@ -25,7 +25,7 @@ export function TripRouteGuard({ children }: { children(plan: Plan): ReactNode }
   if (plan) return children(plan);
   return (
     <Page title="Trip" backHref="/plans">
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}
+      <LoadingState error={error} onRetry={refetch} />
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { formatDistance, type Maneuver, type UnitSystem } from '@waypact/core';
-import { type ReactNode, useEffect } from 'react';
-import { AccessibilityInfo, ActivityIndicator, Platform, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, View } from 'react-native';
 
 import { describeError } from '@/api/error-messages';
 import { ROUTE_ERROR_MESSAGES } from '@/api/routes';
@@ -8,6 +8,7 @@ import { useIsOffline } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { Icon, type IconName } from '@/components/icon';
 import { Column, Row } from '@/components/stack';
+import { useIosAnnouncement } from '@/components/use-ios-announcement';
 import { usePreference } from '@/platform/preferences';
 import type { GuidanceState } from '@/sync/routes/route-follower';
 import { createThemedStyles, useColors } from '@/theme/styles';
@@ -86,10 +87,7 @@ export function ManeuverCard({
   const { icon, figure, instruction } = describeGuidance(guidance, destinationName, units);
   const isIdle = guidance.status === 'idle';
 
-  // iOS has no live regions.
-  useEffect(() => {
-    if (Platform.OS === 'ios' && !isIdle) AccessibilityInfo.announceForAccessibility(instruction);
-  }, [instruction, isIdle]);
+  useIosAnnouncement(isIdle ? undefined : instruction);
 
   if (isIdle) return null;
   return (

@@ -1,5 +1,7 @@
 import { formatDistance, formatDuration, joinMetadata, type RouteProgress, type UnitSystem } from '@waypact/core';
 
+import { formatClockTime } from '@/components/date-text';
+
 type RemainingRoute = Pick<RouteProgress, 'remainingDistanceM' | 'remainingDurationSec'>;
 
 /** An estimate is not accurate to the second. */
@@ -13,10 +15,9 @@ export function describeArrival(
   units: UnitSystem,
   currentTime: number,
 ): string {
-  const arrivalTime = new Date(currentTime + remainingDurationSec * 1000);
   return joinMetadata(
     formatDistance(remainingDistanceM, units),
-    `Arrive ${arrivalTime.toLocaleTimeString(undefined, { hour: 'numeric', minute: '2-digit' })}`,
+    `Arrive ${formatClockTime(currentTime + remainingDurationSec * 1000)}`,
   );
 }
 

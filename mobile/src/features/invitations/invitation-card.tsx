@@ -1,14 +1,13 @@
 import type { Invitation } from '@waypact/core';
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { describeError, type ErrorMessages } from '@/api/error-messages';
 import { acceptInvitation, declineInvitation } from '@/api/invitations';
 import { useAccount } from '@/auth/hooks';
 import { ActionMenu } from '@/components/action-menu';
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
+import { ButtonRow } from '@/components/button';
 import { Card } from '@/components/card';
 import { Column, Row } from '@/components/stack';
 import { showToast } from '@/components/toast';
@@ -60,29 +59,21 @@ export function InvitationCard({ invitation }: { invitation: Invitation }): Reac
         />
       </Row>
       <InvitationSummary title={title} role={role} />
-      <Row gap={12} canWrap>
-        <Button
-          label="Decline"
-          variant="outlined"
-          size="compact"
-          isBusy={refusal.isPending}
-          disabled={acceptance.isPending}
-          onPress={refusal.runAction}
-          style={styles.answer}
-        />
-        <Button
-          label="Accept"
-          size="compact"
-          isBusy={acceptance.isPending}
-          disabled={refusal.isPending}
-          onPress={acceptance.runAction}
-          style={styles.answer}
-        />
-      </Row>
+      <ButtonRow
+        size="compact"
+        actions={[
+          {
+            label: 'Decline',
+            variant: 'outlined',
+            isBusy: refusal.isPending,
+            disabled: acceptance.isPending,
+            onPress: refusal.runAction,
+          },
+          { label: 'Accept', isBusy: acceptance.isPending, disabled: refusal.isPending, onPress: acceptance.runAction },
+        ]}
+      />
       {isBlocking && <BlockDialog userId={fromId} displayName={ownerName} onClose={() => setIsBlocking(false)} />}
       {reportActions.dialog}
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ answer: { flexGrow: 1 } });

@@ -2,17 +2,16 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { type GrantableRole, type Invitation, inviteeFormSchema, PUBLIC_ID_LENGTH } from '@waypact/core';
 import { type ReactNode, useState } from 'react';
 import { useForm } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 
 import { describeError, type ErrorMessages } from '@/api/error-messages';
 import { createInvitation } from '@/api/invitations';
 import { useAccount } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
+import { ButtonRow } from '@/components/button';
 import { Card } from '@/components/card';
 import { SegmentedControl } from '@/components/choices';
 import { ControlledField } from '@/components/form-field';
-import { Column, Row } from '@/components/stack';
+import { Column } from '@/components/stack';
 import { ErrorNotice } from '@/components/states';
 import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
@@ -79,25 +78,19 @@ export function InvitationComposer({ planId, qrInvitations }: InvitationComposer
           onChange={idInvite.clearError}
           onSubmitEditing={() => submitForm()}
         />
-        <Row gap={12} canWrap>
-          <Button
-            label="Invite"
-            icon="user-plus"
-            size="compact"
-            isBusy={idInvite.isPending}
-            onPress={submitForm}
-            style={styles.action}
-          />
-          <Button
-            label="Show QR code"
-            icon="grid"
-            variant="outlined"
-            size="compact"
-            isBusy={qrInvite.isPending}
-            onPress={qrInvite.runAction}
-            style={styles.action}
-          />
-        </Row>
+        <ButtonRow
+          size="compact"
+          actions={[
+            {
+              label: 'Show QR code',
+              icon: 'grid',
+              variant: 'outlined',
+              isBusy: qrInvite.isPending,
+              onPress: qrInvite.runAction,
+            },
+            { label: 'Invite', icon: 'user-plus', isBusy: idInvite.isPending, onPress: submitForm },
+          ]}
+        />
         <ErrorNotice error={qrInvite.error} messages={INVITE_ERROR_MESSAGES} />
       </Card>
       {qrInvitations.map((invitation) => (
@@ -107,5 +100,3 @@ export function InvitationComposer({ planId, qrInvitations }: InvitationComposer
     </>
   );
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

@@ -51,7 +51,6 @@ function PendingInvitationRow({ invitation }: { invitation: Invitation }): React
           label="Revoke"
           aria-label={`Revoke the invitation to ${invitee.displayName}`}
           variant="text"
-          size="compact"
           isBusy={revocation.isPending}
           onPress={revocation.runAction}
         />

@@ -7,7 +7,7 @@ import type { QRCodeProps } from 'react-native-qrcode-svg';
 import { revokeInvitation } from '@/api/invitations';
 import { useAccount } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
-import { Button, type ButtonProps } from '@/components/button';
+import { type ButtonProps, ButtonRow } from '@/components/button';
 import { Card } from '@/components/card';
 import { ConfirmDialog, Dialog } from '@/components/dialog';
 import { ROLE_LABELS, RolePill } from '@/components/role-pill';
@@ -101,16 +101,13 @@ export function QrCard({ invitation, onEnlarge }: { invitation: Invitation; onEn
         </Row>
       </TouchTarget>
       <ErrorNotice error={sharing.error} />
-      <Row gap={12} canWrap>
-        <Button {...sharing.buttonProps} variant="outlined" size="compact" style={styles.action} />
-        <Button
-          label="Revoke"
-          variant="text"
-          size="compact"
-          onPress={() => setIsRevoking(true)}
-          style={styles.action}
-        />
-      </Row>
+      <ButtonRow
+        size="compact"
+        actions={[
+          { label: 'Revoke', variant: 'text', onPress: () => setIsRevoking(true) },
+          { ...sharing.buttonProps, variant: 'outlined' },
+        ]}
+      />
       {isRevoking && (
         <ConfirmDialog
           title="Revoke this QR code?"
@@ -128,5 +125,4 @@ export function QrCard({ invitation, onEnlarge }: { invitation: Invitation; onEn
 const styles = StyleSheet.create({
   code: { overflow: 'hidden', borderRadius: RADIUS.control },
   centered: { alignItems: 'center', justifyContent: 'center' },
-  action: { flexGrow: 1 },
 });

@@ -13,6 +13,7 @@ import { usePlanDraft, usePlans, usePlanSyncStatus } from '@/api/plans';
 import { useAccount, useAccountModule, useIsOffline } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { Dialog } from '@/components/dialog';
+import { IconDisc } from '@/components/icon-disc';
 import { ListRow } from '@/components/list';
 import { Column } from '@/components/stack';
 import { ErrorNotice } from '@/components/states';
@@ -107,7 +108,7 @@ function PlanRow({ plan, disabled, onSelect }: PlanRowProps): ReactNode {
   const isFull = content.checkpoints.length >= MAX_CHECKPOINT_COUNT;
   return (
     <ListRow
-      icon="flag"
+      leading={<IconDisc icon="flag" size={40} />}
       label={content.title}
       description={joinMetadata(
         formatCount(content.checkpoints.length, 'checkpoint'),

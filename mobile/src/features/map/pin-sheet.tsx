@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { type ReactNode, useState } from 'react';
 
-import { IconButton } from '@/components/button';
-import { MapCard, MapCardActions } from '@/components/map/map-screen-layout';
+import { ButtonRow, IconButton } from '@/components/button';
+import { MapCard } from '@/components/map/map-screen-layout';
 import { getDestinationHref } from '@/features/directions/destination';
 import { type Pin, PinDetails, usePinDescription } from '@/features/place-search/pin-details';
 import { truncateName } from '@/features/place-search/place-text';
@@ -16,7 +16,7 @@ export function PinSheet({ pin, onClose }: { pin: Pin; onClose(): void }): React
   return (
     <MapCard
       footer={
-        <MapCardActions
+        <ButtonRow
           actions={[
             { label: 'Add to plan', variant: 'outlined', onPress: () => setIsAdding(true) },
             {

@@ -14,7 +14,8 @@ import { usePlan } from '@/api/plans';
 import { useRegion } from '@/api/region';
 import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
-import { MapCard, MapCardActions, MapHeader, MapScreenLayout } from '@/components/map/map-screen-layout';
+import { ButtonRow } from '@/components/button';
+import { MapCard, MapHeader, MapScreenLayout } from '@/components/map/map-screen-layout';
 import { createCheckpointMarker } from '@/components/map/markers';
 import type { MapCamera, MapCanvasHandle, MapLine } from '@/components/map/types';
 import { ErrorNotice, Spinner } from '@/components/states';
@@ -105,7 +106,7 @@ export function NewAreaScreen(): ReactNode {
     card = (
       <MapCard
         footer={
-          <MapCardActions
+          <ButtonRow
             actions={[
               { label: 'Use this view', variant: 'outlined', onPress: selectVisibleArea },
               isDrawing

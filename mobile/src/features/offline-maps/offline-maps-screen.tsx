@@ -7,6 +7,7 @@ import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { Button, type ButtonProps, IconButton } from '@/components/button';
 import { Card } from '@/components/card';
+import { formatDate } from '@/components/date-text';
 import { ConfirmDialog } from '@/components/dialog';
 import { FadeIn } from '@/components/fade-in';
 import { Notice, Pill } from '@/components/notice';
@@ -103,7 +104,7 @@ function AreaCard({ area, onDelete }: { area: OfflineArea; onDelete(): void }): 
             {joinMetadata(
               formatBytes(sizeBytes),
               formatArea(computeAreaKm2(area), units),
-              downloadedAt && new Date(downloadedAt).toLocaleDateString(undefined, { dateStyle: 'medium' }),
+              downloadedAt && formatDate(downloadedAt),
               state !== 'ready' && `${Math.floor((100 * area.storedTileCount) / area.tileCount)}% done`,
             )}
           </AppText>
@@ -120,7 +121,7 @@ function AreaCard({ area, onDelete }: { area: OfflineArea; onDelete(): void }): 
         <Notice
           tone="error"
           message={MESSAGE_BY_FAILURE[failure]}
-          action={<Button label="Retry" variant="text" size="compact" onPress={retry.runAction} />}
+          action={<Button label="Retry" variant="text" onPress={retry.runAction} />}
         />
       )}
       <ErrorNotice error={retry.error} />

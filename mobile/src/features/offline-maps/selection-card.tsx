@@ -13,7 +13,9 @@ import { type ReactNode, useState } from 'react';
 import { useAreaEstimate, useOfflineAreas } from '@/api/offline-areas';
 import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
-import { MapCard, MapCardActions } from '@/components/map/map-screen-layout';
+import { ButtonRow } from '@/components/button';
+import { MapCard } from '@/components/map/map-screen-layout';
+import { NameDialog } from '@/components/name-dialog';
 import { Notice } from '@/components/notice';
 import { Column } from '@/components/stack';
 import { ErrorNotice } from '@/components/states';
@@ -21,7 +23,6 @@ import { usePreference } from '@/platform/preferences';
 import { RESERVED_DISK_BYTES } from '@/sync/offline-maps/area-download';
 import { computeTotalBytes, MAX_OFFLINE_TOTAL_BYTES, offlineAreaModule } from '@/sync/offline-maps/offline-area-module';
 
-import { AreaNameDialog } from './area-name-dialog';
 import { DOWNLOAD_ERROR_MESSAGES, formatBytes, MESSAGE_BY_FAILURE } from './area-text';
 
 interface SelectionCardProps {
@@ -63,7 +64,7 @@ export function SelectionCard({ selection, region, initialName, onClear }: Selec
   return (
     <MapCard
       footer={
-        <MapCardActions
+        <ButtonRow
           actions={[
             { label: 'Redraw', variant: 'outlined', onPress: onClear },
             {
@@ -86,9 +87,12 @@ export function SelectionCard({ selection, region, initialName, onClear }: Selec
       {problem && <Notice tone="warning" message={problem} />}
       <ErrorNotice error={error} messages={DOWNLOAD_ERROR_MESSAGES} onRetry={refetch} />
       {isNaming && (
-        <AreaNameDialog
+        <NameDialog
+          title="Name this area"
+          label="Name"
+          submitLabel="Download"
           initialName={initialName}
-          summary={summary}
+          hint={summary}
           onSubmit={startDownload}
           onClose={() => setIsNaming(false)}
         />

@@ -1,4 +1,4 @@
-import { MAX_NAME_LENGTH } from '@waypact/core';
+import { MAX_NAME_LENGTH, truncateText } from '@waypact/core';
 
 import type { IconName } from '@/components/icon';
 
@@ -25,8 +25,8 @@ export function formatCategory(category: string): string {
   return category.charAt(0).toUpperCase() + category.slice(1).replaceAll('_', ' ');
 }
 
-/** Shortens `name` to the length of a checkpoint name, without splitting a surrogate pair. */
+/** Shortens `name` to the length of a checkpoint name, ending with an ellipsis. */
 export function truncateName(name: string): string {
   if (name.length <= MAX_NAME_LENGTH) return name;
-  return `${name.slice(0, MAX_NAME_LENGTH - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
+  return `${truncateText(name, MAX_NAME_LENGTH - 1)}…`;
 }

@@ -3,7 +3,8 @@ import type { ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
-import { Icon, type IconName } from '@/components/icon';
+import type { IconName } from '@/components/icon';
+import { IconDisc } from '@/components/icon-disc';
 import { ListRow } from '@/components/list';
 import { ErrorNotice } from '@/components/states';
 import { usePreference } from '@/platform/preferences';
@@ -12,8 +13,6 @@ import { RADIUS, SPACE } from '@/theme/tokens';
 
 import { formatCategory, getCategoryIcon } from './place-text';
 import { MIN_SEARCH_LENGTH, type Search } from './use-search';
-
-const ICON_DISC_SIZE = 36;
 
 const EMPTY_ROW_BY_STATUS = {
   offline: {
@@ -61,11 +60,7 @@ export function SearchResults({ search, origin, onSelect }: SearchResultsProps):
               description={joinMetadata(
                 ...[formatCategory(place.category), place.locality].filter((text) => text !== place.name),
               )}
-              leading={
-                <View style={styles.iconDisc}>
-                  <Icon name={getCategoryIcon(place.category)} size={16} color="primary" />
-                </View>
-              }
+              leading={<IconDisc icon={getCategoryIcon(place.category)} size={36} />}
               trailing={
                 origin && <AppText variant="caption">{formatDistance(computeDistanceM(origin, place), units)}</AppText>
               }
@@ -87,12 +82,4 @@ const useStyles = createThemedStyles((colors) => ({
   },
   rows: { paddingHorizontal: SPACE[16], paddingVertical: SPACE[4] },
   divided: { borderTopWidth: 1, borderTopColor: colors.divider },
-  iconDisc: {
-    width: ICON_DISC_SIZE,
-    height: ICON_DISC_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: RADIUS.round,
-    backgroundColor: colors.primaryContainer,
-  },
 }));

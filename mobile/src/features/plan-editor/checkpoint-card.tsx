@@ -46,7 +46,7 @@ export function CheckpointCard({ checkpoint, index, dragHandle }: CheckpointCard
             <Column isFlexible>
               <AppText color="textSecondary">{name}</AppText>
             </Column>
-            <Button label="Show" variant="text" size="compact" onPress={report.menuAction.onPress} />
+            <Button label="Show" variant="text" onPress={report.menuAction.onPress} />
           </Row>
         ) : (
           <TouchTarget aria-label={`Stop ${index + 1}: ${name}`} onPress={() => onOpen(id)} style={styles.summary}>

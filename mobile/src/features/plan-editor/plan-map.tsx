@@ -99,7 +99,7 @@ export function PlanMap({ plan, checkpoints, selectedId, onSelect, onOpen }: Pla
             >
               <Row gap={8}>
                 <Column isFlexible>
-                  <AppText variant="overline">{`Stop ${index + 1} of ${checkpoints.length}`}</AppText>
+                  <AppText variant="overline">{`Checkpoint ${index + 1} of ${checkpoints.length}`}</AppText>
                   <AppText variant="bodyStrong">{selected.name}</AppText>
                   {selected.notes ? (
                     <AppText variant="secondary" numberOfLines={1}>

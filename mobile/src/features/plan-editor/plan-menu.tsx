@@ -26,7 +26,7 @@ export function PlanMenu({ plan, title }: { plan: Plan; title: string }): ReactN
 
   async function confirmDuplication(): Promise<void> {
     router.replace(`/plans/${await duplicatePlan(account, id)}`);
-    showToast('You are now in the copy');
+    showToast("You're now in the copy");
   }
 
   async function confirmDeletion(): Promise<void> {
@@ -41,7 +41,7 @@ export function PlanMenu({ plan, title }: { plan: Plan; title: string }): ReactN
         title={title}
         actions={[
           hasPermission(role, 'renamePlan') &&
-            isPlanEditable(plan) && { label: 'Rename', icon: 'type', onPress: () => setDialogName('rename') },
+            isPlanEditable(plan) && { label: 'Rename', icon: 'edit-2', onPress: () => setDialogName('rename') },
           hasPermission(role, 'readHistory') && {
             label: 'History',
             icon: 'clock',

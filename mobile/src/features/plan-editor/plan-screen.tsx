@@ -1,9 +1,10 @@
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { usePlan, usePlanLoadState } from '@/api/plans';
+import { usePlan } from '@/api/plans';
 import { Page } from '@/components/page';
-import { EmptyState, ErrorState, Skeleton } from '@/components/states';
+import { EmptyState } from '@/components/states';
+import { MissingPlanState } from '@/features/plan-sync/missing-plan-state';
 import { useHiddenContent } from '@/features/reports/use-hidden-content';
 
 import { PlanView } from './plan-view';
@@ -19,25 +20,12 @@ export function PlanScreen(): ReactNode {
         <EmptyState
           icon="eye-off"
           title="You hid this plan"
-          message="You are still a member, and you still get its SOS alerts."
+          message="You're still a member, and you still get its SOS alerts."
           action={{ label: 'Show plan', variant: 'outlined', onPress: () => unhideContent('plan', planId) }}
         />
       ) : (
         <MissingPlanState planId={planId} />
       )}
     </Page>
-  );
-}
-
-function MissingPlanState({ planId }: { planId: string }): ReactNode {
-  const { isRemoved, error, refetch } = usePlanLoadState(planId);
-  if (!isRemoved) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
-  return (
-    <EmptyState
-      icon="lock"
-      title="This plan is no longer available"
-      message="Its owner deleted it or removed you, or you left it. It has been erased from this device."
-      action={{ label: 'Back to plans', onPress: () => router.dismissTo('/plans') }}
-    />
   );
 }

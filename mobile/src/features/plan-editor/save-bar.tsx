@@ -51,7 +51,7 @@ export function SaveBar({ plan, draft }: { plan: Plan; draft: PlanContent }): Re
           {isEditable ? 'Unsaved changes' : "Your changes weren't saved"}
         </AppText>
         <Row gap={8}>
-          <Button label="Discard" variant="text" size="compact" onPress={() => setIsConfirmingDiscard(true)} />
+          <Button label="Discard" variant="text" onPress={() => setIsConfirmingDiscard(true)} />
           <Button
             label={isEditable ? 'Save' : 'Copy'}
             icon={isEditable ? 'check' : 'copy'}

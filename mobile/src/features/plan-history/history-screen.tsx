@@ -5,11 +5,12 @@ import { type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { usePlanHistory } from '@/api/plan-versions';
-import { usePlan, usePlanLoadState } from '@/api/plans';
+import { usePlan } from '@/api/plans';
 import { AppText } from '@/components/app-text';
 import { navigateBack, Page } from '@/components/page';
 import { Column } from '@/components/stack';
-import { EmptyState, ErrorNotice, ErrorState, Skeleton } from '@/components/states';
+import { EmptyState, ErrorNotice, LoadingState } from '@/components/states';
+import { MissingPlanState } from '@/features/plan-sync/missing-plan-state';
 import { isCreationQueued } from '@/sync/plans/plan-module';
 import { SPACE } from '@/theme/tokens';
 
@@ -27,21 +28,8 @@ export function HistoryScreen(): ReactNode {
   }
   return (
     <Page title={TITLE} subtitle={plan?.title} backHref={planHref}>
-      {plan ? <UnavailableHistory plan={plan} planHref={planHref} /> : <MissingPlan planId={planId} />}
+      {plan ? <UnavailableHistory plan={plan} planHref={planHref} /> : <MissingPlanState planId={planId} />}
     </Page>
-  );
-}
-
-function MissingPlan({ planId }: { planId: string }): ReactNode {
-  const { isRemoved, error, refetch } = usePlanLoadState(planId);
-  if (!isRemoved) return error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />;
-  return (
-    <EmptyState
-      icon="lock"
-      title="This history isn't available"
-      message="The plan was deleted, or you are no longer in it."
-      action={{ label: 'Back to plans', onPress: () => router.dismissTo('/plans') }}
-    />
   );
 }
 
@@ -77,7 +65,11 @@ function VersionListPage({ plan, planHref }: HistoryProps): ReactNode {
   const headerProps = { title: TITLE, subtitle: plan.title, backHref: planHref };
 
   if (!versions) {
-    return <Page {...headerProps}>{error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton />}</Page>;
+    return (
+      <Page {...headerProps}>
+        <LoadingState error={error} onRetry={refetch} />
+      </Page>
+    );
   }
   return (
     <Page {...headerProps} isRefreshing={isFetching} isScrollable={false}>

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { formatClockTime, formatDate } from '@/components/date-text';
 import { Icon } from '@/components/icon';
 import { Pill } from '@/components/notice';
 import { Column, Row } from '@/components/stack';
@@ -18,9 +19,7 @@ const MAX_LISTED_CHANGE_COUNT = 4;
 const CREATION_CHANGES: ChangeDescription[] = [{ kind: 'added', text: 'Created the plan' }];
 
 export function formatSaveTime(timestamp: string): string {
-  const date = new Date(timestamp);
-  const year = date.getFullYear() === new Date().getFullYear() ? undefined : 'numeric';
-  return date.toLocaleString(undefined, { year, month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' });
+  return `${formatDate(timestamp)}, ${formatClockTime(timestamp)}`;
 }
 
 interface VersionCardProps {

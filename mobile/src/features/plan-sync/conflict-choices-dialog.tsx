@@ -41,7 +41,7 @@ function maskDeletion(conflict: MergeConflict, maskCheckpoint: (checkpoint: Chec
 function describeSubject(conflict: MergeConflict): string {
   switch (conflict.kind) {
     case 'title':
-      return 'Plan name';
+      return 'Plan title';
     case 'index':
       return joinMetadata(conflict.name, 'Order');
     case 'deletion':

@@ -64,7 +64,7 @@ function StatusDetail({ plan, status }: { plan: Plan; status: PlanSyncStatus }):
   const edits = usePlanEdits(plan.id);
 
   if (status === 'needs-review') {
-    return <Button label="Review" variant="text" size="compact" onPress={() => setReviewRequested(plan.id, true)} />;
+    return <Button label="Review" variant="text" onPress={() => setReviewRequested(plan.id, true)} />;
   }
   if (edits?.queuedSaves.length)
     return (
@@ -76,9 +76,7 @@ function StatusDetail({ plan, status }: { plan: Plan; status: PlanSyncStatus }):
     );
   const delivery = status !== 'waiting' && describeDelivery(plan, userId);
   if (!delivery) return null;
-  return (
-    <Button label={delivery} variant="text" size="compact" onPress={() => router.setParams({ section: 'people' })} />
-  );
+  return <Button label={delivery} variant="text" onPress={() => router.setParams({ section: 'people' })} />;
 }
 
 const styles = StyleSheet.create({

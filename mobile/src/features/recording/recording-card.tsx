@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { useAccountModule } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
-import { Button } from '@/components/button';
+import { ButtonRow } from '@/components/button';
 import { MapCard } from '@/components/map/map-screen-layout';
 import { Pill } from '@/components/notice';
 import { Row } from '@/components/stack';
@@ -74,21 +74,20 @@ export function RecordingCard({ recording, fix }: RecordingCardProps): ReactNode
     <>
       <MapCard
         footer={
-          <Row gap={12}>
-            <Button
-              label="Stop"
-              icon="square"
-              variant="outlined"
-              onPress={() => setStopSnapshot(recorder.takeSnapshot())}
-              style={styles.action}
-            />
-            <Button
-              label={isPaused ? 'Resume' : 'Pause'}
-              icon={isPaused ? 'play' : 'pause'}
-              onPress={() => (isPaused ? recorder.requestRecording() : recorder.pauseRecording())}
-              style={styles.action}
-            />
-          </Row>
+          <ButtonRow
+            hasEqualWidths
+            actions={[
+              {
+                label: 'Stop',
+                icon: 'square',
+                variant: 'outlined',
+                onPress: () => setStopSnapshot(recorder.takeSnapshot()),
+              },
+              isPaused
+                ? { label: 'Resume', icon: 'play', onPress: () => recorder.requestRecording() }
+                : { label: 'Pause', icon: 'pause', onPress: () => recorder.pauseRecording() },
+            ]}
+          />
         }
       >
         <LiveFigures recording={stopSnapshot ?? recording} status={<StatusPill recording={recording} fix={fix} />} />
@@ -99,4 +98,4 @@ export function RecordingCard({ recording, fix }: RecordingCardProps): ReactNode
   );
 }
 
-const styles = StyleSheet.create({ stopwatchRow: { justifyContent: 'space-between' }, action: { flex: 1 } });
+const styles = StyleSheet.create({ stopwatchRow: { justifyContent: 'space-between' } });

@@ -32,7 +32,7 @@ function ForegroundOnlyNotice(): ReactNode {
     <Notice
       tone="warning"
       message="Recording may stop when you leave Waypact or lock your phone. Allow location “Always” to keep it going."
-      action={<Button label="Allow" variant="text" size="compact" onPress={requestBackgroundAccess} />}
+      action={<Button label="Allow" variant="text" onPress={requestBackgroundAccess} />}
     />
   );
 }

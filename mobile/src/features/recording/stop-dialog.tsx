@@ -4,9 +4,9 @@ import { type ReactNode, useState } from 'react';
 import { useAccountModule } from '@/auth/hooks';
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/dialog';
+import { NameDialog } from '@/components/name-dialog';
 import { navigateBack } from '@/components/page';
 import { Row } from '@/components/stack';
-import { TripNameDialog } from '@/features/trips/trip-name-dialog';
 import { recorderModule, type Recording } from '@/sync/trips/recorder-module';
 
 export function StopDialog({ snapshot, onCancel }: { snapshot: Recording; onCancel(): void }): ReactNode {
@@ -27,20 +27,16 @@ export function StopDialog({ snapshot, onCancel }: { snapshot: Recording; onCanc
     );
   }
   return (
-    <TripNameDialog
+    <NameDialog
       title="Save your trip"
-      onSave={async (name) => router.replace(`/trips/${await recorder.saveRecording(name, snapshot)}`)}
+      label="Trip name"
+      submitLabel="Save"
+      onSubmit={async (name) => router.replace(`/trips/${await recorder.saveRecording(name, snapshot)}`)}
       onClose={onCancel}
     >
       <Row>
-        <Button
-          label="Discard recording"
-          icon="trash-2"
-          variant="text"
-          size="compact"
-          onPress={() => setIsDiscarding(true)}
-        />
+        <Button label="Discard recording" icon="trash-2" variant="text" onPress={() => setIsDiscarding(true)} />
       </Row>
-    </TripNameDialog>
+    </NameDialog>
   );
 }

@@ -7,7 +7,6 @@ import {
   type TrackSegments,
   type TripSummary,
 } from '@waypact/core';
-import { Stack } from 'expo-router';
 import { type ReactNode, useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 
@@ -19,7 +18,7 @@ import { MapCard, MapHeader, MapScreenLayout } from '@/components/map/map-screen
 import { createOwnPositionMarker } from '@/components/map/markers';
 import { Page } from '@/components/page';
 import { Column, Row } from '@/components/stack';
-import { ErrorState, Skeleton } from '@/components/states';
+import { LoadingState } from '@/components/states';
 import { createEndpointMarkers, createTrackLines } from '@/features/trips/track-map';
 import { TripLoader } from '@/features/trips/trip-loader';
 import { usePreference } from '@/platform/preferences';
@@ -34,13 +33,7 @@ const LINE_UPDATE_INTERVAL_MS = 250;
 const MAX_LINE_UPDATE_COUNT = 10_000;
 
 export function ReplayScreen(): ReactNode {
-  return (
-    <>
-      {/* iOS would take a drag of the scrubber for the swipe that goes back. */}
-      <Stack.Screen options={{ fullScreenGestureEnabled: false }} />
-      <TripLoader>{(trip) => <TrackLoader trip={trip} />}</TripLoader>
-    </>
-  );
+  return <TripLoader>{(trip) => <TrackLoader trip={trip} />}</TripLoader>;
 }
 
 function TrackLoader({ trip }: { trip: TripSummary }): ReactNode {
@@ -48,7 +41,7 @@ function TrackLoader({ trip }: { trip: TripSummary }): ReactNode {
   if (segments) return <Replay trip={trip} segments={segments} />;
   return (
     <Page title="Replay" backHref={`/trips/${trip.id}`}>
-      {error ? <ErrorState error={error} onRetry={refetch} /> : <Skeleton rowCount={2} rowHeight={200} />}
+      <LoadingState error={error} onRetry={refetch} />
     </Page>
   );
 }

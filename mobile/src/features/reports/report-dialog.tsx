@@ -1,13 +1,13 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { MAX_REPORT_TEXT_LENGTH, reportDetailsSchema, type ReportReason, type ReportTarget } from '@waypact/core';
 import { type ReactNode, useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController, useForm, useWatch } from 'react-hook-form';
 
 import { useAccountModule, useIsOffline } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { type Choice, RadioCards } from '@/components/choices';
 import { Dialog } from '@/components/dialog';
-import { DiscardDialog } from '@/components/discard-dialog';
+import { FormDialog } from '@/components/form-dialog';
 import { ControlledField } from '@/components/form-field';
 import { ErrorNotice } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
@@ -26,9 +26,9 @@ export function ReportDialog({ target, onClose }: { target: ReportTarget; onClos
   const reports = useAccountModule(reportsModule);
   const isOffline = useIsOffline();
   const [isSubmitted, setIsSubmitted] = useState(false);
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useForm({ resolver: zodResolver(reportDetailsSchema), defaultValues: { text: '' } });
   const { value: reason, onChange: setReason } = useController({ control: form.control, name: 'reason' }).field;
+  const text = useWatch({ control: form.control, name: 'text' });
   const submission = useAsyncAction(() =>
     form.handleSubmit(async (details) => {
       await reports.submitReport({ targetType, targetId, ...details });
@@ -59,14 +59,16 @@ export function ReportDialog({ target, onClose }: { target: ReportTarget; onClos
     );
   }
   return (
-    <Dialog
+    <FormDialog
       title={`Report ${targetType}`}
-      onClose={() => (form.getValues('text')?.trim() ? setIsDiscarding(true) : onClose())}
+      isDirty={Boolean(text?.trim())}
+      discardMessage="Your report hasn't been sent."
+      onClose={onClose}
       actions={[
         { label: 'Send report', disabled: !reason, isBusy: submission.isPending, onPress: submission.runAction },
       ]}
     >
-      <AppText color="textSecondary">What is wrong with it? Other people are not told that you reported it.</AppText>
+      <AppText color="textSecondary">{"What's wrong with it? Other people aren't told that you reported it."}</AppText>
       <RadioCards label="Reason" choices={REASON_CHOICES} value={reason} onChange={setReason} />
       <ControlledField
         control={form.control}
@@ -77,13 +79,6 @@ export function ReportDialog({ target, onClose }: { target: ReportTarget; onClos
         multiline
       />
       <ErrorNotice error={submission.error} />
-      {isDiscarding && (
-        <DiscardDialog
-          message="Your report has not been sent."
-          onDiscard={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
-    </Dialog>
+    </FormDialog>
   );
 }

@@ -34,7 +34,6 @@ function BlockedUserRow({ user }: { user: PublicUser }): ReactNode {
           label="Unblock"
           aria-label={`Unblock ${shownUser.displayName}`}
           variant="text"
-          size="compact"
           isBusy={unblocking.isPending}
           onPress={unblocking.runAction}
         />
@@ -53,12 +52,12 @@ export function BlockedUsersScreen(): ReactNode {
           users.length === 0 ? (
             <EmptyState
               icon="slash"
-              title="Nobody is blocked"
+              title="No one is blocked"
               message="To stop someone's invitations, choose Block sender on one of them."
             />
           ) : (
             <>
-              <AppText color="textSecondary">Their invitations never reach you, and they are not told.</AppText>
+              <AppText color="textSecondary">Their invitations never reach you, and they aren&apos;t told.</AppText>
               <ListGroup>
                 {users.map((user) => (
                   <BlockedUserRow key={user.userId} user={user} />

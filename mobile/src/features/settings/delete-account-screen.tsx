@@ -52,7 +52,7 @@ export function DeleteAccountScreen(): ReactNode {
 
   return (
     <Page title="Delete account" backHref="/settings/privacy" width="form" footer={!isWide && confirmationForm}>
-      <OfflineNotice message="Deleting your account needs internet." />
+      <OfflineNotice message="You're offline. Deleting your account needs internet." />
       <Notice
         tone="warning"
         title="This can't be undone"
@@ -73,7 +73,8 @@ export function DeleteAccountScreen(): ReactNode {
         </Column>
       )}
       <AppText variant="secondary">
-        Checkpoints and notes that you added to other people’s plans stay, with “Former member” in place of your name.
+        Checkpoints and notes that you added to other people&apos;s plans stay, with “Former member” in place of your
+        name.
       </AppText>
       {isWide && confirmationForm}
     </Page>

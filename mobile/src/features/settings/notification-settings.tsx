@@ -23,9 +23,7 @@ function PermissionRow(): ReactNode {
   const controls: Partial<Record<NotificationPermissionState, ReactNode>> = {
     granted: <Pill label="Allowed" tone="primary" icon="check" />,
     undetermined: <Button label="Allow" variant="outlined" size="compact" onPress={requestPermission} />,
-    denied: Platform.OS !== 'web' && (
-      <Button label="Open settings" variant="text" size="compact" onPress={openSystemSettings} />
-    ),
+    denied: Platform.OS !== 'web' && <Button label="Open settings" variant="text" onPress={openSystemSettings} />,
   };
   return (
     <ListRow

@@ -63,7 +63,6 @@ export function OwnedPlanRow({ plan }: { plan: Plan }): ReactNode {
               label="Transfer"
               aria-label={`Transfer ${plan.title}`}
               variant="text"
-              size="compact"
               onPress={() => setIsTransferring(true)}
             />
           )

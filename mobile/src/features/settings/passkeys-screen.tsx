@@ -1,11 +1,11 @@
-import { MAX_PASSKEY_COUNT, type Passkey } from '@waypact/core';
-import { format } from 'date-fns/format';
+import { joinMetadata, MAX_PASSKEY_COUNT, type Passkey } from '@waypact/core';
 import { type ReactNode, useState } from 'react';
 
 import { addPasskey, removePasskey, usePasskeys } from '@/api/passkeys';
 import { useAccount } from '@/auth/hooks';
 import { AppText } from '@/components/app-text';
 import { Button, type ButtonProps, IconButton } from '@/components/button';
+import { formatDate } from '@/components/date-text';
 import { ConfirmDialog } from '@/components/dialog';
 import { ListGroup, ListRow } from '@/components/list';
 import { Notice } from '@/components/notice';
@@ -15,7 +15,6 @@ import { EmptyState, ErrorNotice, QueryContent } from '@/components/states';
 import { showToast } from '@/components/toast';
 import { useAsyncAction } from '@/components/use-async-action';
 
-const DATE_FORMAT = 'd MMM yyyy';
 const PURPOSE = 'Sign in with your face, fingerprint or screen lock, with no code to wait for.';
 const ERROR_MESSAGES = {
   passkey_invalid: "That passkey couldn't be added. Try again.",
@@ -25,13 +24,13 @@ const ERROR_MESSAGES = {
 function PasskeyRow({ passkey: { id, name, createdAt, lastUsedAt } }: { passkey: Passkey }): ReactNode {
   const account = useAccount();
   const [isRemoving, setIsRemoving] = useState(false);
-  const lastUse = lastUsedAt ? `Last used ${format(lastUsedAt, DATE_FORMAT)}` : 'Not used yet';
+  const lastUse = lastUsedAt ? `Last used ${formatDate(lastUsedAt)}` : 'Not used yet';
   return (
     <>
       <ListRow
         icon="key"
         label={name}
-        description={`Added ${format(createdAt, DATE_FORMAT)}\n${lastUse}`}
+        description={joinMetadata(`Added ${formatDate(createdAt)}`, lastUse)}
         trailing={
           <IconButton
             icon="trash-2"

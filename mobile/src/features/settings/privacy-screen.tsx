@@ -32,14 +32,7 @@ export function PrivacyScreen(): ReactNode {
             leading={<Spinner label="Exporting" />}
             label="Preparing your export"
             description="Stay on this screen"
-            trailing={
-              <Button
-                label="Cancel"
-                variant="text"
-                size="compact"
-                onPress={() => abortControllerRef.current?.abort()}
-              />
-            }
+            trailing={<Button label="Cancel" variant="text" onPress={() => abortControllerRef.current?.abort()} />}
           />
         ) : (
           <ListRow

@@ -36,7 +36,7 @@ export function ProfileCard(): ReactNode {
             {formatPublicId(profile.publicId)}
           </AppText>
         </Column>
-        <Button label="Copy" icon="copy" variant="text" size="compact" onPress={() => copyPublicId(profile.publicId)} />
+        <Button label="Copy" icon="copy" variant="text" onPress={() => copyPublicId(profile.publicId)} />
       </Row>
       {isEditing && <ProfileDialog onClose={() => setIsEditing(false)} />}
     </Card>

@@ -1,13 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { updateProfileSchema } from '@waypact/core';
-import { type ReactNode, useState } from 'react';
-import { useForm } from 'react-hook-form';
+import type { ReactNode } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
 
 import { chooseAvatar, removeAvatar, useDisplayNameMutation, useProfile } from '@/api/profile';
 import { useAccount } from '@/auth/hooks';
 import { Button } from '@/components/button';
-import { Dialog } from '@/components/dialog';
-import { DiscardDialog } from '@/components/discard-dialog';
+import { FormDialog } from '@/components/form-dialog';
 import { Column, Row } from '@/components/stack';
 import { ErrorNotice } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
@@ -30,7 +29,6 @@ function AvatarEditor(): ReactNode {
             label={profile.avatarUrl ? 'Change photo' : 'Add a photo'}
             icon="image"
             variant="text"
-            size="compact"
             isBusy={choice.isPending}
             onPress={choice.runAction}
           />
@@ -39,7 +37,6 @@ function AvatarEditor(): ReactNode {
               label="Remove"
               aria-label="Remove photo"
               variant="text"
-              size="compact"
               isBusy={removal.isPending}
               onPress={removal.runAction}
             />
@@ -53,29 +50,24 @@ function AvatarEditor(): ReactNode {
 
 export function ProfileDialog({ onClose }: { onClose(): void }): ReactNode {
   const { displayName } = useProfile();
-  const [isDiscarding, setIsDiscarding] = useState(false);
   const form = useForm({ resolver: zodResolver(updateProfileSchema), defaultValues: { displayName } });
+  const typedName = useWatch({ control: form.control, name: 'displayName' });
   const mutation = useDisplayNameMutation();
   const submitForm = form.handleSubmit((values) => {
     if (values.displayName === displayName) onClose();
     else mutation.mutate(values.displayName, { onSuccess: onClose });
   });
   return (
-    <Dialog
+    <FormDialog
       title="Edit profile"
-      onClose={() => (form.getValues('displayName') === displayName ? onClose() : setIsDiscarding(true))}
+      isDirty={typedName !== displayName}
+      discardMessage="Your new name hasn't been saved."
+      onClose={onClose}
       actions={[{ label: 'Save', isBusy: mutation.isPending, onPress: submitForm }]}
     >
       <AvatarEditor />
       <DisplayNameField control={form.control} onSubmit={submitForm} />
       <ErrorNotice error={mutation.error} />
-      {isDiscarding && (
-        <DiscardDialog
-          message="Your new name has not been saved."
-          onDiscard={onClose}
-          onClose={() => setIsDiscarding(false)}
-        />
-      )}
-    </Dialog>
+    </FormDialog>
   );
 }

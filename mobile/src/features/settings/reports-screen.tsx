@@ -35,7 +35,6 @@ function ReportedTargetRow({ target }: { target: ReportedTarget }): ReactNode {
           label={actionLabel}
           aria-label={`${actionLabel} ${targetName}`}
           variant="text"
-          size="compact"
           onPress={() => setTargetHidden(target, !isHidden)}
         />
       }

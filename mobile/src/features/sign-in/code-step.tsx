@@ -58,14 +58,8 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
         onPress={() => verification.runAction(code)}
       />
       <Row canWrap style={{ justifyContent: 'space-between' }}>
-        <Button label="Change e-mail" variant="text" size="compact" onPress={onChangeEmail} />
-        <Button
-          label="Send a new code"
-          variant="text"
-          size="compact"
-          isBusy={codeRequest.isPending}
-          onPress={codeRequest.runAction}
-        />
+        <Button label="Change e-mail" variant="text" onPress={onChangeEmail} />
+        <Button label="Send a new code" variant="text" isBusy={codeRequest.isPending} onPress={codeRequest.runAction} />
       </Row>
     </SignInFrame>
   );

@@ -25,7 +25,7 @@ export function DisplayNameScreen(): ReactNode {
       <DisplayNameField control={form.control} autoFocus onSubmit={submitForm} />
       <ErrorNotice error={mutation.error} onRetry={submitForm} />
       <Button label="Continue" isBusy={mutation.isPending} onPress={submitForm} />
-      <Button label="Use another address" variant="text" onPress={() => session.signOut(account)} />
+      <Button label="Use another e-mail" variant="text" onPress={() => session.signOut(account)} />
     </SignInFrame>
   );
 }

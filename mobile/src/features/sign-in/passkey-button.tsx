@@ -26,7 +26,7 @@ export function PasskeyButton(): ReactNode {
     <>
       <Button
         label="Sign in with a passkey"
-        variant="text"
+        variant="outlined"
         icon="key"
         isBusy={signIn.isPending}
         onPress={signIn.runAction}

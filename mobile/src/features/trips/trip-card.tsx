@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
 import { Card } from '@/components/card';
+import { formatDateWithWeekday } from '@/components/date-text';
 import { Pill } from '@/components/notice';
 import { RouteBanner } from '@/components/route-banner';
 import { Column } from '@/components/stack';
@@ -13,7 +14,6 @@ import { usePreference } from '@/platform/preferences';
 import type { DeviceTrip } from '@/sync/trips/trip-module';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
-import { formatTripDate } from './trip-date';
 import { TripMenu } from './trip-menu';
 
 export function TripCard({ trip }: { trip: DeviceTrip }): ReactNode {
@@ -26,7 +26,7 @@ export function TripCard({ trip }: { trip: DeviceTrip }): ReactNode {
         <Column style={styles.details}>
           <AppText variant="bodyStrong">{trip.name}</AppText>
           <AppText variant="secondary">
-            {joinMetadata(formatTripDate(trip), formatDistance(trip.distanceM, units), duration)}
+            {joinMetadata(formatDateWithWeekday(trip.startedAt), formatDistance(trip.distanceM, units), duration)}
           </AppText>
         </Column>
         {!trip.isUploaded && (

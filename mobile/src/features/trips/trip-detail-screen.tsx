@@ -15,6 +15,7 @@ import { StyleSheet } from 'react-native';
 
 import { useTrack } from '@/api/trips';
 import { Button } from '@/components/button';
+import { formatDateWithWeekday } from '@/components/date-text';
 import { MapCard, MapHeader, MapScreenLayout } from '@/components/map/map-screen-layout';
 import { Row } from '@/components/stack';
 import { ErrorNotice } from '@/components/states';
@@ -24,12 +25,11 @@ import { useServices } from '@/platform/services';
 import type { DeviceTrip } from '@/sync/trips/trip-module';
 
 import { createEndpointMarkers, createTrackLines } from './track-map';
-import { formatTripDate } from './trip-date';
 import { TripFigures } from './trip-figures';
 import { TripLoader } from './trip-loader';
 import { TripMenu } from './trip-menu';
 
-const TRACK_ERROR_MESSAGES = { unreachable: 'The full track is not on this device yet. It needs internet.' };
+const TRACK_ERROR_MESSAGES = { unreachable: "The full track isn't on this device yet. It needs internet." };
 
 export function TripDetailScreen(): ReactNode {
   return <TripLoader>{(trip) => <TripDetail trip={trip} />}</TripLoader>;
@@ -58,7 +58,7 @@ function TripDetail({ trip }: { trip: DeviceTrip }): ReactNode {
         <MapHeader
           title={name}
           subtitle={joinMetadata(
-            formatTripDate(trip),
+            formatDateWithWeekday(trip.startedAt),
             trip.source === 'imported' && 'Imported',
             !trip.isUploaded && 'Not uploaded yet',
           )}
@@ -76,7 +76,6 @@ function TripDetail({ trip }: { trip: DeviceTrip }): ReactNode {
                   label="Export GPX"
                   icon="download"
                   variant="text"
-                  size="compact"
                   disabled={!segments}
                   isBusy={track.isFetching || gpxExport.isPending}
                   onPress={gpxExport.runAction}
@@ -86,7 +85,6 @@ function TripDetail({ trip }: { trip: DeviceTrip }): ReactNode {
                   label="Share achievement"
                   icon="award"
                   variant="text"
-                  size="compact"
                   onPress={() => router.push(`/trips/${id}/achievement`)}
                   style={styles.action}
                 />

@@ -25,7 +25,7 @@ export function TripLoader({ children }: { children(trip: DeviceTrip): ReactNode
         icon={status === 'offline' ? 'wifi-off' : 'activity'}
         title={status === 'offline' ? "You're offline" : 'Trip not found'}
         message={status === 'offline' ? "This trip isn't on this device." : 'It may have been deleted.'}
-        action={{ label: 'Go to Trips', onPress: () => router.dismissTo('/trips') }}
+        action={{ label: 'Back to trips', onPress: () => router.dismissTo('/trips') }}
       />
     );
   }

@@ -4,9 +4,8 @@ import { type ReactNode, useState } from 'react';
 import { useAccountModule } from '@/auth/hooks';
 import { ActionMenu } from '@/components/action-menu';
 import { ConfirmDialog } from '@/components/dialog';
+import { NameDialog } from '@/components/name-dialog';
 import { tripModule } from '@/sync/trips/trip-module';
-
-import { TripNameDialog } from './trip-name-dialog';
 
 export function TripMenu({ trip, onDeleted }: { trip: TripSummary; onDeleted?(): void }): ReactNode {
   const trips = useAccountModule(tripModule);
@@ -22,10 +21,12 @@ export function TripMenu({ trip, onDeleted }: { trip: TripSummary; onDeleted?():
         ]}
       />
       {openDialog === 'rename' && (
-        <TripNameDialog
+        <NameDialog
           title="Rename trip"
+          label="Trip name"
+          submitLabel="Save"
           initialName={trip.name}
-          onSave={(name) => trips.renameTrip(trip, name).then(closeDialog)}
+          onSubmit={(name) => trips.renameTrip(trip, name).then(closeDialog)}
           onClose={closeDialog}
         />
       )}
