@@ -29,6 +29,7 @@ export function PositionTools({ account, location }: PositionToolsProps): ReactN
   const [query, setQuery] = useState('');
 
   async function findPlace(): Promise<Place> {
+    if (!query.trim()) throw new Error('Type a place name or coordinates first.');
     const params = { q: query, ...location.getPosition() };
     const [place] = (await account.api.get<ItemList<Place>>('/search', { params })).data.items;
     if (!place) throw new Error(`No place matches "${query}".`);

@@ -30,7 +30,7 @@ import { createLoginClients, createLoginProfiles } from './test-logins';
 
 const LANDMARK_COUNT = 32;
 const WALKING_SPEED_MPS = 1.35;
-const MEMBER_SPACING_M = 230;
+const MEMBER_SPACING_M = 200;
 
 async function createSeedPlan(owner: TestUser, title: string, stops: Place[]): Promise<Plan> {
   const checkpoints = stops.map(({ name, category, lat, lon }, index) =>
