@@ -15,6 +15,8 @@ export default defineConfig({
         test: {
           name: 'default',
           include: ['{core,server,dev}/test/**/*.test.ts', 'mobile/test/node/**/*.test.ts'],
+          // Importing the server takes longer than most files' tests.
+          isolate: false,
           exclude: ['server/test/faults/**'],
         },
       },

@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import axios, { AxiosError } from 'axios';
-import { act, renderRouter } from 'expo-router/testing-library';
+import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 
 import { AppProviders, createAppRuntime } from '@/app-runtime';
 import { Connection } from '@/sync/connection';
@@ -56,4 +56,10 @@ export async function renderApp(
   });
   await act(async () => {});
   return { ...runtime, account };
+}
+
+/** Presses the last enabled match, which is the one in a dialog if that is open. */
+export async function pressControl(name, role = 'button') {
+  const control = (await screen.findAllByRole(role, { name, disabled: false })).at(-1);
+  await act(async () => void fireEvent.press(control));
 }

@@ -71,6 +71,32 @@ it('migrates once when three processes start together', async () => {
   expect(new Set(rows.map(({ count }) => count))).toEqual(new Set([1]));
 });
 
+it('keeps running jobs after the database fails during one', async () => {
+  const proxy = await startTcpProxy(environment.settings.DATABASE_URL);
+  onTestFinished(proxy.close);
+  const server = await startServer({ DATABASE_URL: proxy.url, LOG_LEVEL: 'warn' });
+  const [client, lockHolder] = [await connectDatabase(), await connectDatabase()];
+  const countRows = async (query) => (await client.query(query)).rowCount;
+  await lockHolder.query('begin; lock table plan_versions');
+  await client.query(`select graphile_worker.add_job('pruneVersions')`);
+  await expect
+    .poll(() =>
+      countRows(`select from graphile_worker.jobs where task_identifier = 'pruneVersions' and locked_at is not null`),
+    )
+    .toBe(1);
+
+  proxy.setMode('refusing');
+  await expect.poll(() => server.output.stdout, RECOVERY_POLL_OPTIONS).toContain('Failed to fail jobs');
+  await lockHolder.query('commit');
+  proxy.setMode('forwarding');
+  await client.query(`select graphile_worker.add_job('pruneVersions', job_key := 'after-outage')`);
+  await expect
+    .poll(() => countRows(`select from graphile_worker.jobs where key = 'after-outage'`), RECOVERY_POLL_OPTIONS)
+    .toBe(0);
+  server.child.kill();
+  expect(await server.exitCode).toBe(0);
+});
+
 it.each(['refusing', 'stalled'] as const)('returns 503 while the database is %s, then recovers', async (mode) => {
   const proxy = await startTcpProxy(environment.settings.DATABASE_URL);
   onTestFinished(proxy.close);

@@ -6,8 +6,8 @@ import { Linking } from 'react-native';
 import { locationSource } from '@/platform/location/location-source';
 import { tripModule } from '@/sync/trips/trip-module';
 
-import { createFakeLocationSource } from '../support/fake-location';
-import { renderApp } from '../support/render-app';
+import { createFakeLocationSource } from '../../support/fake-location';
+import { pressControl, renderApp } from '../../support/render-app';
 
 jest.mock('expo-video', () => ({ useVideoPlayer: (uri) => ({ uri }), VideoView: 'VideoView' }));
 jest.mock('react-native-view-shot', () => ({ captureRef: async () => 'UE5H' }));
@@ -48,15 +48,10 @@ function renderTripRoute(path: string) {
   });
 }
 
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => void fireEvent.press(button));
-}
-
 test('records with a while-using warning, keeps recording on Cancel, and saves', async () => {
   const location = createFakeLocationSource('undetermined');
   await renderApp('/record', { services: { location } });
-  await pressButton('Start recording');
+  await pressControl('Start recording');
   await screen.findByText(/Recording may stop when you leave Waypact/);
   await act(() =>
     location.emitFixes([
@@ -64,14 +59,14 @@ test('records with a while-using warning, keeps recording on Cancel, and saves',
       { lat: 47.001, lon: 9 },
     ]),
   );
-  await pressButton('Stop');
+  await pressControl('Stop');
   expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
-  await pressButton('Cancel');
+  await pressControl('Cancel');
   expect(location.mode).toBe('background');
 
-  await pressButton('Stop');
+  await pressControl('Stop');
   fireEvent.changeText(screen.getByLabelText('Trip name'), 'Ridge loop');
-  await pressButton('Save');
+  await pressControl('Save');
   await screen.findByRole('button', { name: 'Export GPX', disabled: false });
   expect(screen.getByText('111 m')).toBeVisible();
 });
@@ -79,17 +74,17 @@ test('records with a while-using warning, keeps recording on Cancel, and saves',
 test('explains a denied permission and opens the settings', async () => {
   const openSettings = jest.spyOn(Linking, 'openSettings').mockResolvedValue();
   await renderApp('/record', { services: { location: createFakeLocationSource('denied') } });
-  await pressButton('Open settings');
+  await pressControl('Open settings');
   expect(openSettings).toHaveBeenCalled();
 });
 
 test('lists, exports and replays a trip', async () => {
   const { services } = await renderTripRoute('/trips');
-  await pressButton(/1.1 km · 16 min/);
-  await pressButton('Export GPX');
+  await pressControl(/1.1 km · 16 min/);
+  await pressControl('Export GPX');
   expect(services.files.shareFile).toHaveBeenCalledWith(expect.objectContaining({ name: 'Ridge loop.gpx' }));
-  await pressButton('Replay');
-  await pressButton('Pause');
+  await pressControl('Replay');
+  await pressControl('Pause');
   fireEvent(screen.getByLabelText('Replay position'), 'accessibilityAction', {
     nativeEvent: { actionName: 'increment' },
   });
@@ -113,15 +108,15 @@ test('imports a UTF-16 file, and reports its skipped points and waypoints', asyn
     sizeBytes: bytes.length,
     readBytes: async () => bytes,
   });
-  await pressButton('Import GPX');
+  await pressControl('Import GPX');
   await screen.findByText(/Skipped 1 point/);
-  await pressButton('Create plan');
+  await pressControl('Create plan');
   expect(screen.getByDisplayValue('Huts')).toBeVisible();
 });
 
 test('saves the achievement image and shares the video', async () => {
   const { services } = await renderTripRoute(`/trips/${TRIP.id}/achievement`);
-  await pressButton('Save');
+  await pressControl('Save');
   expect(services.files.saveMedia).toHaveBeenCalledWith({
     name: 'Ridge loop.png',
     mimeType: 'image/png',
@@ -129,7 +124,7 @@ test('saves the achievement image and shares the video', async () => {
   });
   fireEvent.press(screen.getByRole('radio', { name: 'Video' }));
   await waitFor(() => expect(screen.UNSAFE_getByType('VideoView').props.player.uri).toMatch(/Ridge loop.mp4$/));
-  await pressButton('Share');
+  await pressControl('Share');
   expect(services.files.shareFile).toHaveBeenCalledWith(expect.objectContaining({ mimeType: 'video/mp4' }));
 });
 

@@ -16,8 +16,9 @@ import { alertModule } from '@/sync/group-trips/alert-module';
 import { participationModule } from '@/sync/group-trips/participation-module';
 import { planModule } from '@/sync/plans/plan-module';
 
-import { createFakeLocationSource } from '../support/fake-location';
-import { renderApp, TEST_PROFILE } from '../support/render-app';
+import { createFakeLocationSource } from '../../support/fake-location';
+import { createPlan, FRIEND_ID, PLAN_ID, PLAN_PATH, renderWithPlan } from '../../support/plan-fixture';
+import { pressControl } from '../../support/render-app';
 
 jest.mock('@iternio/react-native-auto-play', () => ({
   ...jest.requireActual('@iternio/react-native-auto-play/lib/types/Button'),
@@ -47,18 +48,7 @@ jest.mock('expo-notifications', () => ({
   scheduleNotificationAsync: jest.fn(),
 }));
 
-const FRIEND_ID = '00000000-0000-4000-8000-0000000000b2';
-const PLAN_ID = randomUUID();
-const PLAN_PATH = `/plans/${PLAN_ID}`;
 const ORIGIN = { lat: 47.09, lon: 9.49 };
-const CHECKPOINTS = ['Harbour', 'Lake hut'].map((name, index) => ({
-  id: randomUUID(),
-  name,
-  lat: 47.1 + index / 100,
-  lon: 9.5,
-  notes: '',
-  photoKeys: [],
-}));
 /** About 75 m from the first checkpoint. */
 const ROUTE_END = { lat: 47.1, lon: 9.499 };
 const ROUTE = {
@@ -76,28 +66,16 @@ function getTimestamp(ageSec = 0) {
   return new Date(Date.now() - ageSec * 1000).toISOString();
 }
 
-function createPlan(fields = {}) {
-  const members = [
-    { userId: TEST_PROFILE.id, displayName: 'Ana', role: 'owner' },
-    { userId: FRIEND_ID, displayName: 'Ben', role: 'view' },
-  ];
-  return {
-    id: PLAN_ID,
-    title: 'Ridge weekend',
-    checkpoints: CHECKPOINTS,
-    ownerId: TEST_PROFILE.id,
-    version: 1,
+function createActivePlan(fields = {}) {
+  const startedAt = getTimestamp();
+  const activeFields = {
     stateVersion: 2,
     status: 'active',
-    startedAt: getTimestamp(),
-    endedAt: null,
+    startedAt,
     startLocation: ORIGIN,
-    updatedAt: getTimestamp(),
-    role: 'owner',
-    warningAcceptedAt: getTimestamp(),
-    members: members.map((member) => ({ ...member, avatarUrl: null, joinedAt: getTimestamp(), deliveredVersion: 1 })),
-    ...fields,
+    warningAcceptedAt: startedAt,
   };
+  return createPlan('owner', { ...activeFields, ...fields });
 }
 
 function createAlertList() {
@@ -114,20 +92,14 @@ function createAlertList() {
   return { items: [{ ...alert, acknowledgedBy: [], resolvedAlertIds: [], stateVersion: 3 }], stateVersion: 3 };
 }
 
-async function renderTrip(path, { plan = createPlan(), responses = {}, services = {} } = {}) {
+async function renderTrip(path, { plan = createActivePlan(), responses = {}, services = {} } = {}) {
   const location = createFakeLocationSource();
-  const runtime = await renderApp(path, {
+  const runtime = await renderWithPlan(path, plan, {
     services: { location, ...services },
     responses: Object.assign(responses, { 'GET /route': ROUTE }),
-    prepareAccount: (account) => account.getModule(planModule).storePlan(plan),
   });
   await act(() => location.emitFixes([ORIGIN]));
   return runtime;
-}
-
-async function pressControl(name, role = 'button') {
-  const control = (await screen.findAllByRole(role, { name })).at(-1);
-  await act(async () => fireEvent.press(control));
 }
 
 it('prepares a trip, and joins it although the response to Start is lost', async () => {
@@ -135,11 +107,11 @@ it('prepares a trip, and joins it although the response to Start is lost', async
     { time: getTimestamp(), temperatureC: 14, weatherCode: 61, windSpeedKmh: 9, precipitationProbability: 80 },
   ];
   const startTrip = jest.fn(async () => {
-    await account.getModule(planModule).storePlan(createPlan());
+    await account.getModule(planModule).storePlan(createActivePlan());
     throw new Error('response lost');
   });
   const { account } = await renderTrip(`${PLAN_PATH}?section=prep`, {
-    plan: createPlan({ status: 'draft', stateVersion: 1, startLocation: null, warningAcceptedAt: null }),
+    plan: createActivePlan({ status: 'draft', stateVersion: 1, startLocation: null, warningAcceptedAt: null }),
     responses: {
       'GET /weather': ({ params }) => (params.lat === '47.10' ? { hours } : Promise.reject(new Error('no forecast'))),
       [`POST ${PLAN_PATH}/start`]: startTrip,

@@ -6,7 +6,7 @@ import { passkeyService } from '@/platform/passkeys/passkey-service';
 import { planModule } from '@/sync/plans/plan-module';
 import { reportsModule } from '@/sync/reports-module';
 
-import { renderApp, TEST_PROFILE } from '../support/render-app';
+import { renderApp, TEST_PROFILE } from '../../support/render-app';
 
 jest.mock('react-native-passkeys', () => ({ get: jest.fn() }));
 

@@ -6,9 +6,9 @@ import { openTileStore } from '@/platform/tiles/tile-store';
 import { offlineAreaModule } from '@/sync/offline-maps/offline-area-module';
 import { planModule } from '@/sync/plans/plan-module';
 
-import { createFakeLocationSource } from '../support/fake-location';
-import { mapViewMethods } from '../support/native-map-mock';
-import { renderApp } from '../support/render-app';
+import { createFakeLocationSource } from '../../support/fake-location';
+import { mapViewMethods } from '../../support/native-map-mock';
+import { renderApp } from '../../support/render-app';
 
 const HOME = { lat: 46.99, lon: 9.01 };
 const CORNER = { lat: 47, lon: 9.01 };

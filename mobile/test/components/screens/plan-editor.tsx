@@ -1,56 +1,11 @@
-import { randomUUID } from 'node:crypto';
-
 import { act, fireEvent, screen, waitFor } from 'expo-router/testing-library';
 
-import { planModule } from '@/sync/plans/plan-module';
-
-import { createMemoryImageServices, encodeDataUrl } from '../support/memory-images';
-import { renderApp, TEST_PROFILE } from '../support/render-app';
-
-const TIMESTAMP = '2026-06-01T09:00:00.000Z';
-const FRIEND_ID = '00000000-0000-4000-8000-0000000000b2';
-const PLAN_ID = randomUUID();
-const CHECKPOINTS = ['Harbour', 'Lake hut'].map((name, index) => ({
-  id: randomUUID(),
-  name,
-  lat: 47.1 + index / 100,
-  lon: 9.5,
-  notes: '',
-  photoKeys: [],
-}));
-
-function createPlan(role, fields = {}) {
-  const members = [
-    { userId: TEST_PROFILE.id, displayName: 'Ana', role },
-    { userId: FRIEND_ID, displayName: 'Ben', role: role === 'owner' ? 'edit' : 'owner' },
-  ];
-  return {
-    id: PLAN_ID,
-    title: 'Ridge weekend',
-    checkpoints: CHECKPOINTS,
-    ownerId: role === 'owner' ? TEST_PROFILE.id : FRIEND_ID,
-    version: 1,
-    stateVersion: 1,
-    status: 'draft',
-    updatedAt: TIMESTAMP,
-    updatedBy: FRIEND_ID,
-    role,
-    members: members.map((member) => ({ ...member, avatarUrl: null, joinedAt: TIMESTAMP, deliveredVersion: 1 })),
-    ...fields,
-  };
-}
+import { createMemoryImageServices, encodeDataUrl } from '../../support/memory-images';
+import { CHECKPOINTS, createPlan, PLAN_ID, PLAN_PATH, renderWithPlan } from '../../support/plan-fixture';
+import { pressControl } from '../../support/render-app';
 
 async function renderPlan(plan, services = {}) {
-  const { account } = await renderApp(`/plans/${PLAN_ID}`, {
-    services,
-    prepareAccount: (openedAccount) => openedAccount.getModule(planModule).storePlan(plan),
-  });
-  return account.getModule(planModule);
-}
-
-async function pressControl(name, role = 'button') {
-  const control = await screen.findByRole(role, { name });
-  await act(async () => fireEvent.press(control));
+  return (await renderWithPlan(PLAN_PATH, plan, { services })).plans;
 }
 
 it('edits, reorders and renames offline', async () => {
