@@ -1,10 +1,21 @@
 // The entry point for the app. Metro does no tree shaking, so this leaves out the GPX parser and its encoding tables,
 // which the app loads on demand from `@waypact/core/gpx-parser`.
 export * from './format/quantities';
-export * from './geo';
-export * from './gpx';
+export * from './format/text';
+export * from './geo/bounds';
+export * from './geo/distance';
+export * from './geo/polyline';
+export * from './geo/route-progress';
+export * from './geo/tiles';
+export * from './gpx/document';
+export * from './gpx/serialize';
 export * from './permissions/permissions';
-export * from './plans';
+export * from './plans/diff';
+export * from './plans/fields';
+export * from './plans/progress';
+export * from './plans/rebase';
+export * from './plans/restoration';
+export * from './plans/summary';
 export * from './schemas/accounts';
 export * from './schemas/common';
 export * from './schemas/errors';
@@ -17,4 +28,10 @@ export * from './schemas/passkeys';
 export * from './schemas/plans';
 export * from './schemas/reports';
 export * from './schemas/trips';
-export * from './tracks';
+export * from './tracks/achievement';
+export * from './tracks/chunks';
+export * from './tracks/downsampling';
+export * from './tracks/replay';
+export * from './tracks/sampler';
+export * from './tracks/stats';
+export * from './tracks/summary';

@@ -12,7 +12,7 @@ import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
-import { GROUP_TRIP_JOBS } from '../src/jobs/group-trips';
+import { JOBS } from '../src/jobs/definitions';
 
 const START_LOCATION = { lat: 47.14, lon: 9.52 };
 let server, owner, member;
@@ -81,7 +81,7 @@ it('accepts alerts for 24 h after End, then deletes every location', async () =>
   const marginMs = 120_000;
   server.clock.advanceTime(GROUP_TRIP_RETENTION_MS - marginMs);
   expect((await sendTestAlert(member, endedPlan.id, START_LOCATION)).status).toBe(201);
-  await GROUP_TRIP_JOBS.deleteExpiredLocations.runJob(server.context);
+  await JOBS.deleteExpiredLocations.runJob(server.context);
   expect(await listTestAlerts(owner, endedPlan.id)).toHaveLength(1);
   expect(await countLocationRows(endedPlan.id)).toBe(3);
 
@@ -89,7 +89,7 @@ it('accepts alerts for 24 h after End, then deletes every location', async () =>
   expect((await sendTestAlert(owner, endedPlan.id)).status).toBe(409);
   expect(await listTestAlerts(owner, endedPlan.id)).toEqual([]);
   expect(await listTestPositions(owner, endedPlan.id)).toEqual([]);
-  await GROUP_TRIP_JOBS.deleteExpiredLocations.runJob(server.context);
+  await JOBS.deleteExpiredLocations.runJob(server.context);
   expect(await countLocationRows(endedPlan.id)).toBe(0);
   expect(await countLocationRows(activePlan.id)).toBe(2);
 });

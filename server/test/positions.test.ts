@@ -14,7 +14,7 @@ import { afterAll, afterEach, beforeAll, beforeEach, expect, it, vi } from 'vite
 
 import { reconcileSockets } from '../src/realtime/reconciliation';
 import { deleteMembership } from '../src/services/members';
-import { lockPlan } from '../src/services/plan-access';
+import { lockPlans } from '../src/services/plan-access';
 
 let server, owner, viewer, outsider, planId;
 
@@ -117,7 +117,7 @@ it('removes a position when its member stops sharing or is removed', async () =>
 it('withholds a position from a member whose removal commits while the write waits', async () => {
   const viewerSocket = await connectTestSocket(viewer);
   let responses;
-  await lockPlan(server.context, planId, async (transaction) => {
+  await lockPlans(server.context, [planId], async (_tx, [transaction]) => {
     await deleteMembership(transaction, viewer.id);
     responses = Promise.all([owner, viewer].map((member) => sendTestPosition(member, planId)));
     const waitingQuery = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;

@@ -8,7 +8,7 @@ import { ApiClient, createTestUser } from '@waypact/dev/testing/test-users';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { rateLimits, sessions, signInCodes } from '../src/db/schema/accounts';
-import { ACCOUNT_JOBS } from '../src/jobs/accounts';
+import { JOBS } from '../src/jobs/definitions';
 
 const MINUTE_MS = 60_000;
 const DAY_MS = 24 * 60 * MINUTE_MS;
@@ -150,7 +150,7 @@ describe('sessions', () => {
     await createTestUser(server);
     await issueCode();
     async function countRowsAfterJobs() {
-      for (const { runJob } of Object.values(ACCOUNT_JOBS)) await runJob(server.context, {});
+      for (const { runJob } of Object.values(JOBS)) await runJob(server.context, {});
       return Promise.all([signInCodes, sessions, rateLimits].map((table) => server.context.db.$count(table)));
     }
     expect(await countRowsAfterJobs()).not.toContain(0);

@@ -47,18 +47,22 @@ export function formatDuration(durationSec: number): string {
   return [hours > 0 && `${formatNumber(hours)} h`, minutes > 0 && `${minutes} min`].filter(Boolean).join(' ');
 }
 
+export function formatMovingTime(movingSec: number): string {
+  return movingSec > 0 ? formatDuration(Math.max(1, movingSec)) : 'Unknown';
+}
+
+/** `4:05`, `1:02:03`. */
+export function formatStopwatch(durationSec: number): string {
+  const totalSec = Math.floor(durationSec);
+  const units = [Math.floor(totalSec / 3600), Math.floor(totalSec / 60) % 60, totalSec % 60];
+  return units
+    .slice(totalSec < 3600 ? 1 : 0)
+    .map((value, index) => String(value).padStart(index === 0 ? 1 : 2, '0'))
+    .join(':');
+}
+
 export function formatCoordinates({ lat, lon }: Coordinates): string {
   return `${lat.toFixed(5)}, ${lon.toFixed(5)}`;
-}
-
-/** Joins the non-empty `parts` with a middle dot. */
-export function joinMetadata(...parts: (string | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}
-
-/** `notes`, `notes and photos`, `location, notes and photos`. */
-export function joinWords(words: string[]): string {
-  return [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
 }
 
 /** `just now`, `2 min ago`, `3 h ago`, `4 days ago`. */

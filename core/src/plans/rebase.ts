@@ -1,6 +1,7 @@
 import { MAX_CHECKPOINT_PHOTO_COUNT } from '../schemas/limits';
 import type { Checkpoint, CheckpointField, PlanContent } from '../schemas/plans';
 import { diffPlans, indexCheckpoints } from './diff';
+import { listChangedFields, PROPERTIES_BY_FIELD } from './fields';
 
 export type MergeSide = 'draft' | 'latest';
 
@@ -18,19 +19,6 @@ export type ConflictResolutions = Record<string, MergeSide>;
 export type MergeInputs = Record<MergeSide | 'base', PlanContent>;
 
 type ConflictResolver = (conflict: MergeConflict, defaultSide?: MergeSide) => MergeSide;
-
-const PROPERTIES_BY_FIELD: Record<CheckpointField, (keyof Checkpoint)[]> = {
-  name: ['name'],
-  location: ['lat', 'lon'],
-  notes: ['notes'],
-  photos: ['photoKeys'],
-};
-
-export function listChangedFields(before: Checkpoint, after: Checkpoint): CheckpointField[] {
-  return (Object.keys(PROPERTIES_BY_FIELD) as CheckpointField[]).filter((field) =>
-    PROPERTIES_BY_FIELD[field].some((property) => String(before[property]) !== String(after[property])),
-  );
-}
 
 /** Applies the draft's additions and removals to `latest`. Returns undefined if the result exceeds the limit. */
 function mergePhotoKeys(baseKeys: string[], draftKeys: string[], latestKeys: string[]): string[] | undefined {

@@ -1,11 +1,5 @@
-import type { Checkpoint, CheckpointField, PlanChange, PlanContent, PlanDiff } from '../schemas/plans';
-
-const FIELD_BY_PROPERTY: readonly (readonly [keyof Checkpoint, CheckpointField])[] = [
-  ['name', 'name'],
-  ['lat', 'location'],
-  ['notes', 'notes'],
-  ['photoKeys', 'photos'],
-];
+import type { PlanChange, PlanContent, PlanDiff } from '../schemas/plans';
+import { filterFields } from './fields';
 
 /** Lists what `diff`, a result of `diffPlans(base, …)`, changes. Checkpoints carry their resulting names. */
 export function summarizePlanDiff(base: PlanContent, diff: PlanDiff): PlanChange[] {
@@ -30,7 +24,7 @@ export function summarizePlanDiff(base: PlanContent, diff: PlanDiff): PlanChange
       checkpointId: edit.id,
       name: getName(edit.id),
       previousName: getPreviousName(edit.id),
-      fields: FIELD_BY_PROPERTY.filter(([property]) => property in edit).map(([, field]) => field),
+      fields: filterFields((property) => property in edit),
     });
   }
   return changes;

@@ -23,7 +23,7 @@ export const unitSystemSchema = z.enum(['metric', 'imperial']);
 export type UnitSystem = z.infer<typeof unitSystemSchema>;
 
 // With the `u` flag a surrogate pair is one code point, so the range matches lone surrogates only.
-const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
+export const UNSTORABLE_CHARACTER_PATTERN = /[\0\uD800-\uDFFF]/u;
 
 /** Text that PostgreSQL can store. Every free-text input derives from this schema. */
 export const textSchema = z

@@ -35,7 +35,7 @@ export const placeSchema = coordinatesSchema.extend({
 });
 export type Place = z.infer<typeof placeSchema>;
 
-export const maneuverSchema = z.enum([
+const maneuverSchema = z.enum([
   'depart',
   'straight',
   'slight-left',
@@ -51,7 +51,7 @@ export const maneuverSchema = z.enum([
 ]);
 export type Maneuver = z.infer<typeof maneuverSchema>;
 
-export const routeStepSchema = z.object({
+const routeStepSchema = z.object({
   instruction: z.string(),
   maneuver: maneuverSchema,
   /** Index into the decoded polyline of the point where the maneuver happens. */

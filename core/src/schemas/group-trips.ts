@@ -18,7 +18,7 @@ export type PositionReport = z.infer<typeof positionReportSchema>;
 /** `position:update` from a device. */
 export const positionEventSchema = positionReportSchema.extend({ planId: idSchema });
 
-export const positionSchema = positionReportSchema.extend({
+const positionSchema = positionReportSchema.extend({
   userId: idSchema,
   heading: z.number().nullable(),
   nextCheckpointId: idSchema.nullable(),

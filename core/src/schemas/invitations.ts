@@ -4,7 +4,7 @@ import { normalizeTypedCode, PUBLIC_ID_LENGTH, publicUserSchema } from './accoun
 import { idSchema, textSchema, timestampSchema } from './common';
 import { grantableRoleSchema, roleSchema } from './plans';
 
-export const invitationStateSchema = z.enum(['pending', 'accepted', 'declined', 'revoked', 'expired']);
+const invitationStateSchema = z.enum(['pending', 'accepted', 'declined', 'revoked', 'expired']);
 export type InvitationState = z.infer<typeof invitationStateSchema>;
 
 export const invitationSchema = z.object({

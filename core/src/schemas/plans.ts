@@ -13,7 +13,7 @@ export type Role = z.infer<typeof roleSchema>;
 export const grantableRoleSchema = roleSchema.exclude(['owner']);
 export type GrantableRole = z.infer<typeof grantableRoleSchema>;
 
-export const planStatusSchema = z.enum(['draft', 'active', 'ended']);
+const planStatusSchema = z.enum(['draft', 'active', 'ended']);
 export type PlanStatus = z.infer<typeof planStatusSchema>;
 
 export const planTitleSchema = createNameSchema(MAX_NAME_LENGTH);
@@ -93,7 +93,7 @@ export type CheckpointField = z.infer<typeof checkpointFieldSchema>;
 const changedCheckpointShape = { checkpointId: idSchema, name: z.string() };
 
 /** One line of a change summary. */
-export const planChangeSchema = z.discriminatedUnion('kind', [
+const planChangeSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('retitled'), title: z.string() }),
   z.object({ kind: z.literal('added'), ...changedCheckpointShape, index: z.int() }),
   z.object({ kind: z.literal('moved'), ...changedCheckpointShape, index: z.int() }),

@@ -1,11 +1,11 @@
 import { SphericalMercator } from '@mapbox/sphericalmercator';
 
-import { formatDistance, joinMetadata } from '../format/quantities';
+import { formatDistance, formatMovingTime } from '../format/quantities';
+import { joinMetadata } from '../format/text';
 import { computeBounds } from '../geo/bounds';
 import type { TileAddress } from '../geo/tiles';
 import type { Coordinates, UnitSystem } from '../schemas/common';
 import type { TrackStats } from './stats';
-import { formatMovingTime } from './summary';
 
 export interface FrameTile extends TileAddress {
   left: number;

@@ -1,10 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ItemList, PublicUser } from '@waypact/core';
+import type { PublicUser } from '@waypact/core';
 
 import { useAccount } from '@/auth/hooks';
 import type { Account } from '@/sync/account';
 import { INVITATIONS_QUERY_KEY } from '@/sync/invitation-module';
 import { PERSISTED_QUERY_OPTIONS } from '@/sync/query-cache';
+
+import { fetchItems } from './client';
 
 export const BLOCKS_QUERY_KEY = ['blocks'];
 
@@ -12,7 +14,7 @@ export function useBlockedUsers(): UseQueryResult<PublicUser[]> {
   const { api } = useAccount();
   return useQuery({
     queryKey: BLOCKS_QUERY_KEY,
-    queryFn: async ({ signal }) => (await api.get<ItemList<PublicUser>>('/blocks', { signal })).data.items,
+    queryFn: ({ signal }) => fetchItems<PublicUser>(api, '/blocks', { signal }),
     ...PERSISTED_QUERY_OPTIONS,
   });
 }

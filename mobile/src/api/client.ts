@@ -1,5 +1,5 @@
-import type { ErrorCode, ErrorResponse } from '@waypact/core';
-import { type AxiosError, type AxiosInstance, create, isCancel } from 'axios';
+import type { ErrorCode, ErrorResponse, ItemList } from '@waypact/core';
+import { type AxiosError, type AxiosInstance, type AxiosRequestConfig, create, isCancel } from 'axios';
 
 /** Every failure of an API request. `unreachable` covers no response, a timeout and a reply from a proxy or portal. */
 export class RequestError extends Error {
@@ -20,6 +20,13 @@ export class RequestError extends Error {
 
 export function hasErrorCode(error: unknown, ...codes: RequestError['code'][]): boolean {
   return error instanceof RequestError && codes.includes(error.code);
+}
+
+/** Returns a rejection handler that rethrows every error without one of `codes`. */
+export function ignoreErrorCodes(...codes: ErrorCode[]): (error: unknown) => undefined {
+  return (error) => {
+    if (!hasErrorCode(error, ...codes)) throw error;
+  };
 }
 
 /** Why the server refuses a session token. */
@@ -76,4 +83,9 @@ export function createApiClient(
     },
   );
   return client;
+}
+
+/** Returns the first page of the list at `path`. */
+export async function fetchItems<Item>(api: AxiosInstance, path: string, config?: AxiosRequestConfig): Promise<Item[]> {
+  return (await api.get<ItemList<Item>>(path, config)).data.items;
 }

@@ -1,5 +1,5 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { CreateInvitationRequest, Invitation, InvitationPreview, ItemList, Plan } from '@waypact/core';
+import type { CreateInvitationRequest, Invitation, InvitationPreview, Plan } from '@waypact/core';
 import type { AxiosResponse } from 'axios';
 
 import { useAccount, useIsOffline } from '@/auth/hooks';
@@ -8,6 +8,8 @@ import { getSentInvitationsQueryKey, INVITATIONS_QUERY_KEY } from '@/sync/invita
 import { planModule } from '@/sync/plans/plan-module';
 import { PERSISTED_QUERY_OPTIONS } from '@/sync/query-cache';
 
+import { fetchItems } from './client';
+
 const RETRY_INTERVAL_MS = 5000;
 
 function useInvitationList(queryKey: string[], path: string, enabled: boolean): UseQueryResult<Invitation[]> {
@@ -15,7 +17,7 @@ function useInvitationList(queryKey: string[], path: string, enabled: boolean): 
   const isOffline = useIsOffline();
   return useQuery({
     queryKey,
-    queryFn: async ({ signal }) => (await api.get<ItemList<Invitation>>(path, { signal })).data.items,
+    queryFn: ({ signal }) => fetchItems<Invitation>(api, path, { signal }),
     enabled,
     // The server announces a change once, so a failed refetch would leave the list stale until the next connection.
     refetchInterval: ({ state }) => state.status === 'error' && !isOffline && RETRY_INTERVAL_MS,

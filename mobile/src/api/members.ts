@@ -4,7 +4,7 @@ import type { Account } from '@/sync/account';
 import { getSentInvitationsQueryKey } from '@/sync/invitation-module';
 import { planModule } from '@/sync/plans/plan-module';
 
-import { hasErrorCode } from './client';
+import { ignoreErrorCodes } from './client';
 
 // These writes bypass the outbox: an owner must not believe that access has changed while the change is still queued.
 
@@ -30,18 +30,16 @@ export async function changeMemberRole(
 
 /** Returns false if `userId` was no longer a member, in which case this request revoked no QR code. */
 export async function removeMember(account: Account, planId: string, userId: string): Promise<boolean> {
-  const response = await account.api.delete(`/plans/${planId}/members/${userId}`).catch((error: unknown) => {
-    if (!hasErrorCode(error, 'user_not_found')) throw error;
-  });
+  const response = await account.api
+    .delete(`/plans/${planId}/members/${userId}`)
+    .catch(ignoreErrorCodes('user_not_found'));
   await refreshAccess(account, planId);
   return response !== undefined;
 }
 
 export async function leavePlan(account: Account, planId: string): Promise<void> {
-  const request = account.api.delete(`/plans/${planId}/members/${account.userId}`).catch((error: unknown) => {
-    // A retry after a lost response finds the membership already deleted.
-    if (!hasErrorCode(error, 'not_found')) throw error;
-  });
+  // A retry after a lost response finds the membership already deleted.
+  const request = account.api.delete(`/plans/${planId}/members/${account.userId}`).catch(ignoreErrorCodes('not_found'));
   await account.getModule(planModule).removePlan(planId, request);
 }
 

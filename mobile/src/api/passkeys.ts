@@ -1,10 +1,12 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
-import { type ItemList, MAX_NAME_LENGTH, type Passkey } from '@waypact/core';
+import { MAX_NAME_LENGTH, type Passkey, truncateText } from '@waypact/core';
 
 import { useAccount } from '@/auth/hooks';
 import type { PasskeyRefusal } from '@/platform/passkeys/types';
 import type { Account } from '@/sync/account';
 import { PERSISTED_QUERY_OPTIONS } from '@/sync/query-cache';
+
+import { fetchItems } from './client';
 
 export const PASSKEYS_QUERY_KEY = ['passkeys'];
 
@@ -12,7 +14,7 @@ export function usePasskeys(): UseQueryResult<Passkey[]> {
   const { api } = useAccount();
   return useQuery({
     queryKey: PASSKEYS_QUERY_KEY,
-    queryFn: async ({ signal }) => (await api.get<ItemList<Passkey>>('/passkeys', { signal })).data.items,
+    queryFn: ({ signal }) => fetchItems<Passkey>(api, '/passkeys', { signal }),
     ...PERSISTED_QUERY_OPTIONS,
   });
 }
@@ -20,9 +22,7 @@ export function usePasskeys(): UseQueryResult<Passkey[]> {
 export async function addPasskey({ api, queryClient, services }: Account): Promise<PasskeyRefusal | 'added'> {
   const credential = await services.passkeys.createCredential((await api.post<object>('/passkeys/options')).data);
   if (typeof credential === 'string') return credential;
-  // The cut must not leave half of a surrogate pair.
-  const name = services.passkeys.deviceName.slice(0, MAX_NAME_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
-  await api.post('/passkeys', { name, credential });
+  await api.post('/passkeys', { name: truncateText(services.passkeys.deviceName, MAX_NAME_LENGTH), credential });
   await queryClient.invalidateQueries({ queryKey: PASSKEYS_QUERY_KEY });
   return 'added';
 }

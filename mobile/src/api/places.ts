@@ -1,7 +1,9 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { Coordinates, ItemList, Place } from '@waypact/core';
+import type { Coordinates, Place } from '@waypact/core';
 
 import { useAccount } from '@/auth/hooks';
+
+import { fetchItems } from './client';
 
 const STALE_TIME_MS = 5 * 60 * 1000;
 /** About 100 m: enough to rank by distance, and the key stays the same while the user moves a little. */
@@ -17,7 +19,7 @@ export function usePlaceSearch(text: string, origin: Coordinates | undefined): U
   };
   return useQuery({
     queryKey: ['places', params],
-    queryFn: async ({ signal }) => (await api.get<ItemList<Place>>('/search', { params, signal })).data.items,
+    queryFn: ({ signal }) => fetchItems<Place>(api, '/search', { params, signal }),
     enabled: text !== '',
     placeholderData: text ? keepPreviousData : undefined,
     staleTime: STALE_TIME_MS,

@@ -1,16 +1,16 @@
 import { keepPreviousData, useQuery, type UseQueryResult } from '@tanstack/react-query';
-import type { ItemList, Plan, PlanVersion, PlanVersionSummary } from '@waypact/core';
+import type { Plan, PlanVersion, PlanVersionSummary } from '@waypact/core';
 
 import { useAccount } from '@/auth/hooks';
 
-type SummaryList = ItemList<PlanVersionSummary>;
+import { fetchItems } from './client';
 
 /** Returns the history, newest first. It is fetched again for each new version of `plan`. */
 export function usePlanHistory({ id, version }: Plan): UseQueryResult<PlanVersionSummary[]> {
   const { api } = useAccount();
   return useQuery({
     queryKey: ['plans', id, 'history', version],
-    queryFn: async () => (await api.get<SummaryList>(`/plans/${id}/versions`)).data.items.reverse(),
+    queryFn: async () => (await fetchItems<PlanVersionSummary>(api, `/plans/${id}/versions`)).reverse(),
     placeholderData: keepPreviousData,
   });
 }
@@ -28,7 +28,6 @@ export function usePlanChanges({ id, version }: Plan, sinceVersion: number): Use
   const { api } = useAccount();
   return useQuery({
     queryKey: ['plans', id, 'changes', sinceVersion, version],
-    queryFn: async () =>
-      (await api.get<SummaryList>(`/plans/${id}/changes`, { params: { since: sinceVersion } })).data.items,
+    queryFn: () => fetchItems<PlanVersionSummary>(api, `/plans/${id}/changes`, { params: { since: sinceVersion } }),
   });
 }

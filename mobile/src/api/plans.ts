@@ -114,7 +114,7 @@ export async function duplicatePlan(account: Account, planId: string): Promise<s
   const { outbox } = account;
   for (const queueName of [getPlanQueueName(planId), getUploadQueueName(planId)]) {
     await outbox.flushQueue(queueName);
-    if (outbox.store.getState().entries.some((entry) => entry.queueName === queueName && !entry.failureMessage)) {
+    if (outbox.listPendingEntries((entry) => entry.queueName === queueName).length > 0) {
       throw new RequestError('unreachable', `queueName=${queueName} has unsent entries`);
     }
   }

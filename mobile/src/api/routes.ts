@@ -3,6 +3,7 @@ import type { DecodedRoute } from '@waypact/core';
 
 import { useAccount } from '@/auth/hooks';
 import type { Account } from '@/sync/account';
+import { IMMUTABLE_QUERY_OPTIONS } from '@/sync/query-cache';
 import { getRouteKey, routeModule, type RouteRequest } from '@/sync/routes/route-module';
 
 import type { ErrorMessages } from './error-messages';
@@ -22,9 +23,7 @@ export function getRouteQueryOptions(
   return {
     queryKey: ['routes', request && getRouteKey(request), request?.isFromOwnPosition],
     queryFn: request ? ({ signal }) => account.getModule(routeModule).loadRoute(request, signal) : skipToken,
-    // Reconnecting invalidates every query, and only those without a route need another request.
-    staleTime: ({ state }) => (state.data ? 'static' : 0),
-    structuralSharing: false,
+    ...IMMUTABLE_QUERY_OPTIONS,
   };
 }
 

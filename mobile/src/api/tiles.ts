@@ -2,6 +2,7 @@ import type { TileAddress, TileTheme } from '@waypact/core';
 import type { AxiosInstance } from 'axios';
 
 import { RequestError } from './client';
+import { waitForDelay } from './retries';
 
 const MAX_ATTEMPT_COUNT = 20;
 
@@ -12,20 +13,6 @@ export function getTilePathTemplate(theme: TileTheme, regionId: string): string 
 
 export function getTilePath(theme: TileTheme, regionId: string, { z, x, y }: TileAddress): string {
   return getTilePathTemplate(theme, regionId).replace('{z}/{x}/{y}', `${z}/${x}/${y}`);
-}
-
-/** Resolves after `delayMs`, or as soon as `signal` aborts. */
-export function waitForDelay(delayMs: number, signal: AbortSignal): Promise<void> {
-  return new Promise((resolve) => {
-    const timer = setTimeout(finishWaiting, signal.aborted ? 0 : delayMs);
-    signal.addEventListener('abort', finishWaiting);
-
-    function finishWaiting(): void {
-      clearTimeout(timer);
-      signal.removeEventListener('abort', finishWaiting);
-      resolve();
-    }
-  });
 }
 
 /** Repeats the request after each `Retry-After`, which the rate limit and a full render queue send. */

@@ -4,22 +4,17 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 
 import { useAccount, useAccountModule } from '@/auth/hooks';
+import { IMMUTABLE_QUERY_OPTIONS } from '@/sync/query-cache';
 import { loadTrack } from '@/sync/trips/track-store';
 import { tripModule, type TripState } from '@/sync/trips/trip-module';
 
 import { RequestError } from './client';
-import { waitForDelay } from './tiles';
+import { waitForDelay } from './retries';
 
 /** A long track takes tens of megabytes, so it leaves memory soon after its last screen closes. */
 const TRACK_RETENTION_MS = 5000;
 const VIDEO_POLL_INTERVAL_MS = 1000;
 const VIDEO_DOWNLOAD_TIMEOUT_MS = 180_000;
-
-/** For large data that never changes: a reconnection repeats the query only if it has failed. */
-const IMMUTABLE_QUERY_OPTIONS = {
-  staleTime: ({ state }: { state: { data: unknown } }) => (state.data ? ('static' as const) : 0),
-  structuralSharing: false,
-};
 
 export function useTrips(): TripState {
   return useStore(useAccountModule(tripModule).store);

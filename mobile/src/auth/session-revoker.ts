@@ -1,10 +1,9 @@
 import { createApiClient, isSessionErrorCode, type RequestError } from '@/api/client';
+import { getRetryDelayMs } from '@/api/retries';
 import type { DeviceServices } from '@/platform/services';
 
 /** Holds the tokens, separated by spaces, of sessions that the server may still accept. */
 const TOKENS_SECRET_KEY = 'waypact.signed-out-tokens';
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Ends signed-out sessions on the server. It outlives the account, whose outbox is erased at sign-out. */
 export class SessionRevoker {
@@ -21,7 +20,7 @@ export class SessionRevoker {
     void this.revokeTokens();
   }
 
-  private async revokeTokens(retryDelayMs = INITIAL_RETRY_DELAY_MS): Promise<void> {
+  private async revokeTokens(retryCount = 0): Promise<void> {
     try {
       for (const token of await this.readTokens()) {
         await createApiClient(this.services.serverOrigin, token)
@@ -31,10 +30,9 @@ export class SessionRevoker {
           });
         await this.updateTokens((tokens) => tokens.filter((candidate) => candidate !== token));
       }
-    } catch {
+    } catch (error) {
       clearTimeout(this.retryTimer);
-      const nextDelayMs = Math.min(2 * retryDelayMs, MAX_RETRY_DELAY_MS);
-      this.retryTimer = setTimeout(() => void this.revokeTokens(nextDelayMs), retryDelayMs);
+      this.retryTimer = setTimeout(() => void this.revokeTokens(retryCount + 1), getRetryDelayMs(error, retryCount));
     }
   }
 

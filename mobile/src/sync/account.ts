@@ -82,13 +82,13 @@ export class Account {
       }),
     );
     for (const handler of this.openHandlers) handler();
-    this.outbox.start();
+    this.outbox.startSending();
     this.connection.open(this.services.lifecycle);
   }
 
   async close(reason: CloseReason): Promise<void> {
     this.connection.close();
-    this.outbox.stop();
+    this.outbox.stopSending();
     // One failing handler must not leave the account's other data on the device.
     await Promise.allSettled(this.closeHandlers.map(async (handler) => handler(reason)));
     this.abortController.abort();

@@ -1,7 +1,8 @@
 import { createStore } from 'zustand/vanilla';
 
-import { RequestError } from '@/api/client';
+import { hasErrorCode, RequestError } from '@/api/client';
 import { describeError } from '@/api/error-messages';
+import { type Backoff, getRetryDelayMs } from '@/api/retries';
 import type { KeyValueStore, StorageWrites } from '@/platform/storage/types';
 
 export interface OutboxEntry<Payload = unknown> {
@@ -34,9 +35,7 @@ export interface OutboxHandler<Payload> {
 export const PRIORITY_QUEUE_NAME = 'alerts';
 
 const KEY_PREFIX = 'outbox/';
-const INITIAL_RETRY_DELAY_MS = 1000;
-const MAX_RETRY_DELAY_MS = 30_000;
-const MAX_PRIORITY_RETRY_DELAY_MS = 3000;
+const PRIORITY_BACKOFF: Backoff = { initialDelayMs: 1000, maxDelayMs: 3000 };
 
 interface QueueState {
   activeFlush?: Promise<void>;
@@ -69,13 +68,13 @@ export class Outbox {
     return entries;
   }
 
-  start(): void {
+  startSending(): void {
     this.isRunning = true;
     this.storage.subscribeToExternalWrites(KEY_PREFIX, () => void this.loadEntries().then(() => this.flushQueues()));
     void this.flushQueues();
   }
 
-  stop(): void {
+  stopSending(): void {
     this.isRunning = false;
     for (const { retryTimer } of this.queues.values()) clearTimeout(retryTimer);
   }
@@ -93,11 +92,17 @@ export class Outbox {
     void this.flushQueue(entry.queueName);
   }
 
-  removeEntries(predicate: (entry: OutboxEntry) => boolean, writes: StorageWrites = {}): Promise<void> {
-    return this.updateEntries((entries) => ({
-      ...writes,
-      ...Object.fromEntries(entries.filter(predicate).map(({ id }) => [KEY_PREFIX + id, undefined])),
-    }));
+  removeEntries(predicate: (entry: OutboxEntry) => boolean): Promise<void> {
+    return this.updateEntries((entries) =>
+      Object.fromEntries(entries.filter(predicate).map(({ id }) => [KEY_PREFIX + id, undefined])),
+    );
+  }
+
+  /** Omits dead letters. */
+  listPendingEntries<Payload>(predicate: (entry: OutboxEntry) => boolean): OutboxEntry<Payload>[] {
+    return this.store
+      .getState()
+      .entries.filter((entry): entry is OutboxEntry<Payload> => !entry.failureMessage && predicate(entry));
   }
 
   /** Attempts every queue now. Resolves when each is empty or waits for a retry. */
@@ -137,11 +142,9 @@ export class Outbox {
 
   private scheduleRetry(queueName: string, queue: QueueState, error: unknown): void {
     if (!(error instanceof RequestError)) console.error(`outbox queueName=${queueName} failed`, error);
-    const { retryAfterMs, status } = error as Partial<RequestError>;
-    const maxDelayMs = queueName === PRIORITY_QUEUE_NAME ? MAX_PRIORITY_RETRY_DELAY_MS : MAX_RETRY_DELAY_MS;
-    const delayMs = retryAfterMs ?? Math.min(maxDelayMs, INITIAL_RETRY_DELAY_MS * 2 ** queue.failureCount);
-    queue.failureCount += 1;
-    queue.isThrottled = status === 429;
+    const backoff = queueName === PRIORITY_QUEUE_NAME ? PRIORITY_BACKOFF : undefined;
+    const delayMs = getRetryDelayMs(error, queue.failureCount++, backoff);
+    queue.isThrottled = hasErrorCode(error, 'rate_limited');
     queue.retryTimer = setTimeout(() => {
       queue.isThrottled = false;
       void this.flushQueue(queueName);

@@ -5,6 +5,12 @@ import type { KeyValueStore } from '@/platform/storage/types';
 /** Spread into a query's options to keep its last result across restarts. For small results only. */
 export const PERSISTED_QUERY_OPTIONS = { meta: { isPersisted: true }, gcTime: Infinity };
 
+/** For large data that never changes: a reconnection repeats the query only if it has failed. */
+export const IMMUTABLE_QUERY_OPTIONS = {
+  staleTime: ({ state }: { state: { data: unknown } }) => (state.data ? ('static' as const) : 0),
+  structuralSharing: false,
+};
+
 export function createQueryClient(): QueryClient {
   return new QueryClient({
     defaultOptions: {

@@ -1,5 +1,7 @@
 import { queryOptions, type UseQueryOptions } from '@tanstack/react-query';
-import type { CreateReportRequest, ItemList, Report, ReportTarget } from '@waypact/core';
+import type { CreateReportRequest, Report, ReportTarget } from '@waypact/core';
+
+import { fetchItems } from '@/api/client';
 
 import type { Account } from './account';
 import type { OutboxEntry } from './outbox';
@@ -39,7 +41,7 @@ export function reportsModule({ api, connection, outbox, queryClient, services }
   const listOptions = queryOptions({
     ...PERSISTED_QUERY_OPTIONS,
     queryKey: ['reports'],
-    queryFn: async () => (await api.get<ItemList<Report>>('/reports')).data.items,
+    queryFn: () => fetchItems<Report>(api, '/reports'),
     // Every row of a list reads this query, so mounting a row must not refetch it.
     staleTime: Infinity,
   });
@@ -47,7 +49,7 @@ export function reportsModule({ api, connection, outbox, queryClient, services }
   /** Runs before an entry leaves the outbox, so that its effect never disappears from the screen. */
   async function reloadReports(): Promise<void> {
     await queryClient.cancelQueries(listOptions);
-    queryClient.setQueryData(listOptions.queryKey, (await api.get<ItemList<Report>>('/reports')).data.items);
+    queryClient.setQueryData(listOptions.queryKey, await fetchItems<Report>(api, '/reports'));
   }
 
   queryClient.setQueryDefaults(listOptions.queryKey, PERSISTED_QUERY_OPTIONS);

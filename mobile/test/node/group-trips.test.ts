@@ -117,7 +117,7 @@ describe('progress', () => {
     const loadRoute = vi.spyOn(device.account.getModule(routeModule), 'loadRoute');
     await device.setOnline(false);
     await device.getParticipations().acknowledgeWarning(plan.id);
-    onTestFinished(new TripViewModel(device.account, plan.id, 'walk').start());
+    onTestFinished(new TripViewModel(device.account, plan.id, 'walk').startGuidance());
     expect(loadRoute).not.toHaveBeenCalled();
     await device.setOnline(true);
     await expect.poll(() => loadRoute.mock.calls.map(([{ to }]) => to.lat)).toEqual([47.2, 47.3]);

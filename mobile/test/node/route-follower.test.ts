@@ -120,11 +120,11 @@ describe('RouteFollower', () => {
     expect((await moveTo(START)).route.distanceM).toBeCloseTo(800, -1);
   });
 
-  it('leaves no timer after dispose', async () => {
+  it('leaves no timer once the target is cleared', async () => {
     const { follower, moveTo, setOnline } = await startFollower();
     setOnline(false);
     await moveTo(START);
-    follower.dispose();
+    follower.setTarget(undefined);
     expect(vi.getTimerCount()).toBe(0);
   });
 });

@@ -161,7 +161,7 @@ describe('recorder', () => {
 
 test('shares one location subscription, in the highest mode that a consumer needs', async () => {
   const { location, recorder, source } = await openDevice();
-  const [releaseMap, releaseGroup] = [location.acquire('foreground'), location.acquire('background')];
+  const [releaseMap, releaseGroup] = [location.acquireLocation('foreground'), location.acquireLocation('background')];
   await recorder.requestRecording();
   await recorder.pauseRecording();
   expect(source.mode).toBe('background');

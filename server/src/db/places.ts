@@ -10,7 +10,7 @@ const MAX_CORRECTION_COUNT = 8;
 export interface ProjectedPosition {
   x: number;
   y: number;
-  metresPerUnit: number;
+  metersPerUnit: number;
 }
 
 /** One query word: a place must match `prefix` or any of `words`. They hold only letters, marks and digits. */
@@ -50,12 +50,12 @@ const selectPlaces = defineStatement<
     textLength: number,
     x: number | null,
     y: number | null,
-    metresPerUnit: number | null,
+    metersPerUnit: number | null,
     allInCategoryOrLocality: string,
   ],
   PlaceRow
 >(
-  'select-places',
+  'select_places',
   `with important as materialized (
      select * from places where terms @@ (select $1::tsquery) limit ${MAX_SCANNED_ROW_COUNT}
    ), nearest as (
@@ -93,7 +93,7 @@ export function findPlaces(
     textLength,
     origin?.x ?? null,
     origin?.y ?? null,
-    origin?.metresPerUnit ?? null,
+    origin?.metersPerUnit ?? null,
     formatTextQuery(wholeWordTerms, '&', 'BD'),
   );
 }
@@ -125,10 +125,10 @@ export async function findSimilarWords(db: Queryable, word: string): Promise<str
 const HOUSE_PREFERENCE_M = 15;
 
 export const findNearestAddress = defineStatement<
-  [x: number, y: number, metresPerUnit: number],
+  [x: number, y: number, metersPerUnit: number],
   { address: string; distanceM: number }
 >(
-  'find-nearest-address',
+  'select_nearest_address',
   `select address, "distanceM" from (
      select *, (location <-> point($1, $2)) * $3 as "distanceM" from address_points
      order by location <-> point($1, $2) limit 8

@@ -33,6 +33,6 @@ export function getResolution(zoom: number): number {
   return WORLD_WIDTH / TILE_SIZE_POINTS / 2 ** zoom;
 }
 
-export function getMetresPerUnit({ lat }: Coordinates): number {
+export function getMetersPerUnit({ lat }: Coordinates): number {
   return Math.cos(lat * RADIANS_PER_DEGREE);
 }

@@ -6,16 +6,13 @@ import type pg from 'pg';
 import type { ServerContext } from '../context';
 import { createPool } from '../db/client';
 import { unwrapQueryError } from '../db/errors';
-import { ACCOUNT_JOBS } from './accounts';
-import { GROUP_TRIP_JOBS } from './group-trips';
-import { PLAN_JOBS } from './plans';
-import { TRIP_JOBS } from './trips';
+import { JOBS } from './definitions';
 
 const JOB_CONCURRENCY = 2;
 const RESTART_DELAY_MS = 2000;
 
 function createRunner(context: ServerContext, pgPool: pg.Pool): Promise<Runner> {
-  const jobs = Object.entries({ ...ACCOUNT_JOBS, ...PLAN_JOBS, ...GROUP_TRIP_JOBS, ...TRIP_JOBS });
+  const jobs = Object.entries(JOBS);
   return run({
     pgPool,
     concurrency: JOB_CONCURRENCY,

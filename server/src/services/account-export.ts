@@ -1,6 +1,6 @@
 import { Readable } from 'node:stream';
 
-import { and, eq, not, or } from 'drizzle-orm';
+import { eq, or } from 'drizzle-orm';
 import { ZipFile } from 'yazl';
 
 import type { ServerContext } from '../context';
@@ -9,6 +9,7 @@ import { alerts, livePositions } from '../db/schema/group-trips';
 import { invitations, photos } from '../db/schema/plans';
 import { listBlockedUsers } from './blocks';
 import { classifyError } from './error-classification';
+import { matchInbox } from './invitation-states';
 import { listPasskeys } from './passkeys';
 import { listPlans } from './plans';
 import { readProfileRow } from './profiles';
@@ -37,7 +38,7 @@ async function* iterateAccountEntries(context: ServerContext, userId: string): A
   const invitationRows = await context.db
     .select({ id, planId, fromId, toId, role, state, expiresAt })
     .from(invitations)
-    .where(or(eq(fromId, userId), and(eq(toId, userId), not(invitations.isDropped))));
+    .where(or(eq(fromId, userId), matchInbox(userId)));
   yield ['invitations.json', formatJson(invitationRows)];
 }
 

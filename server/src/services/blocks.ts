@@ -1,14 +1,14 @@
 import type { ItemList, PublicUser } from '@waypact/core';
-import { and, eq, not, type SQL, sql } from 'drizzle-orm';
+import { and, eq, type SQL, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import { type Queryable, runTransaction } from '../db/client';
 import { blocks, profiles, PUBLIC_USER_COLUMNS } from '../db/schema/accounts';
 import { invitations } from '../db/schema/plans';
 import { ApiError } from '../errors';
-import { publishInvitations, updatePendingInvitations } from './invitation-states';
+import { matchInbox, publishInvitations, updatePendingInvitations } from './invitation-states';
 
-function matchBlock(blockerId: string, blockedId: string): SQL | undefined {
+export function matchBlock(blockerId: string, blockedId: string): SQL | undefined {
   return and(eq(blocks.blockerId, blockerId), eq(blocks.blockedId, blockedId));
 }
 
@@ -45,12 +45,7 @@ export async function blockUser(context: ServerContext, blockerId: string, block
     await lockBlock(tx, blockerId, blockedId);
     await tx.insert(blocks).values({ blockerId, blockedId, createdAt: context.clock.getTime() }).onConflictDoNothing();
     // Dropped invitations stay pending: declining them would reveal the block to their sender.
-    const condition = and(
-      eq(invitations.toId, blockerId),
-      eq(invitations.fromId, blockedId),
-      not(invitations.isDropped),
-    );
-    return updatePendingInvitations(tx, 'declined', condition);
+    return updatePendingInvitations(tx, 'declined', and(matchInbox(blockerId), eq(invitations.fromId, blockedId)));
   });
   publishInvitations(context, declinedRows);
   context.realtime.publishUserEvent([blockerId], 'account:updated', {});

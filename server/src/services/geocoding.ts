@@ -1,4 +1,4 @@
-import { containsPoint, type Coordinates, type Place } from '@waypact/core';
+import { containsPoint, type Coordinates, formatCoordinates, type Place } from '@waypact/core';
 
 import type { ServerContext } from '../context';
 import {
@@ -8,7 +8,7 @@ import {
   type ProjectedPosition,
   type SearchTerm,
 } from '../db/places';
-import { getMetresPerUnit, projectCoordinates, unprojectPoint } from '../geo/projection';
+import { getMetersPerUnit, projectCoordinates, unprojectPoint } from '../geo/projection';
 import { parseCoordinates } from '../geo/search/coordinates';
 import { removeDuplicatePlaces } from '../geo/search/duplicates';
 import { findSynonyms } from '../geo/search/synonyms';
@@ -31,13 +31,13 @@ const runSearchTask = defineWorkQueue({ name: 'search', concurrency: 3, maxWaiti
 
 function projectPosition(coordinates: Coordinates): ProjectedPosition {
   const [x, y] = projectCoordinates(coordinates);
-  return { x, y, metresPerUnit: getMetresPerUnit(coordinates) };
+  return { x, y, metersPerUnit: getMetersPerUnit(coordinates) };
 }
 
 export async function findAddress(context: ServerContext, coordinates: Coordinates): Promise<string | null> {
   if (!containsPoint((await getRegion(context)).bounds, coordinates)) return null;
-  const { x, y, metresPerUnit } = projectPosition(coordinates);
-  const [nearest] = await findNearestAddress(context.db, x, y, metresPerUnit);
+  const { x, y, metersPerUnit } = projectPosition(coordinates);
+  const [nearest] = await findNearestAddress(context.db, x, y, metersPerUnit);
   if (!nearest || nearest.distanceM > MAX_VICINITY_DISTANCE_M) return null;
   return nearest.distanceM > MAX_ADDRESS_DISTANCE_M ? `Near ${nearest.address}` : nearest.address;
 }
@@ -95,16 +95,8 @@ export async function searchPlaces(context: ServerContext, searchText: string, o
   const text = searchText.trim().slice(0, MAX_TEXT_LENGTH);
   const coordinates = parseCoordinates(text);
   if (coordinates) {
-    const name = `${coordinates.lat.toFixed(5)}, ${coordinates.lon.toFixed(5)}`;
-    return [
-      {
-        ...coordinates,
-        name,
-        category: 'coordinates',
-        address: await findAddress(context, coordinates),
-        locality: null,
-      },
-    ];
+    const address = await findAddress(context, coordinates);
+    return [{ ...coordinates, name: formatCoordinates(coordinates), category: 'coordinates', address, locality: null }];
   }
 
   return runSearchTask(context, async () => {

@@ -1,6 +1,6 @@
 import type { InvitationState } from '@waypact/core';
 import { subDays } from 'date-fns/subDays';
-import { and, eq, lte, type SQL } from 'drizzle-orm';
+import { and, eq, lte, not, type SQL } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import type { Queryable } from '../db/client';
@@ -12,6 +12,11 @@ type ClosedState = Exclude<InvitationState, 'pending'>;
 
 /** Until then, an old QR code is reported as expired or revoked and not as unknown. */
 const CLOSED_INVITATION_RETENTION_DAYS = 30;
+
+/** Matches the invitations that `userId` may see as their recipient: not those dropped because of a block. */
+export function matchInbox(userId: string): SQL | undefined {
+  return and(eq(invitations.toId, userId), not(invitations.isDropped));
+}
 
 export function publishInvitations({ realtime }: ServerContext, rows: InvitationRow[]): void {
   for (const { id, fromId, toId, isDropped } of rows) {

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import type { Checkpoint, PlanDiff } from '@waypact/core';
-import { and, eq, inArray, isNull, not, sql } from 'drizzle-orm';
+import { and, eq, inArray, isNull, not } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import { type Queryable, runTransaction } from '../db/client';
@@ -9,6 +9,7 @@ import { readPlanSnapshot } from '../db/plan-snapshots';
 import { avatars, profiles } from '../db/schema/accounts';
 import { photos, planResources, plans, planVersions } from '../db/schema/plans';
 import { reportImages, reports } from '../db/schema/reports';
+import { incrementStateVersion } from './plan-access';
 import { appendLockedVersion, buildVersionWrite, collectPhotoKeys } from './plan-versions';
 import { DEFAULT_DISPLAY_NAME, listMemberPlanIds } from './profiles';
 import { matchReportTarget, type ReportRow } from './reports';
@@ -39,16 +40,6 @@ export async function closeReport({ db, clock }: OperatorContext, reportId: stri
     .where(and(eq(reports.id, reportId), isNull(reports.closedAt)));
 }
 
-/** Locks the plans in ID order, and makes their members' devices refetch them. */
-async function incrementStateVersions(tx: Queryable, planIds: string[]): Promise<void> {
-  for (const planId of [...planIds].sort()) {
-    await tx
-      .update(plans)
-      .set({ stateVersion: sql`${plans.stateVersion} + 1` })
-      .where(eq(plans.id, planId));
-  }
-}
-
 /** Locks the plan and appends a version with the result of `editCheckpoints`, unless that changes nothing. */
 async function appendOperatorVersion(
   context: OperatorContext,
@@ -56,7 +47,7 @@ async function appendOperatorVersion(
   planId: string,
   editCheckpoints: (checkpoints: Checkpoint[]) => Checkpoint[],
 ): Promise<void> {
-  await incrementStateVersions(tx, [planId]);
+  await incrementStateVersion(tx, planId);
   const plan = await readPlanSnapshot(tx, planId);
   if (!plan) return;
   const content = { title: plan.title, checkpoints: editCheckpoints(plan.checkpoints) };
@@ -131,7 +122,8 @@ async function removeTarget(context: OperatorContext, tx: Queryable, report: Rep
       );
       return deletePhotos(tx, [targetId]);
     case 'profile':
-      await incrementStateVersions(tx, await listMemberPlanIds(tx, targetId));
+      // Sorted to match the lock order of `lockPlans`.
+      for (const id of (await listMemberPlanIds(tx, targetId)).sort()) await incrementStateVersion(tx, id);
       await tx
         .update(profiles)
         .set({ displayName: DEFAULT_DISPLAY_NAME, avatarUrl: null })

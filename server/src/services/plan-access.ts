@@ -75,6 +75,14 @@ export function publishPlanState({ realtime }: ServerContext, plan: PlanSnapshot
   realtime.publishPlanEvent(getPlanAudience(plan), 'plan:state', { planId: plan.id, stateVersion: plan.stateVersion });
 }
 
+/** Locks the plan's row until the transaction ends. */
+export async function incrementStateVersion(tx: Queryable, planId: string): Promise<void> {
+  await tx
+    .update(plans)
+    .set({ stateVersion: sql`${plans.stateVersion} + 1` })
+    .where(eq(plans.id, planId));
+}
+
 /** Runs `mutatePlans` in one transaction that locks those of `planIds` that exist, in ID order. */
 export async function lockPlans<Result>(
   context: ServerContext,
@@ -97,10 +105,7 @@ export async function lockPlans<Result>(
         plan: (await readPlanSnapshot(tx, id))!,
         runAfterCommit: (callback) => void commitCallbacks.push(callback),
         async recordStateChange() {
-          await tx
-            .update(plans)
-            .set({ stateVersion: sql`${plans.stateVersion} + 1` })
-            .where(eq(plans.id, id));
+          await incrementStateVersion(tx, id);
           const changedPlan = (await readPlanSnapshot(tx, id))!;
           commitCallbacks.push(() => publishPlanState(context, changedPlan));
           return changedPlan;
@@ -113,18 +118,6 @@ export async function lockPlans<Result>(
   return result;
 }
 
-/** Locks one plan without authorization, for callers who are not members: an invitee, an operator. */
-export function lockPlan<Result>(
-  context: ServerContext,
-  planId: string,
-  mutatePlan: (transaction: PlanTransaction) => Promise<Result>,
-): Promise<Result> {
-  return lockPlans(context, [planId], (_tx, [transaction]) => {
-    if (!transaction) throw createPlanNotFoundError();
-    return mutatePlan(transaction);
-  });
-}
-
 /** Locks the plan, then authorizes `action` under the lock. */
 export function lockAuthorizedPlan<Result>(
   context: ServerContext,
@@ -132,7 +125,8 @@ export function lockAuthorizedPlan<Result>(
   action: PlanAction,
   mutatePlan: (transaction: PlanTransaction) => Promise<Result>,
 ): Promise<Result> {
-  return lockPlan(context, planId, (transaction) => {
+  return lockPlans(context, [planId], (_tx, [transaction]) => {
+    if (!transaction) throw createPlanNotFoundError();
     authorizePlanAction(transaction.plan, userId, action);
     return mutatePlan(transaction);
   });

@@ -1,5 +1,5 @@
 import type { Invitation, InvitationPreview, ItemList, Plan } from '@waypact/core';
-import { and, desc, eq, gt, not, type SQL, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, type SQL, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
 import type { Queryable } from '../db/client';
@@ -7,15 +7,11 @@ import { profiles } from '../db/schema/accounts';
 import { invitations, memberships, plans, planVersions } from '../db/schema/plans';
 import { ApiError } from '../errors';
 import { hasBlocked } from './blocks';
-import { closePendingInvitations, type InvitationRow } from './invitation-states';
+import { closePendingInvitations, type InvitationRow, matchInbox } from './invitation-states';
 import { lockPlans, type PlanTransaction, serializePlan } from './plan-access';
 import { assertPlanJoinable, getPlanLabel, serializeInvitation } from './sent-invitations';
 
 const INBOX_PAGE_SIZE = 200;
-
-function matchInbox(userId: string): SQL | undefined {
-  return and(eq(invitations.toId, userId), not(invitations.isDropped));
-}
 
 /** Lists the pending invitations, newest first. `cursor` is the ID of the last one on the previous page. */
 export async function listReceivedInvitations(

@@ -1,10 +1,12 @@
 import type { Checkpoint, ReportTarget } from '@waypact/core';
-import { and, desc, eq, gte, inArray, not, or, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, inArray, or, sql } from 'drizzle-orm';
 
 import type { Queryable } from '../db/client';
 import { type PlanSnapshot, readPlanSnapshot } from '../db/plan-snapshots';
 import { avatars, blocks, profiles } from '../db/schema/accounts';
 import { invitations, memberships, photos, planResources, planVersions } from '../db/schema/plans';
+import { matchBlock } from './blocks';
+import { matchInbox } from './invitation-states';
 import { listMemberPlanIds } from './profiles';
 
 /** What a report keeps of its target. */
@@ -20,11 +22,12 @@ type TargetReader = (db: Queryable, userId: string, targetId: string) => Promise
 
 /** Includes declined invitations, whose sender can still be reported. */
 function readSeenInvitations(db: Queryable, userId: string): Promise<(typeof invitations.$inferSelect)[]> {
-  const isReceived = and(eq(invitations.toId, userId), not(invitations.isDropped));
   return db
     .select()
     .from(invitations)
-    .where(and(inArray(invitations.state, ['pending', 'declined']), or(isReceived, eq(invitations.fromId, userId))));
+    .where(
+      and(inArray(invitations.state, ['pending', 'declined']), or(matchInbox(userId), eq(invitations.fromId, userId))),
+    );
 }
 
 function readPhotos(db: Queryable, photoKeys: string[]): Promise<TargetCopy['images']> {
@@ -83,7 +86,7 @@ async function canSeeProfile(db: Queryable, userId: string, subjectId: string): 
   const planIds = await listMemberPlanIds(db, userId);
   return (
     (await db.$count(memberships, and(eq(memberships.userId, subjectId), inArray(memberships.planId, planIds)))) > 0 ||
-    (await db.$count(blocks, and(eq(blocks.blockerId, userId), eq(blocks.blockedId, subjectId)))) > 0 ||
+    (await db.$count(blocks, matchBlock(userId, subjectId))) > 0 ||
     (await readSeenInvitations(db, userId)).some(({ fromId, toId }) => fromId === subjectId || toId === subjectId)
   );
 }

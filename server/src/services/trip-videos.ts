@@ -6,7 +6,6 @@ import { eq, lt, sql } from 'drizzle-orm';
 
 import { defineServerState, type ServerContext } from '../context';
 import { type Queryable, runTransaction } from '../db/client';
-import { unwrapQueryError } from '../db/errors';
 import { tripVideos } from '../db/schema/trips';
 import { ApiError } from '../errors';
 import { encodeVideo } from '../media/video';
@@ -118,8 +117,7 @@ async function runRender(context: ServerContext, renderId: string, shutdownSigna
     await updateVideo({ status: 'ready', progress: 1, content });
   } catch (error) {
     const isCurrent = await updateVideo({ status: 'failed' });
-    if (isCurrent && !shutdownSignal.aborted)
-      context.logger.error({ err: unwrapQueryError(error) }, 'video render failed');
+    if (isCurrent && !shutdownSignal.aborted) context.logger.error({ err: error }, 'video render failed');
   }
 }
 

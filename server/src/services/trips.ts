@@ -25,7 +25,7 @@ export function matchTripKey(table: Record<keyof TripKey, Column>, { ownerId, tr
   return and(eq(table.ownerId, ownerId), eq(table.tripId, tripId));
 }
 
-function convertTripRow({ isComplete, createdAt, startedAt, endedAt, ...columns }: TripRow): Trip {
+function serializeTrip({ isComplete, createdAt, startedAt, endedAt, ...columns }: TripRow): Trip {
   return { ...columns, state: 'saved', startedAt: startedAt.toISOString(), endedAt: endedAt.toISOString() };
 }
 
@@ -39,7 +39,7 @@ export async function getTripRow(db: Queryable, key: TripKey): Promise<TripRow> 
 export async function getTrip({ db }: { db: Queryable }, key: TripKey): Promise<Trip> {
   const row = await getTripRow(db, key);
   if (!row.isComplete) throw new ApiError('trip_incomplete', `tripId=${key.tripId} has missing chunks`);
-  return convertTripRow(row);
+  return serializeTrip(row);
 }
 
 export async function isTripDeleted(db: Queryable, key: TripKey): Promise<boolean> {
@@ -82,7 +82,7 @@ export async function listTrips(
     .where(and(eq(trips.ownerId, ownerId), trips.isComplete, cursorCondition))
     .orderBy(desc(trips.startedAt), desc(trips.id))
     .limit(PAGE_SIZE);
-  const items = rows.map(convertTripRow);
+  const items = rows.map(serializeTrip);
   const lastTrip = items[PAGE_SIZE - 1];
   return { items, nextCursor: lastTrip ? `${lastTrip.startedAt}_${lastTrip.id}` : null };
 }
@@ -101,7 +101,7 @@ export async function listTripChanges(
     .orderBy(tripRevisions.revision)
     .limit(PAGE_SIZE);
   return {
-    items: rows.map(({ trip, ...change }) => ({ ...change, trip: trip && convertTripRow(trip) })),
+    items: rows.map(({ trip, ...change }) => ({ ...change, trip: trip && serializeTrip(trip) })),
     hasMore: rows.length === PAGE_SIZE,
   };
 }

@@ -11,6 +11,6 @@ export function useTripViewModel(planId: string, mode: TravelMode): [TripViewSta
   const account = useAccount();
   const isFocused = useIsFocused();
   const viewModel = useMemo(() => new TripViewModel(account, planId, mode), [account, planId, mode]);
-  useEffect(() => (isFocused ? viewModel.start() : undefined), [viewModel, isFocused]);
+  useEffect(() => (isFocused ? viewModel.startGuidance() : undefined), [viewModel, isFocused]);
   return [useStore(viewModel.store), viewModel];
 }

@@ -22,7 +22,7 @@ export function useGuidance({
     if (fix) follower.updatePosition(fix);
   }, [follower, fix]);
   useEffect(() => follower.setTarget(destination && { destination, mode }), [follower, destination, mode]);
-  useEffect(() => () => follower.dispose(), [follower]);
+  useEffect(() => () => follower.setTarget(undefined), [follower]);
 
   return useStore(follower.store);
 }

@@ -116,7 +116,8 @@ export class HeadUnitPresenter {
     for (const stopHandler of this.planStopHandlers.splice(0)) stopHandler();
     const viewModel = account && planId ? new TripViewModel(account, planId, 'drive') : undefined;
     this.store.setState({ viewModel });
-    if (viewModel) this.planStopHandlers = [viewModel.start(), viewModel.store.subscribe(() => this.updateDisplay())];
+    if (viewModel)
+      this.planStopHandlers = [viewModel.startGuidance(), viewModel.store.subscribe(() => this.updateDisplay())];
     this.updateDisplay();
   }
 

@@ -59,7 +59,7 @@ class AlertController {
     this.records = new PlanRecords(account.storage, `${CACHE_KEY_PREFIX}alerts/`);
   }
 
-  async start(): Promise<void> {
+  async startSyncing(): Promise<void> {
     const { account } = this;
     const { connection, outbox } = account;
     const planStore = account.getModule(planModule).store;
@@ -196,10 +196,9 @@ class AlertController {
   }
 
   private listQueuedPayloads<Payload>(kind: string): Payload[] {
-    const { entries } = this.account.outbox.store.getState();
-    return entries
-      .filter((entry) => entry.kind === kind && !entry.failureMessage)
-      .map(({ payload }) => payload as Payload);
+    return this.account.outbox
+      .listPendingEntries<Payload>((entry) => entry.kind === kind)
+      .map(({ payload }) => payload);
   }
 
   private synchronizePlans(): void {
@@ -233,6 +232,6 @@ class AlertController {
 
 export async function alertModule(account: Account): Promise<AlertController> {
   const controller = new AlertController(account);
-  await controller.start();
+  await controller.startSyncing();
   return controller;
 }

@@ -48,7 +48,7 @@ class ParticipationController {
     });
   }
 
-  async start(): Promise<void> {
+  async restoreParticipations(): Promise<void> {
     const { account } = this;
     const plans = account.getModule(planModule);
     await this.records.loadRecords();
@@ -97,7 +97,7 @@ class ParticipationController {
   /** Advances the plan's next checkpoint from the device's fixes. Returns a function that stops doing so. */
   trackProgress(planId: string): () => void {
     let previousFix: LocationFix | undefined;
-    return this.account.getModule(locationModule).acquire('foreground', async (fixes) => {
+    return this.account.getModule(locationModule).acquireLocation('foreground', async (fixes) => {
       const plan = this.account.getModule(planModule).store.getState().plans[planId];
       if (plan?.status !== 'active') return;
       const reachedIds: string[] = [];
@@ -149,6 +149,6 @@ class ParticipationController {
 
 export async function participationModule(account: Account): Promise<ParticipationController> {
   const controller = new ParticipationController(account);
-  await controller.start();
+  await controller.restoreParticipations();
   return controller;
 }

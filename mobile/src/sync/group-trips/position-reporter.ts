@@ -88,7 +88,7 @@ export class PositionReporter {
 
   private startReporting(): void {
     const checkTimer = setInterval(() => void this.sendDueReports(), CHECK_INTERVAL_MS);
-    const releaseLocation = this.account.getModule(locationModule).acquire('background', (fixes) => {
+    const releaseLocation = this.account.getModule(locationModule).acquireLocation('background', (fixes) => {
       this.latestFix = fixes.at(-1);
       return Promise.all([this.sendDueReports(), this.collectAlerts()]);
     });

@@ -58,7 +58,7 @@ export class TripViewModel {
   }
 
   /** Follows the device's position. Returns a function that stops doing so. */
-  start(): () => void {
+  startGuidance(): () => void {
     const { account, follower } = this;
     const sources = [
       account.getModule(planModule),
@@ -71,7 +71,7 @@ export class TripViewModel {
       ...sources.map(({ store }) => store.subscribe(() => this.updateFollower())),
       follower.store.subscribe(() => this.publishState()),
       account.getModule(participationModule).trackProgress(this.planId),
-      () => follower.dispose(),
+      () => follower.setTarget(undefined),
       () => this.prefetchLegs([]),
     ];
     this.updateFollower({});

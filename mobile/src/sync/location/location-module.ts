@@ -29,19 +29,19 @@ export function isLocationPermitted(permission: LocationPermission): boolean {
 export class LocationController {
   readonly store = createStore<LocationState>(() => ({ permission: 'undetermined' }));
   private readonly consumers = new Set<LocationConsumer>();
-  // Held until `start`: stopping the task before a restored consumer has acquired it would end it for good on Android.
+  // Paused until `startUpdates`, when restored consumers exist: Android cannot restart the task from the background.
   private readonly modeChanges = new PQueue({ concurrency: 1, autoStart: false });
   private isStopped = false;
 
   constructor(private readonly source: LocationSource) {}
 
-  start(): void {
+  startUpdates(): void {
     this.source.setListener((fixes) => this.deliverFixes(fixes));
     this.applyMode();
     this.modeChanges.start();
   }
 
-  async stop(): Promise<void> {
+  async stopUpdates(): Promise<void> {
     this.consumers.clear();
     this.applyMode();
     this.isStopped = true;
@@ -50,7 +50,7 @@ export class LocationController {
   }
 
   /** Never prompts: fixes start once the permission is granted. Returns a function that releases the subscription. */
-  acquire(mode: LocationMode, onFixes?: LocationConsumer['onFixes']): () => void {
+  acquireLocation(mode: LocationMode, onFixes?: LocationConsumer['onFixes']): () => void {
     const consumer = { mode, onFixes };
     this.consumers.add(consumer);
     // Applied even if the mode is unchanged, so that a browser reports its position to the new consumer.
@@ -80,7 +80,7 @@ export class LocationController {
 
     return new Promise((resolve) => {
       const timer = setTimeout(settleRequest, timeoutMs);
-      const releaseLocation = this.acquire('foreground', (fixes) => {
+      const releaseLocation = this.acquireLocation('foreground', (fixes) => {
         const latestFix = fixes.at(-1)!;
         // The first fix of a subscription can come from the system's cache.
         if (Date.now() - latestFix.time < MAX_CURRENT_FIX_AGE_MS) settleRequest(latestFix);
@@ -133,8 +133,8 @@ export async function locationModule(account: Account): Promise<LocationControll
   const { location, lifecycle } = account.services;
   const controller = new LocationController(location);
   await controller.refreshPermission();
-  account.addOpenHandler(() => controller.start());
-  account.addCloseHandler(() => controller.stop());
+  account.addOpenHandler(() => controller.startUpdates());
+  account.addCloseHandler(() => controller.stopUpdates());
   account.addCloseHandler(
     // The user may have changed the permission in the system settings.
     lifecycle.subscribe((state, previous) => {

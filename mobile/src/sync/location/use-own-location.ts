@@ -13,6 +13,6 @@ interface OwnLocation extends LocationState {
 /** Follows the device's position while the caller is mounted and `isEnabled`. Never prompts by itself. */
 export function useOwnLocation(isEnabled = true): OwnLocation {
   const controller = useAccountModule(locationModule);
-  useEffect(() => (isEnabled ? controller.acquire('foreground') : undefined), [controller, isEnabled]);
+  useEffect(() => (isEnabled ? controller.acquireLocation('foreground') : undefined), [controller, isEnabled]);
   return { ...useStore(controller.store), requestPermission: () => controller.requestPermission('foreground') };
 }

@@ -2,7 +2,8 @@ import { type Bounds, iterateTiles, type TileAddress } from '@waypact/core';
 import type { AxiosInstance } from 'axios';
 
 import { hasErrorCode } from '@/api/client';
-import { fetchTile, getTilePath, waitForDelay } from '@/api/tiles';
+import { waitForDelay } from '@/api/retries';
+import { fetchTile, getTilePath } from '@/api/tiles';
 import type { TileStore } from '@/platform/tiles/types';
 
 export type DownloadFailure = 'network' | 'server' | 'storage-full' | 'total-limit';

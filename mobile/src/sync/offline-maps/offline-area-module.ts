@@ -43,14 +43,14 @@ class OfflineAreaController {
     this.tileStore = account.services.openTileStore(account.userId);
   }
 
-  async open(): Promise<void> {
+  async restoreAreas(): Promise<void> {
     const { storage } = this.account;
     await this.loadAreas();
     storage.subscribeToExternalWrites(AREA_KEY_PREFIX, () => void this.loadAreas());
     for (const area of await storage.listValues<OfflineArea>(DELETION_KEY_PREFIX)) void this.eraseTiles(area);
   }
 
-  async close(reason: CloseReason): Promise<void> {
+  async handleClose(reason: CloseReason): Promise<void> {
     this.isClosed = true;
     const downloads = [...this.downloadsByAreaId.values()];
     for (const { abortController } of downloads) abortController.abort();
@@ -176,7 +176,7 @@ class OfflineAreaController {
 
 export async function offlineAreaModule(account: Account): Promise<OfflineAreaController> {
   const controller = new OfflineAreaController(account);
-  account.addCloseHandler((reason) => controller.close(reason));
-  await controller.open();
+  account.addCloseHandler((reason) => controller.handleClose(reason));
+  await controller.restoreAreas();
   return controller;
 }

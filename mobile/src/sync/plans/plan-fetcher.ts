@@ -4,6 +4,7 @@ import PQueue from 'p-queue';
 import { createStore } from 'zustand/vanilla';
 
 import { hasErrorCode, RequestError } from '@/api/client';
+import { type Backoff, getRetryDelayMs } from '@/api/retries';
 
 import type { Account } from '../account';
 import { getDraftBase, UNCREATED_VERSION } from './plan-edits';
@@ -11,8 +12,7 @@ import { addSummaries, mergeSnapshot } from './plan-replica';
 import type { PlanStore } from './plan-store';
 
 const MAX_CONCURRENT_REFRESH_COUNT = 4;
-const INITIAL_RETRY_DELAY_MS = 500;
-const MAX_RETRY_DELAY_MS = 15_000;
+const REFRESH_BACKOFF: Backoff = { initialDelayMs: 500, maxDelayMs: 15_000 };
 /** On a slow connection, a long plan never arrives within the default timeout. */
 const RETRY_TIMEOUT_MS = 90_000;
 
@@ -157,10 +157,8 @@ export class PlanFetcher {
     if (this.isClosed) return;
     if (!(error instanceof RequestError)) console.error(`refresh of planId=${planId} failed`, error);
     if (!this.isRemoved(planId)) this.outcomes.setState({ [planId]: 'failed' });
-    const backoffMs = Math.min(MAX_RETRY_DELAY_MS, INITIAL_RETRY_DELAY_MS * 2 ** state.failureCount);
-    state.failureCount += 1;
-    const { retryAfterMs = backoffMs } = error as Partial<RequestError>;
-    state.retryTimer = setTimeout(() => void this.requestRefresh(planId), retryAfterMs);
+    const delayMs = getRetryDelayMs(error, state.failureCount++, REFRESH_BACKOFF);
+    state.retryTimer = setTimeout(() => void this.requestRefresh(planId), delayMs);
   }
 
   private async fetchPlan(planId: string, state: RefreshState): Promise<void> {

@@ -37,7 +37,7 @@ export function isCreationQueued(plan: Pick<Plan, 'version'>): boolean {
 /** Keeps the device's plans equal to the server's, and holds the user's unsent work on them. */
 export async function planModule(account: Account): Promise<PlanModule> {
   const store = new PlanStore(account);
-  await store.open();
+  await store.restoreRecords();
   const fetcher = new PlanFetcher(account, store);
   const receiver = new PlanReceiver(account, store, fetcher);
   const sender = new PlanSender(account, store, fetcher, receiver);

@@ -33,10 +33,9 @@ export function mergeSnapshot(replica: PlanReplica | undefined, snapshot: Plan):
   const { version, title, checkpoints, updatedAt, updatedBy } = snapshot.version > stored.version ? snapshot : stored;
   const [newerState, olderState] =
     snapshot.stateVersion >= stored.stateVersion ? [snapshot, stored] : [stored, snapshot];
-  // The warning's acknowledgement and the receipts change without incrementing a counter.
-  const warningAcceptedAt = snapshot.warningAcceptedAt ?? stored.warningAcceptedAt;
+  // A receipt increments neither counter, so `olderState` may hold the higher one.
   return applyReceipts(
-    { ...replica, plan: { ...newerState, version, title, checkpoints, updatedAt, updatedBy, warningAcceptedAt } },
+    { ...replica, plan: { ...newerState, version, title, checkpoints, updatedAt, updatedBy } },
     Object.fromEntries(olderState.members.map((member) => [member.userId, member.deliveredVersion])),
   );
 }

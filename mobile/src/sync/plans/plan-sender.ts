@@ -8,7 +8,7 @@ import {
 } from '@waypact/core';
 import { createStore } from 'zustand/vanilla';
 
-import { hasErrorCode, type RequestError } from '@/api/client';
+import { hasErrorCode, ignoreErrorCodes, type RequestError } from '@/api/client';
 
 import type { Account } from '../account';
 import { confirmFirstSave, type PlanEdits, type QueuedSave, revertQueuedSaves, UNCREATED_VERSION } from './plan-edits';
@@ -73,9 +73,7 @@ export class PlanSender {
   async deletePlan(planId: string): Promise<void> {
     const { api, outbox, services } = this.account;
     if (this.store.getRecord(planId).edits?.base.version !== UNCREATED_VERSION) {
-      const request = api.delete(`/plans/${planId}`).catch((error: unknown) => {
-        if (!hasErrorCode(error, 'not_found')) throw error;
-      });
+      const request = api.delete(`/plans/${planId}`).catch(ignoreErrorCodes('not_found'));
       return this.fetcher.removePlan(planId, request);
     }
     await this.fetcher.removePlan(planId);

@@ -68,7 +68,7 @@ export class PlanStore {
     account.addCloseHandler(() => (this.isClosed = true));
   }
 
-  async open(): Promise<void> {
+  async restoreRecords(): Promise<void> {
     for (const prefix of [REPLICA_KEY_PREFIX, EDITS_KEY_PREFIX]) {
       this.account.storage.subscribeToExternalWrites(prefix, () => void this.loadRecords());
     }

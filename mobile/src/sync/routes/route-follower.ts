@@ -62,6 +62,7 @@ export class RouteFollower {
 
   constructor(private readonly account: Account) {}
 
+  /** An undefined `target` stops requests and timers. */
   setTarget(target: GuidanceTarget | undefined): void {
     if (getTargetKey(target) === getTargetKey(this.target)) return;
     this.pendingRequest?.abort();
@@ -74,11 +75,6 @@ export class RouteFollower {
   updatePosition(position: RoutePosition): void {
     this.position = position;
     this.updateGuidance();
-  }
-
-  /** Stops requests and timers. `setTarget` starts the follower again. */
-  dispose(): void {
-    this.setTarget(undefined);
   }
 
   private updateGuidance(

@@ -59,7 +59,7 @@ export class Recorder {
 
   constructor(private readonly account: Account) {}
 
-  async start(): Promise<void> {
+  async restoreRecording(): Promise<void> {
     const { services, storage } = this.account;
     const wasRecording = await this.loadRecording('interrupted');
     // A start in the background is the system delivering fixes to the location task, not a return after a crash.
@@ -153,7 +153,7 @@ export class Recorder {
     this.segmentDeadline = segmentDeadline;
     this.updateRecording({ state: 'recording', pauseCause: undefined });
     const location = this.account.getModule(locationModule);
-    this.releaseLocation = location.acquire('background', (fixes) => this.handleFixes(fixes));
+    this.releaseLocation = location.acquireLocation('background', (fixes) => this.handleFixes(fixes));
   }
 
   private stopSampling(): void {
@@ -214,6 +214,6 @@ export class Recorder {
 
 export async function recorderModule(account: Account): Promise<Recorder> {
   const recorder = new Recorder(account);
-  await recorder.start();
+  await recorder.restoreRecording();
   return recorder;
 }

@@ -1,14 +1,7 @@
-import {
-  type ErrorCode,
-  summarizeTrack,
-  type TrackSegments,
-  type Trip,
-  type TripChanges,
-  type TripSummary,
-} from '@waypact/core';
+import { summarizeTrack, type TrackSegments, type Trip, type TripChanges, type TripSummary } from '@waypact/core';
 import { createStore } from 'zustand/vanilla';
 
-import { hasErrorCode } from '@/api/client';
+import { ignoreErrorCodes } from '@/api/client';
 import type { StorageWrites } from '@/platform/storage/types';
 
 import { type Account, CACHE_KEY_PREFIX } from '../account';
@@ -45,10 +38,6 @@ function createUnsentDeletions(trip: TripSummary): StorageWrites {
   return { [UNSENT_TRIP_PREFIX + trip.id]: undefined, ...createTrackDeletions(trip) };
 }
 
-function ignoreErrorCode(error: unknown, code: ErrorCode): void {
-  if (!hasErrorCode(error, code)) throw error;
-}
-
 /** The user's trips. Every change is stored on the device first, and reaches the server through the outbox. */
 export class TripController {
   readonly store = createStore<TripState>(() => ({ trips: [], hasSynced: false, isSyncing: false }));
@@ -58,7 +47,7 @@ export class TripController {
 
   constructor(private readonly account: Account) {}
 
-  async start(): Promise<void> {
+  async startSyncing(): Promise<void> {
     const { connection, outbox, storage } = this.account;
     this.registerHandlers();
     await this.loadTrips();
@@ -117,7 +106,7 @@ export class TripController {
         const trip = await storage.getValue<TripSummary>(UNSENT_TRIP_PREFIX + payload.tripId);
         if (!trip) return;
         // Another device can delete the trip while this one still waits for the last confirmation.
-        await uploadTrack(this.account, trip).catch((error: unknown) => ignoreErrorCode(error, 'trip_deleted'));
+        await uploadTrack(this.account, trip).catch(ignoreErrorCodes('trip_deleted'));
         await this.syncChanges();
         await storage.writeValues(createUnsentDeletions(trip));
         await this.loadTrips();
@@ -126,14 +115,14 @@ export class TripController {
     });
     outbox.registerHandler<TripWrite>('trip-rename', {
       sendEntry: async ({ payload: { tripId, name } }) => {
-        await api.patch(`/trips/${tripId}`, { name }).catch((error: unknown) => ignoreErrorCode(error, 'not_found'));
+        await api.patch(`/trips/${tripId}`, { name }).catch(ignoreErrorCodes('not_found'));
         await this.syncChanges();
       },
       handleRejection: ({ payload }) => `Your trip was not renamed to “${payload.name}”.`,
     });
     outbox.registerHandler<TripWrite>('trip-delete', {
       sendEntry: async ({ payload: { tripId } }) => {
-        await api.delete(`/trips/${tripId}`).catch((error: unknown) => ignoreErrorCode(error, 'not_found'));
+        await api.delete(`/trips/${tripId}`).catch(ignoreErrorCodes('not_found'));
         await this.syncChanges();
       },
       handleRejection: ({ payload }) => `“${payload.name}” was not deleted.`,
@@ -183,10 +172,7 @@ export class TripController {
   }
 
   private getQueuedEntries(): OutboxEntry<TripWrite>[] {
-    const { entries } = this.account.outbox.store.getState();
-    return entries.filter(
-      (entry): entry is OutboxEntry<TripWrite> => entry.queueName === QUEUE_NAME && !entry.failureMessage,
-    );
+    return this.account.outbox.listPendingEntries(({ queueName }) => queueName === QUEUE_NAME);
   }
 
   private getQueuedSequences(): string {
@@ -209,6 +195,6 @@ export class TripController {
 
 export async function tripModule(account: Account): Promise<TripController> {
   const controller = new TripController(account);
-  await controller.start();
+  await controller.startSyncing();
   return controller;
 }

@@ -1,6 +1,6 @@
 import Flatbush from 'flatbush';
 
-import { getMetresPerUnit, type Point, unprojectPoint } from '../projection';
+import { getMetersPerUnit, type Point, unprojectPoint } from '../projection';
 import { computeExtent, isInPolygon, measureDistance, type Polygon, simplifyLine } from './geometry';
 import type { Tags } from './osm-reader';
 
@@ -43,7 +43,7 @@ export class LocalityCollector {
     const radiusM = SETTLEMENT_RADII_M.get(tags.place ?? '');
     if (!radiusM) return;
     const rank = radiusM + Math.log1p(Math.abs(Number.parseInt(tags.population ?? '')) || 0);
-    this.settlements.push({ name, point, rank, radius: radiusM / getMetresPerUnit(unprojectPoint(point)) });
+    this.settlements.push({ name, point, rank, radius: radiusM / getMetersPerUnit(unprojectPoint(point)) });
   }
 
   addBoundary(name: string, tags: Tags, polygons: Polygon[]): void {

@@ -1,6 +1,6 @@
 import path from 'node:path';
 
-import { getMetresPerUnit, type Point, unprojectPoint } from '../projection';
+import { getMetersPerUnit, type Point, unprojectPoint } from '../projection';
 import { getRegionPath } from '../region-files';
 import { BufferedFile, readLines } from './buffered-file';
 import { measureLength, sampleLine } from './geometry';
@@ -90,7 +90,7 @@ export class PlaceWriter {
     const name = cleanText(tags.name);
     const type = name && findLineType(tags)?.entry;
     if (!type) return;
-    const points = sampleLine(line, STREET_SAMPLE_SPACING_M / getMetresPerUnit(unprojectPoint(line[0]!)));
+    const points = sampleLine(line, STREET_SAMPLE_SPACING_M / getMetersPerUnit(unprojectPoint(line[0]!)));
     this.addPlace({
       name,
       otherNames: getOtherNames(tags),
