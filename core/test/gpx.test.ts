@@ -152,8 +152,8 @@ describe('parseGpx', () => {
 
   test('joins segments across fragments, whatever markup lies in comments and CDATA', () => {
     const segments = createLongSegments();
-    const decoys = '<!-- </trkseg><trkseg> --><desc><![CDATA[<trkpt>]]></desc></trkpt>';
-    const gpx = serializeGpx({ segments }).replaceAll('</trkpt>', decoys);
+    const escapedMarkup = '<!-- </trkseg><trkseg> --><desc><![CDATA[<trkpt>]]></desc></trkpt>';
+    const gpx = serializeGpx({ segments }).replaceAll('</trkpt>', escapedMarkup);
     const fractions = [...parseGpxIncrementally(Buffer.from(gpx))];
     expect(fractions.length).toBeGreaterThan(10);
     expect(fractions.at(-1)).toBe(1);

@@ -2,12 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { applyPlanDiff, diffPlans, PlanDiffError, planDiffSchema, summarizePlanDiff } from '../src';
-import { planContentArbitrary } from './plan-arbitraries';
-
-function createContent(names) {
-  const checkpoints = [...names].map((name) => ({ id: name, name, lat: 47, lon: 9, notes: '', photoKeys: [] }));
-  return { title: 'Ridge', checkpoints };
-}
+import { createContent, planContentArbitrary } from './plan-contents';
 
 describe('diffPlans', () => {
   it('produces a diff that turns the first plan into the second after serialization', () => {

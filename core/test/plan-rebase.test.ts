@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
 import { indexCheckpoints, listChangedFields, planContentSchema, prepareRestoration, rebaseDraft } from '../src';
-import { planContentArbitrary } from './plan-arbitraries';
+import { createContent, planContentArbitrary } from './plan-contents';
 
 const PROPERTY_OPTIONS = { seed: 1, numRuns: 400 };
 const inputsArbitrary = fc.record({
@@ -11,19 +11,6 @@ const inputsArbitrary = fc.record({
   latest: planContentArbitrary,
 });
 const sideArbitrary = fc.constantFrom('draft', 'latest');
-
-function createContent(ids, fieldsById = {}) {
-  const checkpoints = [...ids].map((id) => ({
-    id,
-    name: id,
-    lat: 47,
-    lon: 9,
-    notes: '',
-    photoKeys: [],
-    ...fieldsById[id],
-  }));
-  return { title: 'Ridge', checkpoints };
-}
 
 function listIds({ checkpoints }) {
   return checkpoints.map(({ id }) => id);

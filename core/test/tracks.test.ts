@@ -81,8 +81,11 @@ describe('downsampleTrack', () => {
   });
 
   test('gives a valid preview for thousands of segments and for jumps around the globe', () => {
-    const zigzag = Array.from({ length: 200 }, (_, index) => ({ lat: 90 * (-1) ** index, lon: 180 * (-1) ** index }));
-    for (const segments of [Array(6000).fill(ANTIMERIDIAN_SEGMENT), [zigzag]]) {
+    const alternatingPoints = Array.from({ length: 200 }, (_, index) => ({
+      lat: 90 * (-1) ** index,
+      lon: 180 * (-1) ** index,
+    }));
+    for (const segments of [Array(6000).fill(ANTIMERIDIAN_SEGMENT), [alternatingPoints]]) {
       expect(tripSummarySchema.shape.preview.safeParse(summarizeTrack(segments, 0).preview).error).toBeUndefined();
     }
   });

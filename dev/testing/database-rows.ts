@@ -21,3 +21,8 @@ export async function findTablesContaining(db: Database, text: string): Promise<
     .map(([name]) => name)
     .sort();
 }
+
+export async function countBlockedQueries({ $client: pool }: Database): Promise<number> {
+  const query = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
+  return (await pool.query(query)).rows.length;
+}

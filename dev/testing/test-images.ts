@@ -13,10 +13,16 @@ export function createLandscapeJpeg({ width = 800, height = 600, hue = 200 } = {
   return sharp(Buffer.from(svg)).jpeg().toBuffer();
 }
 
-export async function uploadLandscapePhoto(author: ApiClient, planId: string, photoKey: string): Promise<void> {
+export function createPhotoForm(planId: string, bytes: Uint8Array, photoKey?: string): FormData {
   const form = new FormData();
   form.append('planId', planId);
-  form.append('photoKey', photoKey);
-  form.append('file', new Blob([new Uint8Array(await createLandscapeJpeg())]), 'photo.jpg');
-  await author.requestBody('POST', '/photos', form);
+  if (photoKey) form.append('photoKey', photoKey);
+  form.append('file', new Blob([new Uint8Array(bytes)]), 'photo.jpg');
+  return form;
+}
+
+/** Returns the photo's key, which the server generates if `photoKey` is undefined. */
+export async function uploadLandscapePhoto(author: ApiClient, planId: string, photoKey?: string): Promise<string> {
+  const form = createPhotoForm(planId, await createLandscapeJpeg(), photoKey);
+  return (await author.requestBody<{ photoKey: string }>('POST', '/photos', form)).photoKey;
 }

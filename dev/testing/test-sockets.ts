@@ -25,6 +25,11 @@ export class TestSocket {
     return this.events.filter((event) => event.name === name).map(({ payload }) => payload as ServerEvents[Name]);
   }
 
+  /** Completes a round trip, whose acknowledgement follows every event that the server has emitted to this socket. */
+  async waitForEmittedEvents(): Promise<void> {
+    await this.socket.emitWithAck('sync:request', {});
+  }
+
   /** Returns the first matching payload, whether it has already arrived or arrives later. */
   async waitForEvent<Name extends keyof ServerEvents>(
     name: Name,

@@ -69,3 +69,10 @@ export async function createTestUser(
   const client = new ApiClient(server.origin, (await openTestSession(server, email)).token);
   return Object.assign(client, await client.requestBody<Profile>('PATCH', '/account', { displayName }), { email });
 }
+
+/** The first three users are Ana, Ben and Cleo. */
+export function createTestUsers(server: SignInTarget, userCount: number): Promise<TestUser[]> {
+  return Promise.all(
+    Array.from({ length: userCount }, (_, index) => createTestUser(server, ['Ana', 'Ben', 'Cleo'][index])),
+  );
+}

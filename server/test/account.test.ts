@@ -3,49 +3,51 @@ import { randomUUID } from 'node:crypto';
 import { parseGpx } from '@waypact/core';
 import { findTablesContaining } from '@waypact/dev/testing/database-rows';
 import { sendTestAlert, sendTestPosition, startTestTrip } from '@waypact/dev/testing/test-group-trips';
+import { uploadLandscapePhoto } from '@waypact/dev/testing/test-images';
 import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
 import { createTestTrip } from '@waypact/dev/testing/test-trips';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUser, createTestUsers } from '@waypact/dev/testing/test-users';
 import { strFromU8, unzipSync } from 'fflate';
 import sharp from 'sharp';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { SoftwareAuthenticator } from './support/software-authenticator';
-import { uploadTestAvatar, uploadTestPhoto } from './support/uploads';
+import { uploadTestAvatar } from './support/uploads';
 
 const MARKUP = '../<script>"a" & b</script>';
-const FRIEND_LOCATION = { lat: 46.123456, lon: 8.654321 };
+const MEMBER_LOCATION = { lat: 46.123456, lon: 8.654321 };
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-/** Gives `user` data of every kind, in a plan of their own and in a friend's. */
+/** Gives `user` data of every kind, in a plan of their own and in a member's. */
 async function createPopulatedAccount() {
-  const [user, friend, stranger] = await Promise.all(
-    ['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)),
-  );
-  const ownPlan = await startTestTrip(user, [friend], { title: MARKUP });
+  const [user, member, nonMember] = await createTestUsers(server, 3);
+  const ownPlan = await startTestTrip(user, [member], { title: MARKUP });
   const { token: qrToken } = await user.requestBody('POST', `/plans/${ownPlan.id}/invitations`, { role: 'view' });
 
-  const friendPlan = await createTestPlan(friend);
-  await addTestMember(friend, friendPlan.id, user, 'edit');
-  const photoKeys = [await uploadTestPhoto(user, friendPlan.id), await uploadTestPhoto(friend, friendPlan.id)];
-  await saveTestPlan(user, friendPlan, { checkpoints: [createCheckpoint({ photoKeys })] });
-  await friend.requestBody('POST', `/plans/${friendPlan.id}/start`, FRIEND_LOCATION);
-  await sendTestPosition(user, friendPlan.id);
-  await sendTestPosition(friend, friendPlan.id, FRIEND_LOCATION);
-  await sendTestAlert(user, friendPlan.id);
-  const friendAlert = (await sendTestAlert(friend, friendPlan.id, FRIEND_LOCATION)).body;
-  await user.requestBody('PUT', `/plans/${friendPlan.id}/alerts/${friendAlert.id}/ack`);
+  const memberPlan = await createTestPlan(member);
+  await addTestMember(member, memberPlan.id, user, 'edit');
+  const photoKeys = [
+    await uploadLandscapePhoto(user, memberPlan.id),
+    await uploadLandscapePhoto(member, memberPlan.id),
+  ];
+  await saveTestPlan(user, memberPlan, { checkpoints: [createCheckpoint({ photoKeys })] });
+  await member.requestBody('POST', `/plans/${memberPlan.id}/start`, MEMBER_LOCATION);
+  await sendTestPosition(user, memberPlan.id);
+  await sendTestPosition(member, memberPlan.id, MEMBER_LOCATION);
+  await sendTestAlert(user, memberPlan.id);
+  const memberAlert = (await sendTestAlert(member, memberPlan.id, MEMBER_LOCATION)).body;
+  await user.requestBody('PUT', `/plans/${memberPlan.id}/alerts/${memberAlert.id}/ack`);
 
-  const strangerPlan = await createTestPlan(stranger);
-  const invitationsPath = `/plans/${strangerPlan.id}/invitations`;
-  await user.requestBody('PUT', `/blocks/${stranger.id}`);
-  await stranger.requestBody('POST', invitationsPath, { role: 'view', publicId: user.publicId });
-  await stranger.requestBody('PUT', `/blocks/${user.id}`);
+  const nonMemberPlan = await createTestPlan(nonMember);
+  const invitationsPath = `/plans/${nonMemberPlan.id}/invitations`;
+  await user.requestBody('PUT', `/blocks/${nonMember.id}`);
+  await nonMember.requestBody('POST', invitationsPath, { role: 'view', publicId: user.publicId });
+  await nonMember.requestBody('PUT', `/blocks/${user.id}`);
 
   await createTestTrip(user, { name: MARKUP });
   await createTestTrip(user, { name: MARKUP });
@@ -55,24 +57,24 @@ async function createPopulatedAccount() {
   await user.requestBody('POST', '/passkeys', { name: 'Phone', credential });
   await user.requestBody('POST', '/passkeys/options');
   for (const [reporter, targetType, targetId] of [
-    [user, 'plan', friendPlan.id],
-    [friend, 'plan', ownPlan.id],
-    [friend, 'profile', user.id],
-    [friend, 'photo', photoKeys[0]],
+    [user, 'plan', memberPlan.id],
+    [member, 'plan', ownPlan.id],
+    [member, 'profile', user.id],
+    [member, 'photo', photoKeys[0]],
   ]) {
     await reporter.requestBody('POST', '/reports', { targetType, targetId, reason: 'other', text: user.email });
   }
-  return { user, friend, stranger, ownPlan, friendPlan, photoKeys, qrToken, avatarUrl, invitationsPath };
+  return { user, member, nonMember, ownPlan, memberPlan, photoKeys, qrToken, avatarUrl, invitationsPath };
 }
 
 describe('avatar', () => {
   it('is a square without metadata, reaches plan members, and loses its URL when replaced or removed', async () => {
-    const [user, friend] = await Promise.all([createTestUser(server), createTestUser(server)]);
-    const plan = await addTestMember(user, (await createTestPlan(user)).id, friend, 'view');
-    const socket = await connectTestSocket(friend);
+    const [user, member] = await createTestUsers(server, 2);
+    const plan = await addTestMember(user, (await createTestPlan(user)).id, member, 'view');
+    const socket = await connectTestSocket(member);
     const firstUrl = await uploadTestAvatar(user);
     await socket.waitForEvent('plan:state');
-    expect((await friend.requestBody('GET', `/plans/${plan.id}`)).members[0].avatarUrl).toBe(firstUrl);
+    expect((await member.requestBody('GET', `/plans/${plan.id}`)).members[0].avatarUrl).toBe(firstUrl);
     const { width, height, exif } = await sharp(await (await fetch(server.origin + firstUrl)).arrayBuffer()).metadata();
     expect({ width, height, exif }).toEqual({ width: 256, height: 256, exif: undefined });
 
@@ -85,7 +87,7 @@ describe('avatar', () => {
 
 describe('export', () => {
   it("holds the user's data, and nobody else's position, address or photo", async () => {
-    const { user, friend, stranger, ownPlan, photoKeys, qrToken } = await createPopulatedAccount();
+    const { user, member, nonMember, ownPlan, photoKeys, qrToken } = await createPopulatedAccount();
     const { headers, body } = await user.sendRequest('GET', '/account/export');
     expect(headers.get('transfer-encoding')).toBe('chunked');
     const files = unzipSync(body);
@@ -103,7 +105,7 @@ describe('export', () => {
       readJson('invitations.json')
         .map(({ fromId }) => fromId)
         .sort(),
-    ).toEqual([user.id, user.id, friend.id].sort());
+    ).toEqual([user.id, user.id, member.id].sort());
     for (const name of ['blocks', 'reports', 'passkeys', 'alerts', 'positions']) {
       expect(readJson(`${name}.json`), name).toHaveLength(1);
     }
@@ -114,7 +116,7 @@ describe('export', () => {
     const archiveText = Object.values(files)
       .map((bytes) => strFromU8(bytes))
       .join();
-    for (const secret of [friend.email, stranger.email, qrToken, ...Object.values(FRIEND_LOCATION)]) {
+    for (const secret of [member.email, nonMember.email, qrToken, ...Object.values(MEMBER_LOCATION)]) {
       expect(archiveText).not.toContain(String(secret));
     }
   });
@@ -131,9 +133,9 @@ describe('deletion', () => {
   });
 
   it("ends sessions and owned plans at once, and leaves other people's plans editable", async () => {
-    const { user, friend, stranger, ownPlan, friendPlan, invitationsPath } = await createPopulatedAccount();
+    const { user, member, nonMember, ownPlan, memberPlan, invitationsPath } = await createPopulatedAccount();
     const otherDevice = await createTestUser(server, 'Ana', user.email);
-    const [userSocket, friendSocket] = await Promise.all([connectTestSocket(otherDevice), connectTestSocket(friend)]);
+    const [userSocket, memberSocket] = await Promise.all([connectTestSocket(otherDevice), connectTestSocket(member)]);
     await user.requestBody('DELETE', '/account');
 
     await expect.poll(() => userSocket.socket.connected).toBe(false);
@@ -141,14 +143,14 @@ describe('deletion', () => {
       status: 401,
       body: { error: { code: 'account_deleted' } },
     });
-    expect(await friendSocket.waitForEvent('trip:ended')).toEqual({ planId: ownPlan.id });
-    expect(await friendSocket.waitForEvent('plan:removed')).toEqual({ planId: ownPlan.id });
-    const invitation = await stranger.sendRequest('POST', invitationsPath, { role: 'view', publicId: user.publicId });
+    expect(await memberSocket.waitForEvent('trip:ended')).toEqual({ planId: ownPlan.id });
+    expect(await memberSocket.waitForEvent('plan:removed')).toEqual({ planId: ownPlan.id });
+    const invitation = await nonMember.sendRequest('POST', invitationsPath, { role: 'view', publicId: user.publicId });
     expect(invitation.body.error.code).toBe('user_not_found');
 
-    const plan = await friend.requestBody('GET', `/plans/${friendPlan.id}`);
-    expect(plan).toMatchObject({ updatedBy: null, members: [{ userId: friend.id }] });
-    expect((await saveTestPlan(friend, plan, { title: 'Renamed' })).status).toBe(200);
+    const plan = await member.requestBody('GET', `/plans/${memberPlan.id}`);
+    expect(plan).toMatchObject({ updatedBy: null, members: [{ userId: member.id }] });
+    expect((await saveTestPlan(member, plan, { title: 'Renamed' })).status).toBe(200);
 
     const newUser = await createTestUser(server, 'Ana', user.email);
     expect(newUser.id).not.toBe(user.id);

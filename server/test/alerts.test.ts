@@ -5,16 +5,16 @@ import { listTestAlerts, sendTestAlert, startTestTrip } from '@waypact/dev/testi
 import { createTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 
 import { reconcileSockets } from '../src/realtime/reconciliation';
 
-let server, owner, viewer, outsider, planId;
+let server, owner, viewer, nonMember, planId;
 
 beforeAll(async () => {
   server = await startTestServer();
-  [owner, viewer, outsider] = await Promise.all(['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)));
+  [owner, viewer, nonMember] = await createTestUsers(server, 3);
 });
 beforeEach(async () => {
   planId = (await startTestTrip(owner, [viewer])).id;
@@ -32,14 +32,14 @@ function sendSafe(member, resolvedAlertIds: string[]) {
 /** Runs a reconciliation poll, and returns the names of the plan's alert events that `testSocket` then has. */
 async function collectAlertEvents(testSocket) {
   await reconcileSockets(server.context.realtime, server.context.db);
-  await testSocket.socket.emitWithAck('sync:request', {});
+  await testSocket.waitForEmittedEvents();
   return testSocket.events
     .filter(({ name, payload }) => name.startsWith('alert:') && payload.planId === planId)
     .map(({ name }) => name);
 }
 
 it('stores and pushes a retried SOS once, with its original time', async () => {
-  const [ownerSocket, outsiderSocket] = await Promise.all([owner, outsider].map(connectTestSocket));
+  const [ownerSocket, nonMemberSocket] = await Promise.all([owner, nonMember].map(connectTestSocket));
   const request = { id: randomUUID(), lat: 47.2, lon: 9.6, createdAt: new Date(Date.now() - 600_000).toISOString() };
   const responses = await Promise.all([1, 2, 3].map(() => sendTestAlert(viewer, planId, request)));
   const expectedAlert = { ...request, planId, senderId: viewer.id, kind: 'sos', acknowledgedBy: [] };
@@ -50,7 +50,7 @@ it('stores and pushes a retried SOS once, with its original time', async () => {
     { alert: expectedAlert },
   ]);
   expect(await collectAlertEvents(ownerSocket)).toEqual(['alert:sos']);
-  expect(await collectAlertEvents(outsiderSocket)).toEqual([]);
+  expect(await collectAlertEvents(nonMemberSocket)).toEqual([]);
 });
 
 it('stores every simultaneous alert of different senders, and one simultaneous SOS of each', async () => {
@@ -76,13 +76,13 @@ it('accepts an SOS without coordinates, and delivers it to a device that connect
 
 it('refuses a non-member, a draft, an ID of another sender and half a coordinate pair', async () => {
   const { body: alert } = await sendTestAlert(viewer, planId);
-  expect((await sendTestAlert(outsider, planId)).status).toBe(404);
-  expect((await outsider.sendRequest('GET', `/plans/${planId}/alerts`)).status).toBe(404);
+  expect((await sendTestAlert(nonMember, planId)).status).toBe(404);
+  expect((await nonMember.sendRequest('GET', `/plans/${planId}/alerts`)).status).toBe(404);
   expect((await sendTestAlert(owner, (await createTestPlan(owner)).id)).body.error.code).toBe('plan_not_active');
   expect((await sendTestAlert(owner, planId, { id: alert.id })).body.error.code).toBe('id_conflict');
   expect((await sendTestAlert(owner, planId, { lat: 47 })).status).toBe(400);
-  const otherPlan = await startTestTrip(outsider, []);
-  expect((await outsider.sendRequest('PUT', `/plans/${otherPlan.id}/alerts/${alert.id}/ack`)).status).toBe(404);
+  const otherPlan = await startTestTrip(nonMember, []);
+  expect((await nonMember.sendRequest('PUT', `/plans/${otherPlan.id}/alerts/${alert.id}/ack`)).status).toBe(404);
 });
 
 it('limits each sender to 1 SOS per 30 s, and never limits Safe', async () => {

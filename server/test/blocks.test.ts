@@ -6,8 +6,8 @@ import { createTestInvitation, describeOutcome, listTestInvitations } from '@way
 import { createTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { createTestUser, createTestUsers } from '@waypact/dev/testing/test-users';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { reconcileSockets } from '../src/realtime/reconciliation';
 
@@ -18,19 +18,13 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 beforeEach(async () => {
-  [blocker, sender] = await Promise.all([createTestUser(server, 'Ana'), createTestUser(server, 'Ben')]);
+  [blocker, sender] = await createTestUsers(server, 2);
   plan = await createTestPlan(sender);
 });
 
 const blockSender = () => blocker.requestBody('PUT', `/blocks/${sender.id}`);
 const unblockSender = () => blocker.requestBody('DELETE', `/blocks/${sender.id}`);
 const inviteBlocker = (planId = plan.id) => createTestInvitation(sender, planId, { publicId: blocker.publicId });
-
-async function connectBlocker() {
-  const testSocket = await connectTestSocket(blocker);
-  onTestFinished(() => void testSocket.socket.close());
-  return testSocket;
-}
 
 test('lists a block once, for the blocker only, until it is removed', async () => {
   await blockSender();
@@ -72,14 +66,14 @@ test('shows the sender an ordinary pending invitation', async () => {
 
 test('never delivers a dropped invitation, even after unblocking', async () => {
   await blockSender();
-  const testSocket = await connectBlocker();
+  const testSocket = await connectTestSocket(blocker);
   const { id } = await inviteBlocker();
   await unblockSender();
   await reconcileSockets(server.context.realtime, server.context.db);
   expect(await listTestInvitations(blocker)).toEqual([]);
   expect((await blocker.sendRequest('POST', `/invitations/${id}/accept`)).status).toBe(404);
   await sender.requestBody('DELETE', `/invitations/${id}`);
-  await testSocket.socket.emitWithAck('sync:request', {});
+  await testSocket.waitForEmittedEvents();
   expect(testSocket.getPayloads('invitation:updated')).toEqual([]);
 
   const newInvitation = await inviteBlocker();
@@ -108,7 +102,7 @@ test("answers a blocked user's use of the owner's QR code as an unknown token", 
 test("delivers a blocked member's SOS", async () => {
   const { id: planId } = await startTestTrip(blocker, [sender]);
   await blockSender();
-  const testSocket = await connectBlocker();
+  const testSocket = await connectTestSocket(blocker);
   const { body: alert } = await sendTestAlert(sender, planId);
   expect(await testSocket.waitForEvent('alert:sos')).toMatchObject({ id: alert.id });
   expect(await listTestAlerts(blocker, planId)).toMatchObject([{ id: alert.id }]);

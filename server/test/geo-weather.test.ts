@@ -2,12 +2,12 @@ import { forecastSchema } from '@waypact/core';
 import { createFakeWeatherGateway } from '@waypact/dev/server/fake-weather-gateway';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { createTestUser, type TestUser } from '@waypact/dev/testing/test-users';
+import { millisecondsInHour } from 'date-fns/constants';
 import Fastify from 'fastify';
 import { afterAll, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 
 import { createOpenMeteoGateway } from '../src/gateways/weather';
 
-const HOUR_MS = 3_600_000;
 const POSITION = { lat: 47.14, lon: 9.52 };
 const HOURLY = {
   time: [1_782_900_000, 1_782_903_600, 1_782_907_200],
@@ -34,7 +34,7 @@ afterAll(() => Promise.all([server.close(), weatherServer.close()]));
 beforeEach(() => {
   handleRequest.mockReset().mockReturnValue({ hourly: HOURLY });
   // Each test starts a new hour, for which nothing is cached.
-  server.clock.advanceTime(HOUR_MS - (server.clock.getTime().valueOf() % HOUR_MS));
+  server.clock.advanceTime(millisecondsInHour - (server.clock.getTime().valueOf() % millisecondsInHour));
 });
 
 it('requests rounded coordinates, and returns the hours that have data', async () => {
@@ -70,7 +70,7 @@ it('shares one upstream request between nearby positions, until the hour ends', 
   await user.requestBody('GET', '/weather?lat=47.139&lon=9.52');
   expect(handleRequest).toHaveBeenCalledTimes(1);
 
-  server.clock.advanceTime(HOUR_MS);
+  server.clock.advanceTime(millisecondsInHour);
   await user.requestBody('GET', '/weather?lat=47.139&lon=9.52');
   expect(handleRequest).toHaveBeenCalledTimes(2);
 });
@@ -106,7 +106,7 @@ it('has a fake that returns a valid forecast', async () => {
   expect(forecastSchema.parse(await createFakeWeatherGateway().fetchForecast(POSITION)).hours).toHaveLength(24);
 });
 
-it('times out on a server that never answers', async () => {
+it('times out on a server that never responds', async () => {
   handleRequest.mockReturnValue(new Promise(() => {}));
   await expect(createOpenMeteoGateway(weatherUrl, 50).fetchForecast(POSITION)).rejects.toThrow('TimeoutError');
 });

@@ -9,7 +9,7 @@ import {
 import { addTestMember, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { JOBS } from '../src/jobs/definitions';
@@ -19,7 +19,7 @@ let server, owner, member;
 
 beforeAll(async () => {
   server = await startTestServer();
-  [owner, member] = await Promise.all(['Ana', 'Ben'].map((name) => createTestUser(server, name)));
+  [owner, member] = await createTestUsers(server, 2);
 });
 afterAll(() => server.close());
 
@@ -32,7 +32,7 @@ async function countLocationRows(planId: string) {
   return rowCount;
 }
 
-it('lets only the owner start and end a trip, once each, and tells the members', async () => {
+it('lets only the owner start and end a trip, once each, and emits the events to the members', async () => {
   const plan = await createTestPlan(owner);
   const planPath = `/plans/${plan.id}`;
   expect((await member.sendRequest('POST', `${planPath}/start`, START_LOCATION)).status).toBe(404);

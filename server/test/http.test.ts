@@ -1,6 +1,6 @@
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 const REQUEST_LIMIT = 600;
@@ -59,7 +59,7 @@ it.each([
 });
 
 it('limits requests and socket events per user', async () => {
-  const [user, otherUser] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  const [user, otherUser] = await createTestUsers(server, 2);
   const { socket } = await connectTestSocket(user);
   const request = { url: '/api/plans/0', headers: { authorization: `Bearer ${user.token}` } };
   await Promise.all(

@@ -5,7 +5,7 @@ import { createTestInvitation, describeOutcome, listTestInvitations } from '@way
 import { addTestMember, createTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUser, createTestUsers } from '@waypact/dev/testing/test-users';
 import { millisecondsInMinute, millisecondsInWeek } from 'date-fns/constants';
 import { afterAll, beforeAll, beforeEach, describe, expect, onTestFinished, test } from 'vitest';
 
@@ -21,14 +21,14 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 beforeEach(async () => {
-  [owner, invitee] = await Promise.all([createTestUser(server, 'Ana'), createTestUser(server, 'Ben')]);
+  [owner, invitee] = await createTestUsers(server, 2);
   plan = await createTestPlan(owner);
 });
 
 const getOutcome = async (user, ...request) => describeOutcome(await user.sendRequest(...request));
 const inviteById = (role = undefined) => createTestInvitation(owner, plan.id, { publicId: invitee.publicId, role });
 const sendInvitation = (body) => getOutcome(owner, 'POST', `/plans/${plan.id}/invitations`, body);
-const answerInvitation = ({ id }, answer) => getOutcome(invitee, 'POST', `/invitations/${id}/${answer}`);
+const respondToInvitation = ({ id }, action) => getOutcome(invitee, 'POST', `/invitations/${id}/${action}`);
 const redeemToken = (user, token) => user.requestBody('POST', '/invitations/redeem', { token });
 
 async function expectTokenOutcome(token, expectedOutcome) {
@@ -101,16 +101,16 @@ describe('by ID', () => {
     expect(await invitee.requestBody('POST', `/invitations/${invitation.id}/accept`)).toMatchObject({ role: 'edit' });
     expect(await listTestInvitations(owner, plan.id)).toEqual([]);
     await owner.requestBody('DELETE', `/plans/${plan.id}/members/${invitee.id}`);
-    expect(await answerInvitation(invitation, 'accept')).toBe('409 invitation_closed');
+    expect(await respondToInvitation(invitation, 'accept')).toBe('409 invitation_closed');
   });
 
   test('closes a declined or revoked invitation, and allows a new one', async () => {
     const declinedInvitation = await inviteById();
-    expect(await answerInvitation(declinedInvitation, 'decline')).toBe('204');
+    expect(await respondToInvitation(declinedInvitation, 'decline')).toBe('204');
     const revokedInvitation = await inviteById();
     await owner.requestBody('DELETE', `/invitations/${revokedInvitation.id}`);
-    expect(await answerInvitation(declinedInvitation, 'accept')).toBe('409 invitation_closed');
-    expect(await answerInvitation(revokedInvitation, 'accept')).toBe('409 invitation_revoked');
+    expect(await respondToInvitation(declinedInvitation, 'accept')).toBe('409 invitation_closed');
+    expect(await respondToInvitation(revokedInvitation, 'accept')).toBe('409 invitation_revoked');
     expect(await listTestInvitations(invitee)).toEqual([]);
   });
 
@@ -121,7 +121,7 @@ describe('by ID', () => {
     server.clock.advanceTime(millisecondsInMinute);
     expect(await listTestInvitations(invitee)).toEqual([]);
     expect(await listTestInvitations(owner, plan.id)).toEqual([]);
-    expect(await answerInvitation(invitation, 'accept')).toBe('409 invitation_expired');
+    expect(await respondToInvitation(invitation, 'accept')).toBe('409 invitation_expired');
     expect(await sendInvitation({ publicId: invitee.publicId })).toBe('201');
   });
 
@@ -130,7 +130,7 @@ describe('by ID', () => {
     onTestFinished(() => sockets.forEach(({ socket }) => socket.close()));
     const { id } = await inviteById();
     await owner.requestBody('DELETE', `/invitations/${id}`);
-    await Promise.all(sockets.map(({ socket }) => socket.emitWithAck('sync:request', {})));
+    await Promise.all(sockets.map((socket) => socket.waitForEmittedEvents()));
     // The reconciliation poll may repeat an event.
     const payloads = sockets.map((socket) => socket.getPayloads('invitation:updated').slice(0, 2));
     const expectedPayloads = [{ invitationId: id }, { invitationId: id }];
@@ -193,7 +193,7 @@ describe('by QR code', () => {
     const invitation = await inviteById('edit');
     await redeemToken(invitee, (await createTestInvitation(owner, plan.id)).token);
     expect(await listTestInvitations(invitee)).toEqual([]);
-    expect(await answerInvitation(invitation, 'accept')).toBe('409 invitation_closed');
+    expect(await respondToInvitation(invitation, 'accept')).toBe('409 invitation_closed');
   });
 
   test('distinguishes unknown, revoked and expired tokens', async () => {
@@ -210,8 +210,8 @@ describe('by QR code', () => {
 
   test('cannot be accepted or declined by its invitation ID', async () => {
     const invitation = await createTestInvitation(owner, plan.id);
-    expect(await answerInvitation(invitation, 'accept')).toBe('404 invitation_not_found');
-    expect(await answerInvitation(invitation, 'decline')).toBe('404 invitation_not_found');
+    expect(await respondToInvitation(invitation, 'accept')).toBe('404 invitation_not_found');
+    expect(await respondToInvitation(invitation, 'decline')).toBe('404 invitation_not_found');
   });
 });
 

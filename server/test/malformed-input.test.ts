@@ -6,7 +6,7 @@ import { createPositionReport } from '@waypact/dev/testing/test-group-trips';
 import { createLandscapeJpeg } from '@waypact/dev/testing/test-images';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket, TestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUsers } from '@waypact/dev/testing/test-users';
 import fc from 'fast-check';
 import { afterAll, describe, expect, it, onTestFinished } from 'vitest';
 
@@ -24,7 +24,7 @@ const EXTREME_VALUES = [
 const MALFORMED_BODIES = ['{"a":', '\0', '{"__proto__":{"a":1}}', '['.repeat(50_000), `"${'x'.repeat(4_000_000)}"`];
 
 const server = await startTestServer({ hasRegion: true, settings: { API_REQUESTS_PER_MINUTE: '1000000' } });
-const [owner, member] = await Promise.all([createTestUser(server), createTestUser(server)]);
+const [owner, member] = await createTestUsers(server, 2);
 afterAll(() => server.close());
 
 const operations = Object.entries(server.app.swagger().paths)

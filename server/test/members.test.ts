@@ -3,7 +3,7 @@ import { addTestMember, createTestPlan, saveTestPlan } from '@waypact/dev/testin
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
 import { createTestUser } from '@waypact/dev/testing/test-users';
-import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'vitest';
+import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 let server, owner, editor, viewer, invitee, plan, qrInvitation, idInvitation;
 
@@ -28,14 +28,8 @@ const transferPlan = (caller, { id }) => caller.sendRequest('POST', `/plans/${pl
 const redeemQrCode = (user) => user.sendRequest('POST', '/invitations/redeem', { token: qrInvitation.token });
 const getRoles = ({ members }) => Object.fromEntries(members.map(({ displayName, role }) => [displayName, role]));
 
-async function openSocket(user) {
-  const testSocket = await connectTestSocket(user);
-  onTestFinished(() => void testSocket.socket.close());
-  return testSocket;
-}
-
 test('a promotion applies to the next save, emits plan:state and keeps the QR codes', async () => {
-  const socket = await openSocket(viewer);
+  const socket = await connectTestSocket(viewer);
   expect((await changeRole(viewer, 'edit')).body).toMatchObject({ userId: viewer.id, role: 'edit', revokedQrCount: 0 });
   await socket.waitForEvent(
     'plan:state',
@@ -59,11 +53,14 @@ test('setting the current role changes nothing', async () => {
 });
 
 test('a removal emits plan:removed to each session, ends delivery and revokes the QR codes', async () => {
-  const sockets = [await openSocket(editor), await openSocket(await createTestUser(server, 'editor', editor.email))];
+  const sockets = [
+    await connectTestSocket(editor),
+    await connectTestSocket(await createTestUser(server, 'editor', editor.email)),
+  ];
   expect((await removeMember(owner, editor)).status).toBe(204);
   expect((await saveTestPlan(owner, plan)).status).toBe(200);
   for (const testSocket of sockets) {
-    await testSocket.socket.emitWithAck('sync:request', {});
+    await testSocket.waitForEmittedEvents();
     expect(testSocket.getPayloads('plan:removed')).toEqual([{ planId: plan.id }]);
     expect(testSocket.getPayloads('plan:updated')).toEqual([]);
   }
@@ -72,7 +69,7 @@ test('a removal emits plan:removed to each session, ends delivery and revokes th
 });
 
 test('a removed member who is invited again gets the new role and later saves', async () => {
-  const socket = await openSocket(editor);
+  const socket = await connectTestSocket(editor);
   await removeMember(owner, editor);
   expect(await addTestMember(owner, plan.id, editor, 'view')).toMatchObject({ role: 'view' });
   await saveTestPlan(owner, plan);
@@ -123,7 +120,7 @@ test('the database refuses a plan without an owner and a second owner', async ()
 
 test("signing out closes that session's sockets only", async () => {
   const secondSession = await createTestUser(server, 'viewer', viewer.email);
-  const [remainingSocket, closedSocket] = [await openSocket(viewer), await openSocket(secondSession)];
+  const [remainingSocket, closedSocket] = [await connectTestSocket(viewer), await connectTestSocket(secondSession)];
   await secondSession.requestBody('POST', '/auth/logout');
   await saveTestPlan(owner, plan);
   await remainingSocket.waitForEvent('plan:updated');

@@ -1,6 +1,6 @@
 import { MAX_PASSKEY_COUNT } from '@waypact/core';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
-import { ApiClient, createTestUser } from '@waypact/dev/testing/test-users';
+import { ApiClient, createTestUser, createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
 import { passkeyChallenges } from '../src/db/schema/accounts';
@@ -71,7 +71,7 @@ it('rejects an expired challenge, which the clean-up job then deletes', async ()
 });
 
 it("rejects a registration with another user's challenge or credential", async () => {
-  const [user, otherUser] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  const [user, otherUser] = await createTestUsers(server, 2);
   const options = await user.requestBody('POST', '/passkeys/options');
   const credential = new SoftwareAuthenticator(server.origin).createCredential(options);
   expect((await otherUser.sendRequest('POST', '/passkeys', { name: 'Phone', credential })).status).toBe(400);
@@ -80,7 +80,7 @@ it("rejects a registration with another user's challenge or credential", async (
 });
 
 it('lets only its user remove a passkey, which then signs nobody in', async () => {
-  const [user, otherUser] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  const [user, otherUser] = await createTestUsers(server, 2);
   const { authenticator, passkey } = await registerPasskey(user);
   expect((await otherUser.sendRequest('DELETE', `/passkeys/${passkey.id}`)).status).toBe(404);
   expect((await user.sendRequest('DELETE', `/passkeys/${passkey.id}`)).status).toBe(204);

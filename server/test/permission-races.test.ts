@@ -1,10 +1,11 @@
 import { setTimeout as delay } from 'node:timers/promises';
 
+import { countBlockedQueries } from '@waypact/dev/testing/database-rows';
 import { createTestInvitation, describeOutcome, listTestInvitations } from '@waypact/dev/testing/test-invitations';
 import { addTestMember, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { TestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUsers } from '@waypact/dev/testing/test-users';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
@@ -12,7 +13,7 @@ let server, owner, editor, otherUser, plan;
 
 beforeAll(async () => {
   server = await startTestServer();
-  [owner, editor, otherUser] = await Promise.all(Array.from({ length: 3 }, () => createTestUser(server)));
+  [owner, editor, otherUser] = await createTestUsers(server, 3);
 });
 afterAll(() => server.close());
 beforeEach(async () => {
@@ -20,13 +21,6 @@ beforeEach(async () => {
   // A first save puts the editor's role in the server's snapshot cache.
   plan = (await saveTestPlan(editor, joinedPlan)).body;
 });
-
-async function countBlockedQueries() {
-  const { rowCount } = await server.context.db.$client.query(
-    `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`,
-  );
-  return rowCount;
-}
 
 /** Holds a row lock until every request waits for a lock, so that all are in flight and proceed in the given order. */
 async function raceRequests(requests, lockedRows = 'plans where id = $1') {
@@ -37,7 +31,7 @@ async function raceRequests(requests, lockedRows = 'plans where id = $1') {
     await client.query(`select from ${lockedRows} for no key update`, [plan.id]);
     for (const sendRequest of requests) {
       responses.push(sendRequest());
-      await expect.poll(countBlockedQueries).toBe(responses.length);
+      await expect.poll(() => countBlockedQueries(server.context.db)).toBe(responses.length);
     }
   } finally {
     await client.query('rollback');
@@ -67,7 +61,7 @@ describe('a save against a demotion', () => {
   });
 });
 
-describe('an accept against a revoke', () => {
+describe('an acceptance against a revocation', () => {
   let invitation;
   const acceptInvitation = () => otherUser.sendRequest('POST', `/invitations/${invitation.id}/accept`);
   const revokeInvitation = () => owner.sendRequest('DELETE', `/invitations/${invitation.id}`);
@@ -114,7 +108,7 @@ test('delivers no later save to a socket that connects during a removal', async 
     const { plans } = await testSocket.waitForEvent('sync:state');
     const announcedPlan = plans.find(({ planId }) => planId === plan.id);
     if (announcedPlan) await testSocket.waitForEvent('plan:removed');
-    await testSocket.socket.emitWithAck('sync:request', {});
+    await testSocket.waitForEmittedEvents();
     testSocket.socket.close();
     expect(announcedPlan?.version).not.toBe(plan.version);
     expect(testSocket.getPayloads('plan:updated')).toEqual([]);

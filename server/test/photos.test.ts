@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { MAX_PHOTO_BYTES } from '@waypact/core';
+import { createPhotoForm } from '@waypact/dev/testing/test-images';
 import { addTestMember, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUsers } from '@waypact/dev/testing/test-users';
 import { millisecondsInDay } from 'date-fns/constants';
 import sharp from 'sharp';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
@@ -14,7 +15,7 @@ let server, owner, editor, plan;
 
 beforeAll(async () => {
   server = await startTestServer();
-  [owner, editor] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  [owner, editor] = await createTestUsers(server, 2);
 });
 afterAll(() => server.close());
 beforeEach(async () => {
@@ -26,10 +27,7 @@ const fetchPhoto = (photoKey, query = '') => editor.sendRequest('GET', `/photos/
 const readMetadata = async (photoKey, query = '') => sharp((await fetchPhoto(photoKey, query)).body).metadata();
 
 async function uploadPhoto({ bytes = undefined, photoKey = undefined, planId = plan.id } = {}) {
-  const form = new FormData();
-  form.append('planId', planId);
-  if (photoKey) form.append('photoKey', photoKey);
-  form.append('file', new Blob([bytes ?? (await createImage(40, 20).png().toBuffer())]), 'photo.jpg');
+  const form = createPhotoForm(planId, bytes ?? (await createImage(40, 20).png().toBuffer()), photoKey);
   return owner.sendRequest('POST', '/photos', form);
 }
 

@@ -4,7 +4,7 @@ import { applyPlanDiff } from '@waypact/core';
 import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUser, createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 
 import { savePlan } from '../src/services/plan-saves';
@@ -14,7 +14,7 @@ let server, owner, viewer, plan;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 beforeEach(async () => {
-  [owner, viewer] = await Promise.all([createTestUser(server, 'Ana'), createTestUser(server, 'Ben')]);
+  [owner, viewer] = await createTestUsers(server, 2);
   plan = await createTestPlan(owner);
   await addTestMember(owner, plan.id, viewer, 'view');
 });
@@ -39,7 +39,7 @@ test("delivers a diff to members and the author's other sessions, and nothing to
     expect([version, change.updatedBy]).toEqual([2, owner.id]);
     expect(applyPlanDiff(plan, change.diff).checkpoints).toEqual(checkpoints);
   }
-  await nonMemberSocket.socket.emitWithAck('sync:request', {});
+  await nonMemberSocket.waitForEmittedEvents();
   expect(JSON.stringify(nonMemberSocket.events)).not.toContain(plan.id);
 });
 

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { MAX_CHECKPOINT_COUNT, MAX_NOTES_LENGTH, planSchema } from '@waypact/core';
 import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUser, createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
 import { pruneVersions } from '../src/services/plan-history';
@@ -12,7 +12,7 @@ let server, owner, editor, plan;
 
 beforeAll(async () => {
   server = await startTestServer();
-  [owner, editor] = await Promise.all([createTestUser(server, 'Ana'), createTestUser(server, 'Ben')]);
+  [owner, editor] = await createTestUsers(server, 2);
 });
 afterAll(() => server.close());
 beforeEach(async () => {

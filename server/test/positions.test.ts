@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { countBlockedQueries } from '@waypact/dev/testing/database-rows';
 import {
   createPositionReport,
   listTestPositions,
@@ -9,18 +10,18 @@ import {
 import { createTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, it, vi } from 'vitest';
 
 import { reconcileSockets } from '../src/realtime/reconciliation';
 import { deleteMembership } from '../src/services/members';
 import { lockPlans } from '../src/services/plan-access';
 
-let server, owner, viewer, outsider, planId;
+let server, owner, viewer, nonMember, planId;
 
 beforeAll(async () => {
   server = await startTestServer();
-  [owner, viewer, outsider] = await Promise.all(['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)));
+  [owner, viewer, nonMember] = await createTestUsers(server, 3);
 });
 beforeEach(async () => {
   planId = (await startTestTrip(owner, [viewer])).id;
@@ -45,12 +46,12 @@ function getLatitudes(testSocket) {
 /** Resolves once `testSocket` has every event that a reconciliation poll emits. */
 async function flushEvents(testSocket) {
   await reconcileSockets(server.context.realtime, server.context.db);
-  await testSocket.socket.emitWithAck('sync:request', {});
+  await testSocket.waitForEmittedEvents();
 }
 
 it('delivers a position sent over REST or the socket to members only, once', async () => {
-  const [ownerSocket, viewerSocket, outsiderSocket] = await Promise.all(
-    [owner, viewer, outsider].map(connectTestSocket),
+  const [ownerSocket, viewerSocket, nonMemberSocket] = await Promise.all(
+    [owner, viewer, nonMember].map(connectTestSocket),
   );
   const report = createPositionReport({ lat: 2, heading: 90, nextCheckpointId: randomUUID() });
   expect((await sendTestPosition(viewer, planId, { lat: 1, recordedAt: getTimestamp(-1000) })).status).toBe(204);
@@ -58,17 +59,17 @@ it('delivers a position sent over REST or the socket to members only, once', asy
     ok: true,
   });
 
-  await Promise.all([ownerSocket, outsiderSocket].map(flushEvents));
+  await Promise.all([ownerSocket, nonMemberSocket].map(flushEvents));
   expect(getLatitudes(ownerSocket)).toEqual([1, 2]);
-  expect(getLatitudes(outsiderSocket)).toEqual([]);
+  expect(getLatitudes(nonMemberSocket)).toEqual([]);
   expect(await listTestPositions(owner, planId)).toEqual([
     { ...report, userId: viewer.id, updatedAt: expect.any(String) },
   ]);
 });
 
 it('returns 404 for a non-member, 409 unless the plan is active, and 400 for invalid input', async () => {
-  expect((await sendTestPosition(outsider, planId)).status).toBe(404);
-  expect((await outsider.sendRequest('GET', `/plans/${planId}/positions`)).status).toBe(404);
+  expect((await sendTestPosition(nonMember, planId)).status).toBe(404);
+  expect((await nonMember.sendRequest('GET', `/plans/${planId}/positions`)).status).toBe(404);
   for (const fields of [{ lat: 91 }, { accuracyM: -1 }, { heading: 361 }, { recordedAt: 'today' }]) {
     expect((await sendTestPosition(viewer, planId, fields)).status).toBe(400);
   }
@@ -82,7 +83,7 @@ it('keeps the newest fix of concurrent and late reports', async () => {
     ...[3, 9, 1, 5].map((lat) =>
       sendTestPosition(viewer, planId, { lat, recordedAt: getTimestamp((lat - 10) * 60_000) }),
     ),
-    sendTestPosition(outsider, planId),
+    sendTestPosition(nonMember, planId),
   ]);
   expect(responses.map(({ status }) => status)).toEqual([204, 204, 204, 204, 404]);
   expect((await sendTestPosition(viewer, planId, { lat: 2, recordedAt: getTimestamp(-3_600_000) })).status).toBe(204);
@@ -120,8 +121,7 @@ it('withholds a position from a member whose removal commits while the write wai
   await lockPlans(server.context, [planId], async (_tx, [transaction]) => {
     await deleteMembership(transaction, viewer.id);
     responses = Promise.all([owner, viewer].map((member) => sendTestPosition(member, planId)));
-    const waitingQuery = `select from pg_stat_activity where datname = current_database() and wait_event_type = 'Lock'`;
-    await expect.poll(async () => (await server.context.db.$client.query(waitingQuery)).rowCount).toBe(2);
+    await expect.poll(() => countBlockedQueries(server.context.db)).toBe(2);
   });
   expect((await responses).map(({ status }) => status)).toEqual([204, 404]);
   await flushEvents(viewerSocket);

@@ -9,7 +9,7 @@ import { afterAll, beforeAll, beforeEach, expect, onTestFinished, test } from 'v
 const ANY_UUID = expect.stringMatching(/^[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}$/);
 const ANY_UTC_TIME = expect.stringMatching(/^\d{4}-\d\d-\d\dT[\d:.]+Z$/);
 
-let server, owner, guest, checkpoint, plan, planPath;
+let server, owner, invitee, checkpoint, plan, planPath;
 
 /** Returns the JSON response. Labels every request but an upload as JSON, with or without a `body`. */
 async function expectStatus(expectedStatus, { token }, route, body = undefined) {
@@ -36,8 +36,8 @@ async function createAccount() {
   return { token, ...profile };
 }
 
-function inviteGuest() {
-  return expectStatus(201, owner, `POST ${planPath}/invitations`, { role: 'view', publicId: guest.publicId });
+function sendInvitation() {
+  return expectStatus(201, owner, `POST ${planPath}/invitations`, { role: 'view', publicId: invitee.publicId });
 }
 
 beforeAll(async () => {
@@ -45,32 +45,32 @@ beforeAll(async () => {
 });
 afterAll(() => server.close());
 beforeEach(async () => {
-  [owner, guest] = await Promise.all([createAccount(), createAccount()]);
+  [owner, invitee] = await Promise.all([createAccount(), createAccount()]);
   checkpoint = { id: randomUUID(), name: 'Lake hut', lat: 47.1, lon: 9.5 };
   plan = await expectStatus(201, owner, 'POST /plans', { id: randomUUID(), title: 'Ridge', checkpoints: [checkpoint] });
   planPath = `/plans/${plan.id}`;
 });
 
-test('account and block routes', async () => {
-  await expectStatus(204, owner, `PUT /blocks/${guest.id}`);
+test('serves the account and block routes', async () => {
+  await expectStatus(204, owner, `PUT /blocks/${invitee.id}`);
   expect(await expectStatus(200, owner, 'PATCH /account', { displayName: 'Ana' })).toMatchObject({
     id: ANY_UUID,
     publicId: expect.stringMatching(/^\w{8}$/),
     displayName: 'Ana',
     avatarUrl: null,
     createdAt: ANY_UTC_TIME,
-    blockedIds: [guest.id],
+    blockedIds: [invitee.id],
   });
-  expect(await expectStatus(200, owner, 'GET /blocks')).toMatchObject({ items: [{ userId: guest.id }] });
-  await expectStatus(204, owner, `DELETE /blocks/${guest.id}`);
+  expect(await expectStatus(200, owner, 'GET /blocks')).toMatchObject({ items: [{ userId: invitee.id }] });
+  await expectStatus(204, owner, `DELETE /blocks/${invitee.id}`);
   await expectStatus(204, owner, 'DELETE /account');
-  await expectStatus(204, guest, 'POST /auth/logout');
-  expect(await expectStatus(401, guest, 'GET /account')).toEqual({
+  await expectStatus(204, invitee, 'POST /auth/logout');
+  expect(await expectStatus(401, invitee, 'GET /account')).toEqual({
     error: { code: 'unauthenticated', message: expect.any(String) },
   });
 });
 
-test('plan routes', async () => {
+test('serves the plan routes', async () => {
   expect(plan).toMatchObject({
     ownerId: owner.id,
     title: 'Ridge',
@@ -117,54 +117,54 @@ test('a diff keeps the notes and photos that it omits', async () => {
   ]);
 });
 
-test('invitation routes', async () => {
-  const invitation = await inviteGuest();
+test('serves the invitation routes', async () => {
+  const invitation = await sendInvitation();
   expect(invitation).toMatchObject({
     id: ANY_UUID,
     planId: plan.id,
     fromId: owner.id,
-    toId: guest.id,
+    toId: invitee.id,
     role: 'view',
     state: 'pending',
     expiresAt: ANY_UTC_TIME,
   });
   expect(invitation).not.toHaveProperty('token');
-  await expectStatus(204, guest, `POST /invitations/${invitation.id}/decline`);
-  await expectStatus(204, owner, `DELETE /invitations/${(await inviteGuest()).id}`);
+  await expectStatus(204, invitee, `POST /invitations/${invitation.id}/decline`);
+  await expectStatus(204, owner, `DELETE /invitations/${(await sendInvitation()).id}`);
 
   const { token } = await expectStatus(201, owner, `POST ${planPath}/invitations`, { role: 'edit' });
-  expect(await expectStatus(200, guest, 'POST /invitations/preview', { token })).toMatchObject({ title: 'Ridge' });
-  expect(await expectStatus(200, guest, 'POST /invitations/redeem', { token })).toMatchObject({
+  expect(await expectStatus(200, invitee, 'POST /invitations/preview', { token })).toMatchObject({ title: 'Ridge' });
+  expect(await expectStatus(200, invitee, 'POST /invitations/redeem', { token })).toMatchObject({
     id: plan.id,
     role: 'edit',
   });
 });
 
-test('member routes and their socket events', async () => {
-  const guestSocket = await connectTestSocket({ origin: server.origin, token: guest.token });
-  onTestFinished(() => void guestSocket.socket.close());
-  expect(await guestSocket.waitForEvent('sync:state')).toEqual({ plans: [] });
-  const { id: invitationId } = await inviteGuest();
-  expect(await guestSocket.waitForEvent('invitation:updated')).toEqual({ invitationId });
-  const { stateVersion } = await expectStatus(200, guest, `POST /invitations/${invitationId}/accept`);
-  expect(await guestSocket.waitForEvent('plan:state')).toEqual({ planId: plan.id, stateVersion });
+test('serves the member routes and their socket events', async () => {
+  const inviteeSocket = await connectTestSocket({ origin: server.origin, token: invitee.token });
+  onTestFinished(() => void inviteeSocket.socket.close());
+  expect(await inviteeSocket.waitForEvent('sync:state')).toEqual({ plans: [] });
+  const { id: invitationId } = await sendInvitation();
+  expect(await inviteeSocket.waitForEvent('invitation:updated')).toEqual({ invitationId });
+  const { stateVersion } = await expectStatus(200, invitee, `POST /invitations/${invitationId}/accept`);
+  expect(await inviteeSocket.waitForEvent('plan:state')).toEqual({ planId: plan.id, stateVersion });
 
   await expectStatus(200, owner, `PUT ${planPath}`, { saveId: randomUUID(), version: 1, checkpoints: [] });
-  expect(await guestSocket.waitForEvent('plan:updated')).toMatchObject({ planId: plan.id, version: 2 });
-  guestSocket.socket.emit('plan:received', { planId: plan.id, version: 2 });
-  await guestSocket.waitForEvent('plan:receipts', ({ deliveredVersions }) => deliveredVersions[guest.id] === 2);
-  expect(await expectStatus(200, owner, `PATCH ${planPath}/members/${guest.id}`, { role: 'edit' })).toMatchObject({
-    userId: guest.id,
-    publicId: guest.publicId,
-    displayName: guest.displayName,
+  expect(await inviteeSocket.waitForEvent('plan:updated')).toMatchObject({ planId: plan.id, version: 2 });
+  inviteeSocket.socket.emit('plan:received', { planId: plan.id, version: 2 });
+  await inviteeSocket.waitForEvent('plan:receipts', ({ deliveredVersions }) => deliveredVersions[invitee.id] === 2);
+  expect(await expectStatus(200, owner, `PATCH ${planPath}/members/${invitee.id}`, { role: 'edit' })).toMatchObject({
+    userId: invitee.id,
+    publicId: invitee.publicId,
+    displayName: invitee.displayName,
     avatarUrl: null,
     role: 'edit',
     joinedAt: ANY_UTC_TIME,
     deliveredVersion: 2,
   });
 
-  await expectStatus(200, owner, `POST ${planPath}/transfer`, { userId: guest.id });
+  await expectStatus(200, owner, `POST ${planPath}/transfer`, { userId: invitee.id });
   await expectStatus(204, owner, `DELETE ${planPath}/members/${owner.id}`);
-  await expectStatus(204, guest, `DELETE ${planPath}`);
-  expect(await guestSocket.waitForEvent('plan:removed')).toEqual({ planId: plan.id });
+  await expectStatus(204, invitee, `DELETE ${planPath}`);
+  expect(await inviteeSocket.waitForEvent('plan:removed')).toEqual({ planId: plan.id });
 });

@@ -5,30 +5,29 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 
 import { findTablesContaining } from '@waypact/dev/testing/database-rows';
+import { uploadLandscapePhoto } from '@waypact/dev/testing/test-images';
 import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 
 import { REPOSITORY_DIRECTORY } from '../src/paths';
 import { findReport, listReportImages, removeReportedContent } from '../src/services/moderation';
 import { deleteClosedReportCopies } from '../src/services/reports';
-import { uploadTestAvatar, uploadTestPhoto } from './support/uploads';
+import { uploadTestAvatar } from './support/uploads';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
 async function createSharedPlan() {
-  const [owner, viewer, outsider] = await Promise.all(
-    ['Ana', 'Ben', 'Cleo'].map((name) => createTestUser(server, name)),
-  );
+  const [owner, viewer, nonMember] = await createTestUsers(server, 3);
   const checkpoint = createCheckpoint({ name: randomUUID(), notes: randomUUID(), photoKeys: [randomUUID()] });
   const plan = await createTestPlan(owner, { checkpoints: [createCheckpoint()] });
   await addTestMember(owner, plan.id, viewer, 'view');
   const savedPlan = (await saveTestPlan(owner, plan, { checkpoints: [checkpoint, ...plan.checkpoints] })).body;
-  const photoKey = await uploadTestPhoto(owner, plan.id, checkpoint.photoKeys[0]);
+  const photoKey = await uploadLandscapePhoto(owner, plan.id, checkpoint.photoKeys[0]);
   const targetIds = { plan: plan.id, checkpoint: checkpoint.id, photo: photoKey, profile: owner.id };
 
   function sendReport(targetType: string, reporter = viewer, fields = {}) {
@@ -40,22 +39,22 @@ async function createSharedPlan() {
     await removeReportedContent(server.context, await findReport(server.context, id));
     return id;
   }
-  return { owner, viewer, outsider, plan: savedPlan, checkpoint, photoKey, sendReport, reportAndRemove };
+  return { owner, viewer, nonMember, plan: savedPlan, checkpoint, photoKey, sendReport, reportAndRemove };
 }
 
 describe('reporting', () => {
   it.each(['plan', 'checkpoint', 'photo', 'profile'])('accepts a %s from a member only', async (targetType) => {
-    const { outsider, sendReport } = await createSharedPlan();
+    const { nonMember, sendReport } = await createSharedPlan();
     expect(await sendReport(targetType)).toMatchObject({ status: 201, body: { status: 'open', isHidden: false } });
-    const unknownResponse = await sendReport(targetType, outsider, { targetId: randomUUID() });
-    expect(await sendReport(targetType, outsider)).toMatchObject({ status: 404, body: unknownResponse.body });
+    const unknownResponse = await sendReport(targetType, nonMember, { targetId: randomUUID() });
+    expect(await sendReport(targetType, nonMember)).toMatchObject({ status: 404, body: unknownResponse.body });
   });
 
   it('lets an invitee report the plan and its sender, and nothing inside the plan', async () => {
-    const { owner, outsider, plan, sendReport } = await createSharedPlan();
-    await owner.requestBody('POST', `/plans/${plan.id}/invitations`, { role: 'view', publicId: outsider.publicId });
+    const { owner, nonMember, plan, sendReport } = await createSharedPlan();
+    await owner.requestBody('POST', `/plans/${plan.id}/invitations`, { role: 'view', publicId: nonMember.publicId });
     const responses = await Promise.all(
-      ['plan', 'profile', 'checkpoint', 'photo'].map((targetType) => sendReport(targetType, outsider)),
+      ['plan', 'profile', 'checkpoint', 'photo'].map((targetType) => sendReport(targetType, nonMember)),
     );
     expect(responses.map(({ status }) => status)).toEqual([201, 201, 404, 404]);
     expect(JSON.stringify(responses[0].body)).not.toContain(plan.checkpoints[0].name);
@@ -117,7 +116,7 @@ describe('removal', () => {
   it('removes a photo, which a repeated upload does not restore', async () => {
     const { owner, plan, photoKey, reportAndRemove } = await createSharedPlan();
     await reportAndRemove('photo');
-    await uploadTestPhoto(owner, plan.id, photoKey);
+    await uploadLandscapePhoto(owner, plan.id, photoKey);
     expect((await owner.requestBody('GET', `/plans/${plan.id}`)).checkpoints[0].photoKeys).toEqual([]);
     expect((await owner.sendRequest('GET', `/photos/${photoKey}`)).status).toBe(404);
   });

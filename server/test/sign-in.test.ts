@@ -5,13 +5,11 @@ import { findTablesContaining } from '@waypact/dev/testing/database-rows';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
 import { ApiClient, createTestUser } from '@waypact/dev/testing/test-users';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 import { afterAll, afterEach, beforeAll, describe, expect, it, vi } from 'vitest';
 
 import { rateLimits, sessions, signInCodes } from '../src/db/schema/accounts';
 import { JOBS } from '../src/jobs/definitions';
-
-const MINUTE_MS = 60_000;
-const DAY_MS = 24 * 60 * MINUTE_MS;
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -73,7 +71,7 @@ describe('sign-in codes', () => {
     { elapsedMinutes: 10, expectedStatus: 400 },
   ])('returns $expectedStatus after $elapsedMinutes minutes', async ({ elapsedMinutes, expectedStatus }) => {
     const { email, code } = await issueCode();
-    server.clock.advanceTime(elapsedMinutes * MINUTE_MS);
+    server.clock.advanceTime(elapsedMinutes * millisecondsInMinute);
     expect((await verifyCode(email, code)).status).toBe(expectedStatus);
   });
 
@@ -140,7 +138,7 @@ describe('sessions', () => {
     const user = await createTestUser(server);
     const statuses = [];
     for (const idleDays of [89, 89, 90]) {
-      server.clock.advanceTime(idleDays * DAY_MS);
+      server.clock.advanceTime(idleDays * millisecondsInDay);
       statuses.push((await user.sendRequest('GET', '/account')).status);
     }
     expect(statuses).toEqual([200, 200, 401]);
@@ -154,7 +152,7 @@ describe('sessions', () => {
       return Promise.all([signInCodes, sessions, rateLimits].map((table) => server.context.db.$count(table)));
     }
     expect(await countRowsAfterJobs()).not.toContain(0);
-    server.clock.advanceTime(365 * DAY_MS);
+    server.clock.advanceTime(365 * millisecondsInDay);
     expect(await countRowsAfterJobs()).toEqual([0, 0, 0]);
   });
 });

@@ -5,6 +5,7 @@ import { startTestServer, type TestServer } from '@waypact/dev/testing/test-serv
 import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
 import { createTestSegment, createTestTrip, createTripSummary } from '@waypact/dev/testing/test-trips';
 import { createTestUser, type TestUser } from '@waypact/dev/testing/test-users';
+import { millisecondsInDay } from 'date-fns/constants';
 import { eq, sql } from 'drizzle-orm';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 
@@ -13,7 +14,6 @@ import { iterateTripFiles } from '../src/services/trip-export';
 import { deleteUnfinishedUploads } from '../src/services/trip-tracks';
 import { deleteExpiredVideos, renderTripVideo } from '../src/services/trip-videos';
 
-const DAY_MS = 86_400_000;
 const SEGMENTS = [createTestSegment({ pointCount: 3000 }), createTestSegment({ pointCount: 2100 })];
 const CHUNKS = [...encodeTrackChunks(SEGMENTS)];
 
@@ -102,7 +102,7 @@ describe('upload', () => {
   test('starts again after an unfinished one has expired', async () => {
     const [summary, completeTrip] = [createTripSummary(SEGMENTS), await createTestTrip(user)];
     await user.requestBody('POST', '/trips', summary);
-    server.clock.advanceTime(31 * DAY_MS);
+    server.clock.advanceTime(31 * millisecondsInDay);
     await deleteUnfinishedUploads(server.context);
     server.clock.offsetMs = 0;
     expect(await getOutcome('POST', '/trips', summary)).toBe(201);
@@ -167,7 +167,7 @@ describe('video', () => {
 
   test('fails when its process has died, and then expires', async () => {
     const { path } = await insertVideo({ status: 'rendering' });
-    server.clock.advanceTime(2 * DAY_MS);
+    server.clock.advanceTime(2 * millisecondsInDay);
     expect(await user.requestBody('GET', path)).toMatchObject({ status: 'failed' });
     await deleteExpiredVideos(server.context);
     expect(await getOutcome('GET', path)).toBe('not_found');

@@ -9,7 +9,7 @@ import {
 } from '@waypact/dev/testing/test-group-trips';
 import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUser, createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 
 import { addAlert, listIncomingAlerts, mergeAlertList } from '@/sync/group-trips/alert-state';
@@ -27,7 +27,7 @@ beforeAll(async () => {
 });
 beforeEach(async () => {
   clockOffsetMs = 0;
-  [owner, member] = await Promise.all(['Ana', 'Ben'].map((name) => createTestUser(server, name)));
+  [owner, member] = await createTestUsers(server, 2);
   plan = await startTestTrip(owner, [member], {
     checkpoints: [47.1, 47.2, 47.3].map((lat) => createCheckpoint({ lat })),
   });

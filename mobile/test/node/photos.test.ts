@@ -3,14 +3,12 @@ import { randomUUID } from 'node:crypto';
 import { createLandscapeJpeg, uploadLandscapePhoto } from '@waypact/dev/testing/test-images';
 import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTestServer } from '@waypact/dev/testing/test-server';
-import { createTestUser } from '@waypact/dev/testing/test-users';
+import { createTestUser, createTestUsers } from '@waypact/dev/testing/test-users';
 import { AxiosError } from 'axios';
 import { millisecondsInDay } from 'date-fns/constants';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { duplicatePlan } from '@/api/plans';
-import { PreferencesController } from '@/platform/preferences';
-import { Account } from '@/sync/account';
 import { EMPTY_EDITS } from '@/sync/checkpoint-forms/checkpoint-edits';
 import { checkpointFormModule } from '@/sync/checkpoint-forms/checkpoint-form-module';
 import { photoModule } from '@/sync/photos/photo-module';
@@ -19,6 +17,7 @@ import { planModule } from '@/sync/plans/plan-module';
 import { deleteUnusedPhotos } from '../../../server/src/services/photos';
 import { createMemoryImageServices, encodeDataUrl } from '../support/memory-images';
 import { createMemoryServices } from '../support/memory-services';
+import { createTestAccount } from '../support/test-account';
 
 let server;
 let jpegUri;
@@ -35,8 +34,7 @@ function createServices() {
 
 /** Requests that match `network.failurePattern`, such as `post /photos`, fail as unreachable. */
 async function openDevice(user, { services = createServices(), failurePattern = undefined } = {}) {
-  const preferences = new PreferencesController(services.storage);
-  const account = new Account({ services, preferences, token: user.token, profile: user, onUnauthenticated() {} });
+  const account = createTestAccount(services, user);
   const network = { failurePattern, failureCount: 0 };
   account.api.interceptors.request.use((request) => {
     if (!network.failurePattern?.test(`${request.method} ${request.url}`)) return request;
@@ -59,7 +57,7 @@ async function openDevice(user, { services = createServices(), failurePattern = 
 }
 
 async function createSharedPlan(photoKeys = []) {
-  const [owner, editor] = await Promise.all([createTestUser(server, 'Ana'), createTestUser(server, 'Ben')]);
+  const [owner, editor] = await createTestUsers(server, 2);
   const plan = await createTestPlan(owner, { checkpoints: [createCheckpoint({ photoKeys })] });
   await addTestMember(owner, plan.id, editor, 'edit');
   return { owner, editor, plan, planId: plan.id };

@@ -1,7 +1,7 @@
 import { createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTcpProxy } from '@waypact/dev/testing/tcp-proxy';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
-import { ApiClient, createTestUser, openTestSession } from '@waypact/dev/testing/test-users';
+import { ApiClient, createTestUser, createTestUsers, openTestSession } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
 
 import { SessionController } from '@/auth/session-controller';
@@ -42,7 +42,7 @@ async function openDevice(email: string) {
 }
 
 it('keeps unsent work after a 401, and sends it when that account, and no other, signs in again', async () => {
-  const [user, otherUser] = await Promise.all([createTestUser(server), createTestUser(server)]);
+  const [user, otherUser] = await createTestUsers(server, 2);
   const plan = await createTestPlan(user);
   const { proxy, session, account } = await openDevice(user.email);
   proxy.setMode('refusing');

@@ -15,6 +15,7 @@ import { tripModule } from '@/sync/trips/trip-module';
 
 import { createFakeLocationSource } from '../support/fake-location';
 import { createMemoryServices } from '../support/memory-services';
+import { createTestAccount } from '../support/test-account';
 
 const SEGMENTS = [createTestSegment({ pointCount: 5100 })];
 const NEW_TRIP = { name: 'Ridge loop', source: 'imported', segments: SEGMENTS } as const;
@@ -40,7 +41,7 @@ async function openDevice({ entries = new Map(), isForeground = true, blockedPat
   const source = createFakeLocationSource();
   const services = { ...createMemoryServices(server.origin, entries), location: source };
   services.lifecycle.setState({ isForeground });
-  const account = new Account({ services, token: user.token, profile: { id: user.id }, onUnauthenticated() {} });
+  const account = createTestAccount(services, user);
   const network = { blockedPattern, requests: [] };
   for (const method of ['get', 'post', 'put', 'patch', 'delete']) {
     const sendRequest = account.api[method];
@@ -118,7 +119,7 @@ describe('recorder', () => {
     expect(listKeys(device, /recording/)).toEqual([]);
   });
 
-  test('comes back paused with every point after a crash', async () => {
+  test('restores every point, paused, after a crash', async () => {
     const device = await startWalk(120);
     const restarted = await restartDevice(device);
     const { segments } = device.getRecording();

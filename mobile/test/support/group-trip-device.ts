@@ -1,8 +1,6 @@
 import { startTcpProxy } from '@waypact/dev/testing/tcp-proxy';
 import { expect, onTestFinished } from 'vitest';
 
-import { PreferencesController } from '@/platform/preferences';
-import { Account } from '@/sync/account';
 import { alertModule } from '@/sync/group-trips/alert-module';
 import { participationModule } from '@/sync/group-trips/participation-module';
 import { positionModule } from '@/sync/group-trips/position-module';
@@ -14,6 +12,7 @@ import { routeModule } from '@/sync/routes/route-module';
 import { createFakeLocationSource } from './fake-location';
 import { createMemoryNotifications } from './memory-notifications';
 import { createMemoryServices } from './memory-services';
+import { createTestAccount, setAccountOnline } from './test-account';
 
 const MODULES = [
   planModule,
@@ -51,14 +50,7 @@ export async function openGroupTripDevice(server, member, planId: string) {
     emitFix: (lat, fields = {}) => services.location.emitFixes([{ lat, lon: 9.5, ...fields }]),
     async restartApp() {
       await device.account?.close('suspended');
-      const preferences = new PreferencesController(services.storage);
-      device.account = new Account({
-        services,
-        preferences,
-        token: member.token,
-        profile: member,
-        onUnauthenticated() {},
-      });
+      device.account = createTestAccount(services, member);
       device.account.api.interceptors.response.use((response) => {
         const { method, url, data } = response.config;
         if (method === 'put' && url.endsWith('/position')) device.reportedLatitudes.push(JSON.parse(data).lat);
@@ -66,11 +58,7 @@ export async function openGroupTripDevice(server, member, planId: string) {
       });
       await device.account.open(MODULES);
     },
-    async setOnline(isOnline) {
-      proxy.setMode(isOnline ? 'forwarding' : 'refusing');
-      services.lifecycle.setState({ hasNetwork: isOnline });
-      await expect.poll(() => device.account.connection.store.getState().status).toBe(isOnline ? 'online' : 'offline');
-    },
+    setOnline: (isOnline) => setAccountOnline(device.account, proxy, isOnline),
   };
   onTestFinished(async () => {
     await device.account.close('suspended');

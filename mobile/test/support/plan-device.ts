@@ -2,11 +2,11 @@ import { startTcpProxy } from '@waypact/dev/testing/tcp-proxy';
 import { expect, onTestFinished } from 'vitest';
 
 import { RequestError } from '@/api/client';
-import { PreferencesController } from '@/platform/preferences';
-import { Account } from '@/sync/account';
+import type { Account } from '@/sync/account';
 import { type PlanModule, planModule } from '@/sync/plans/plan-module';
 
 import { createMemoryServices } from './memory-services';
+import { createTestAccount, setAccountOnline } from './test-account';
 
 /** The app's sync code for one user, on storage in memory and a network that the test controls. */
 export class PlanDevice {
@@ -26,9 +26,7 @@ export class PlanDevice {
   /** Starts the app, or restarts it with only its storage. */
   async restartApp() {
     await this.account?.close('suspended');
-    const { services, user } = this;
-    const preferences = new PreferencesController(services.storage);
-    this.account = new Account({ services, preferences, token: user.token, profile: user, onUnauthenticated() {} });
+    this.account = createTestAccount(this.services, this.user);
     const { request, response } = this.account.api.interceptors;
     request.use((config) => {
       this.requestLog.push(`${config.method.toUpperCase()} ${config.url}`);
@@ -53,10 +51,8 @@ export class PlanDevice {
     this.plans = this.account.getModule(planModule);
   }
 
-  async setOnline(isOnline: boolean) {
-    this.proxy.setMode(isOnline ? 'forwarding' : 'refusing');
-    this.services.lifecycle.setState({ hasNetwork: isOnline });
-    await expect.poll(() => this.account.connection.store.getState().status).toBe(isOnline ? 'online' : 'offline');
+  setOnline(isOnline: boolean) {
+    return setAccountOnline(this.account, this.proxy, isOnline);
   }
 
   /** Fails the next successful response to `route`, after `beforeFailure` has run. */

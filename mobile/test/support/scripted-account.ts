@@ -1,10 +1,8 @@
 import { AxiosError } from 'axios';
 import { onTestFinished, vi } from 'vitest';
 
-import { PreferencesController } from '@/platform/preferences';
-import { Account } from '@/sync/account';
-
 import { createMemoryServices } from './memory-services';
+import { createTestAccount } from './test-account';
 
 export function createErrorResponse(status: number, code: string, headers = {}) {
   return { status, headers, data: { error: { code, message: code } } };
@@ -16,13 +14,7 @@ export function createErrorResponse(status: number, code: string, headers = {}) 
  */
 export async function openScriptedAccount({ modules, handleRequest, entries = new Map(), services = {} }) {
   const deviceServices = { ...createMemoryServices('http://localhost', entries), ...services };
-  const account = new Account({
-    services: deviceServices,
-    preferences: new PreferencesController(deviceServices.storage),
-    token: 'test-token',
-    profile: { id: 'user' },
-    onUnauthenticated() {},
-  });
+  const account = createTestAccount(deviceServices, { id: 'user', token: 'test-token' });
   account.api.defaults.adapter = async (config) => {
     const result = await handleRequest(config);
     if (!result) throw new AxiosError('Network Error', 'ERR_NETWORK', config);

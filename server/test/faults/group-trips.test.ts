@@ -82,7 +82,7 @@ describe.each([{ hasRedis: false }, { hasRedis: true }])('two processes, hasRedi
     await ownerSocket.waitForEvent('position:update', ({ userId }) => userId === owner.id);
     await ownerSocket.waitForEvent('alert:sos', ({ id }) => id === alert.id);
     // The acknowledgement follows every event that the process has emitted to this socket.
-    await viewerSocket.socket.emitWithAck('sync:request', {});
+    await viewerSocket.waitForEmittedEvents();
 
     expect(responses.filter(({ status }) => ![201, 204, 404].includes(status))).toEqual([]);
     expect(viewerSocket.getPayloads('position:update').filter(({ userId }) => userId === owner.id)).toEqual([]);

@@ -1,13 +1,6 @@
-import { randomUUID } from 'node:crypto';
-
-import { createLandscapeJpeg, uploadLandscapePhoto } from '@waypact/dev/testing/test-images';
+import { createLandscapeJpeg } from '@waypact/dev/testing/test-images';
 import type { ApiClient } from '@waypact/dev/testing/test-users';
 import sharp from 'sharp';
-
-export async function uploadTestPhoto(user: ApiClient, planId: string, photoKey: string = randomUUID()) {
-  await uploadLandscapePhoto(user, planId, photoKey);
-  return photoKey;
-}
 
 /** Uploads an image that has EXIF metadata, and returns the avatar's URL. */
 export async function uploadTestAvatar(user: ApiClient) {

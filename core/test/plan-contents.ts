@@ -18,3 +18,17 @@ export const planContentArbitrary = fc.record({
     { selector: ({ id }) => id, maxLength: CHECKPOINT_IDS.length },
   ),
 });
+
+/** Each item of `ids` is the ID and the name of one checkpoint. */
+export function createContent(ids, fieldsById = {}) {
+  const checkpoints = [...ids].map((id) => ({
+    id,
+    name: id,
+    lat: 47,
+    lon: 9,
+    notes: '',
+    photoKeys: [],
+    ...fieldsById[id],
+  }));
+  return { title: 'Ridge', checkpoints };
+}
