@@ -93,7 +93,7 @@ export class SessionController {
     const { storage, secrets } = this.services;
     return storage.runExclusive(CURRENT_USER_KEY, async () => {
       try {
-        await Promise.all([this.closeAccount('suspended'), this.preferences.loadPreferences()]);
+        await Promise.all([this.closeReplacedAccount(), this.preferences.loadPreferences()]);
         const [token, userId] = await Promise.all([
           secrets.getSecret(TOKEN_SECRET_KEY),
           storage.getValue<string>(CURRENT_USER_KEY),
@@ -105,6 +105,15 @@ export class SessionController {
         this.store.setState({ restoreError });
       }
     });
+  }
+
+  /** Closes the account as the tab that changed the session did, which also erases what this tab has written since. */
+  private async closeReplacedAccount(): Promise<void> {
+    const { account } = this.store.getState();
+    if (!account) return;
+    if (!(await account.storage.getValue(PROFILE_KEY))) return this.closeAccount('signed-out');
+    const currentUserId = await this.services.storage.getValue<string>(CURRENT_USER_KEY);
+    await this.closeAccount(currentUserId === account.userId ? 'suspended' : 'expired');
   }
 
   private async openAccount(token: string, profile: Profile): Promise<void> {

@@ -2,7 +2,7 @@ import { createTestPlan, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { startTcpProxy } from '@waypact/dev/testing/tcp-proxy';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { ApiClient, createTestUser, createTestUsers, openTestSession } from '@waypact/dev/testing/test-users';
-import { afterAll, beforeAll, expect, it, onTestFinished } from 'vitest';
+import { afterAll, beforeAll, describe, expect, it, onTestFinished } from 'vitest';
 
 import { SessionController } from '@/auth/session-controller';
 import { PreferencesController } from '@/platform/preferences';
@@ -11,6 +11,7 @@ import { profileModule } from '@/sync/profile-module';
 import { reportsModule } from '@/sync/reports-module';
 
 import { createMemoryServices } from '../support/memory-services';
+import { createTabStores } from '../support/plan-device';
 
 let server: TestServer;
 beforeAll(async () => void (server = await startTestServer()));
@@ -121,6 +122,39 @@ it('erases the account when its socket is refused before the response to logout-
   await session.signOutEverywhere(account);
   expect(session.store.getState().closeReason).toBe('signed-out');
   expect([...entries.keys()]).toEqual([]);
+});
+
+describe('with two browser tabs', () => {
+  async function openTabs() {
+    const services = createMemoryServices(server.origin);
+    const stores = createTabStores(2);
+    const sessions = stores.map((storage) => startController({ ...services, storage }));
+    await sessions[0].startSession(await openTestSession(server, (await createTestUser(server)).email));
+    await expect.poll(() => sessions[1].store.getState().account).toBeDefined();
+    const accounts = sessions.map(({ store }) => store.getState().account);
+    const waitForClosure = (tabIndex) =>
+      expect.poll(() => sessions[tabIndex].store.getState().closeReason).toBeDefined();
+    return { storage: stores[0], sessions, accounts, waitForClosure };
+  }
+
+  it('erases what one tab writes after the other has signed out', async () => {
+    const { storage, sessions, accounts, waitForClosure } = await openTabs();
+    accounts[1].addCloseHandler(() => accounts[1].storage.writeValues({ 'cache/positions': [] }));
+    await sessions[0].signOut(accounts[0]);
+    await waitForClosure(1);
+    expect(await storage.listValues('')).toEqual([]);
+  });
+
+  it('erases the account when the other tab gets a 401 before the response to logout-all arrives', async () => {
+    const { storage, sessions, accounts, waitForClosure } = await openTabs();
+    accounts[0].connection.close();
+    accounts[0].api.interceptors.response.use(async (response) => {
+      if (response.config.url === '/auth/logout-all') await waitForClosure(0);
+      return response;
+    });
+    await sessions[0].signOutEverywhere(accounts[0]);
+    expect(await storage.listValues('')).toEqual([]);
+  });
 });
 
 it('shows a name that another device has saved', async () => {
