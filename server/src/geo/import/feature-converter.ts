@@ -6,7 +6,7 @@ import { clipLine, clipPolygon, createExtentRing, isInExtent, measureSignedArea,
 import { LayerWriter } from './layer-writer';
 import { classifyArea, classifyLine, computeMinZoom } from './map-features';
 import { cleanText, type OsmFeature, type Tags } from './osm-reader';
-import { findFacilityName, findPlaceType, isNotable } from './place-types';
+import { findFacilityName, findPlaceType, isNotable, parseElevationM } from './place-types';
 import { PlaceWriter } from './place-writer';
 import { buildCoastRings } from './sea';
 
@@ -57,7 +57,7 @@ export class FeatureConverter {
     const name = cleanText(tags.name);
     const [, kind, minZoom = 0, icon] = findPlaceType(tags)?.entry ?? [];
     if (!name || !kind) return;
-    const elevationM = kind === 'peak' && Number.parseFloat(tags.ele ?? '');
+    const elevationM = kind === 'peak' && parseElevationM(tags);
     this.layers.writeLabel(point, {
       kind,
       icon,

@@ -9,6 +9,11 @@ export function isNotable(tags: Tags): boolean {
   return Boolean(tags.wikipedia ?? tags.wikidata);
 }
 
+/** Returns undefined unless `ele` is one number in metres: some values are in feet, or have a thousands separator. */
+export function parseElevationM({ ele = '' }: Tags): number | undefined {
+  return Number(ele.replace(/ ?m$/, '')) || undefined;
+}
+
 /** Names the public facilities that people search for by category, and that are mostly mapped without a name. */
 export const findFacilityName = defineTagTable({
   'access=private,customers,permit parking=lane,street_side': undefined,

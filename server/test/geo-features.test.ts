@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 
 import { isInPolygon } from '../src/geo/import/geometry';
+import { parseElevationM } from '../src/geo/import/place-types';
 import { buildCoastRings } from '../src/geo/import/sea';
 import { parsePoints } from '@waypact/dev/server/demo-region/local-plane';
 
@@ -40,4 +41,14 @@ describe('buildCoastRings', () => {
     );
     expect(seaPoints.join(' ')).toBe(sea);
   });
+});
+
+it.each([
+  ['1412', 1412],
+  ['1412.5 m', 1412.5],
+  ['4632 ft', undefined],
+  ['1,412', undefined],
+  [undefined, undefined],
+])('parseElevationM reads ele=%j as %j', (ele, expectedElevationM) => {
+  expect(parseElevationM({ ele })).toBe(expectedElevationM);
 });
