@@ -97,7 +97,7 @@ export default defineConfig([
     rules: { 'no-restricted-imports': ['error', { patterns: ['node:*', 'react*', 'expo*'] }] },
   },
   {
-    files: ['**/*.config.js'],
+    files: ['**/*.config.{js,cjs}'],
     languageOptions: { globals: { __dirname: 'readonly' } },
   },
   {

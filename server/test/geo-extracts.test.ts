@@ -64,6 +64,12 @@ describe.runIf(TEST_DATA_DIRECTORY)('Monaco', () => {
     expect(distanceM).toBeLessThan(1300);
   });
 
+  it('starts a walk from the centre of a harbour off the ferry line', async () => {
+    const harbour = await findPlace('Port Hercule');
+    const { polyline } = await fetchRoute(user, 'walk', harbour, await findPlace('casino'));
+    expect(computeDistanceM(decodePolyline(polyline)[0], harbour)).toBeGreaterThan(40);
+  });
+
   it('obeys one-way streets when driving', async () => {
     const linkPath = path.join(server.context.config.DATA_DIRECTORY, 'monaco.osm.pbf');
     await symlink(getExtractPath('monaco'), linkPath);

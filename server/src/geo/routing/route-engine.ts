@@ -71,7 +71,13 @@ export async function createRouteEngine(regionDirectory: string): Promise<RouteE
   return {
     async computeRoute({ mode, from, to }) {
       const query = {
-        locations: [from, to].map(({ lat, lon }) => ({ lat, lon, search_cutoff: MAX_SNAP_DISTANCE_M })),
+        locations: [from, to].map(({ lat, lon }) => ({
+          lat,
+          lon,
+          search_cutoff: MAX_SNAP_DISTANCE_M,
+          // The centre of a harbour would otherwise snap to a ferry line, in open water.
+          search_filter: { exclude_ferry: true },
+        })),
         costing: COSTING_BY_MODE[mode],
         costing_options: COSTING_OPTIONS,
       };
