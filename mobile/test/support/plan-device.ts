@@ -9,7 +9,7 @@ import { createMemoryServices } from './memory-services';
 import { createTestAccount, setAccountOnline } from './test-account';
 
 /** The app's sync code for one user, on storage in memory and a network that the test controls. */
-export class PlanDevice {
+class PlanDevice {
   account: Account;
   plans: PlanModule;
   /** Each request sent, as `GET /plans` or a socket event's name. */
