@@ -30,10 +30,20 @@ export function startBundler({ port, serverOrigin, isOnLan }: BundlerOptions): R
   });
 }
 
+/** Retries while the bundler is starting or stopping. Its exit ends this process. */
+async function fetchBundlerText(url: string): Promise<string> {
+  for (;;) {
+    try {
+      return await (await fetch(url)).text();
+    } catch {
+      await delay(250);
+    }
+  }
+}
+
 /** Resolves once the bundler has built the web app, so that the printed URL opens at once. */
 export async function waitForWebBundle(bundlerOrigin: string): Promise<void> {
-  let page: Response | undefined;
-  while (!(page = await fetch(bundlerOrigin).catch(() => undefined))) await delay(250);
-  const [, bundlePath] = /<script src="([^"]+)"/.exec(await page.text())!;
-  await (await fetch(bundlerOrigin + bundlePath)).arrayBuffer();
+  const [, bundlePath] = /<script src="([^"]+)"/.exec(await fetchBundlerText(bundlerOrigin))!;
+  console.log('Building the app. The first build can take minutes. The URL to open follows.');
+  await fetchBundlerText(bundlerOrigin + bundlePath);
 }
