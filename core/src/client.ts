@@ -12,6 +12,7 @@ export * from './gpx/serialize';
 export * from './permissions/permissions';
 export * from './plans/diff';
 export * from './plans/fields';
+export * from './plans/photo-keys';
 export * from './plans/progress';
 export * from './plans/rebase';
 export * from './plans/restoration';

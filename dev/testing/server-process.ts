@@ -14,7 +14,7 @@ export interface ChildServer {
   origin: string;
   pid: number;
   /** Sends `signal` and waits for the exit. */
-  stop(signal?: NodeJS.Signals): Promise<void>;
+  stopProcess(signal?: NodeJS.Signals): Promise<void>;
 }
 
 export interface ServerProcess extends ChildServer {
@@ -49,7 +49,7 @@ export async function startChildServer(
   return {
     origin,
     pid: child.pid!,
-    stop(signal = 'SIGTERM') {
+    stopProcess(signal = 'SIGTERM') {
       child.kill(signal);
       return exit;
     },

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { Checkpoint, PlanDiff } from '@waypact/core';
+import { type Checkpoint, collectPhotoKeys, type PlanDiff } from '@waypact/core';
 import { and, eq, inArray, isNull, not } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
@@ -10,7 +10,7 @@ import { avatars, profiles } from '../db/schema/accounts';
 import { photos, planResources, plans, planVersions } from '../db/schema/plans';
 import { reportImages, reports } from '../db/schema/reports';
 import { incrementStateVersion } from './plan-access';
-import { appendLockedVersion, buildVersionWrite, collectPhotoKeys } from './plan-versions';
+import { appendLockedVersion, buildVersionWrite } from './plan-versions';
 import { DEFAULT_DISPLAY_NAME, listMemberPlanIds } from './profiles';
 import { matchReportTarget, type ReportRow } from './reports';
 
@@ -86,7 +86,7 @@ async function eraseCheckpointHistory(tx: Queryable, planId: string, checkpointI
     .from(planVersions)
     .where(and(matchesPlan, not(planVersions.isPruned)));
   const reportedCopies = rows.flatMap(({ checkpoints }) => checkpoints.filter(({ id }) => id === checkpointId));
-  await deletePhotos(tx, [...collectPhotoKeys({ checkpoints: reportedCopies })]);
+  await deletePhotos(tx, collectPhotoKeys({ checkpoints: reportedCopies }));
   for (const { version, checkpoints, diff, changes } of rows) {
     await tx
       .update(planVersions)

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
+import { collectPhotoKeys } from '@waypact/core';
 import { subDays } from 'date-fns/subDays';
 import { and, eq, inArray, sql } from 'drizzle-orm';
 
@@ -9,7 +10,7 @@ import { memberships, photos, planResources } from '../db/schema/plans';
 import { ApiError } from '../errors';
 import { encodeJpeg } from '../media/images';
 import { assertPlanNotEnded, lockAuthorizedPlan, type PlanCaller, readAuthorizedPlan } from './plan-access';
-import { collectPhotoKeys, rethrowResourceError } from './plan-versions';
+import { rethrowResourceError } from './plan-versions';
 
 const IMAGE_SIZE_PX = 2048;
 const THUMBNAIL_SIZE_PX = 320;
@@ -27,7 +28,7 @@ export async function uploadPhoto(
   const thumbnail = await encodeJpeg(image, THUMBNAIL_SIZE_PX, 'inside');
 
   await lockAuthorizedPlan(context, caller, 'editCheckpoints', async ({ tx, plan, recordStateChange }) => {
-    const isReferenced = collectPhotoKeys(plan).has(photoKey);
+    const isReferenced = collectPhotoKeys(plan).includes(photoKey);
     // A queued upload for a saved checkpoint may arrive after the trip has ended.
     if (!isReferenced) assertPlanNotEnded(plan);
     const upload = { changedAt: context.clock.getTime(), wasUploaded: true };
@@ -68,13 +69,10 @@ export async function getPhoto(
 export async function copyPhotos(
   { clock }: ServerContext,
   tx: Queryable,
-  photoKeys: Set<string>,
+  photoKeys: string[],
   planId: string,
 ): Promise<Map<string, string>> {
-  const rows = await tx
-    .select({ key: photos.key })
-    .from(photos)
-    .where(inArray(photos.key, [...photoKeys]));
+  const rows = await tx.select({ key: photos.key }).from(photos).where(inArray(photos.key, photoKeys));
   const copiedKeys = new Map<string, string>(rows.map(({ key }) => [key, randomUUID()]));
   for (const [sourceKey, copyKey] of copiedKeys) {
     await tx.insert(planResources).values({ id: copyKey, planId, changedAt: clock.getTime(), wasUploaded: true });

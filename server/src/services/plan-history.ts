@@ -1,4 +1,10 @@
-import { type ItemList, MAX_HISTORY_VERSION_COUNT, type PlanVersion, type PlanVersionSummary } from '@waypact/core';
+import {
+  collectPhotoKeys,
+  type ItemList,
+  MAX_HISTORY_VERSION_COUNT,
+  type PlanVersion,
+  type PlanVersionSummary,
+} from '@waypact/core';
 import { and, between, eq, inArray, lte, not, sql } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
@@ -7,7 +13,6 @@ import { profiles } from '../db/schema/accounts';
 import { photos, plans, planVersions } from '../db/schema/plans';
 import { ApiError } from '../errors';
 import { authorizePlanAction, type PlanCaller, readAuthorizedPlan } from './plan-access';
-import { collectPhotoKeys } from './plan-versions';
 
 /** Reads the summaries from `firstVersion` to `lastVersion` that are in the history and not older than the member. */
 async function readSummaries(
@@ -62,7 +67,7 @@ export async function getVersion(context: ServerContext, caller: PlanCaller, ver
     .where(and(eq(planVersions.planId, plan.id), eq(planVersions.version, version), not(planVersions.isPruned)));
   if (!summary || !content) throw new ApiError('not_found', `version=${version} is not in the caller's history`);
 
-  const missingPhotoKeys = collectPhotoKeys(content);
+  const missingPhotoKeys = new Set(collectPhotoKeys(content));
   const storedPhotos = await context.db
     .select({ key: photos.key })
     .from(photos)

@@ -1,4 +1,4 @@
-import { diffPlans, type PlanContent, type PlanUpdate, summarizePlanDiff } from '@waypact/core';
+import { collectPhotoKeys, diffPlans, type PlanContent, type PlanUpdate, summarizePlanDiff } from '@waypact/core';
 
 import type { ServerContext } from '../context';
 import type { Queryable } from '../db/client';
@@ -10,12 +10,6 @@ import { getPlanAudience } from './plan-access';
 
 type VersionBase = Pick<PlanSnapshot, 'id' | 'version' | 'stateVersion' | 'title' | 'checkpoints'>;
 
-export function collectPhotoKeys({ checkpoints }: Pick<PlanContent, 'checkpoints'>): Set<string> {
-  const photoKeys = new Set<string>();
-  for (const checkpoint of checkpoints) for (const photoKey of checkpoint.photoKeys) photoKeys.add(photoKey);
-  return photoKeys;
-}
-
 /** Builds the log entry that replaces the content of `base` with `content`. */
 export function buildVersionWrite(
   { clock }: Pick<ServerContext, 'clock'>,
@@ -25,8 +19,9 @@ export function buildVersionWrite(
 ): VersionWrite {
   const diff = diffPlans(base, content);
   // The symmetric difference of the two sets of photo keys.
-  const resourceIds = collectPhotoKeys(base);
-  for (const photoKey of collectPhotoKeys(content)) if (!resourceIds.delete(photoKey)) resourceIds.add(photoKey);
+  const resourceIds = new Set(collectPhotoKeys(base));
+  for (const photoKey of new Set(collectPhotoKeys(content)))
+    if (!resourceIds.delete(photoKey)) resourceIds.add(photoKey);
   for (const { checkpoint } of diff.added ?? []) resourceIds.add(checkpoint.id);
   return {
     planId: base.id,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import type { CreatePlanRequest, ItemList, Plan } from '@waypact/core';
+import { collectPhotoKeys, type CreatePlanRequest, type ItemList, type Plan } from '@waypact/core';
 import { eq } from 'drizzle-orm';
 
 import type { ServerContext } from '../context';
@@ -18,7 +18,7 @@ import {
   readAuthorizedPlan,
   serializePlan,
 } from './plan-access';
-import { appendLockedVersion, buildVersionWrite, collectPhotoKeys } from './plan-versions';
+import { appendLockedVersion, buildVersionWrite } from './plan-versions';
 
 const PLAN_PAGE_SIZE = 100;
 

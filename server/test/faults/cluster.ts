@@ -37,7 +37,7 @@ export async function startCluster({ hasRedis }) {
     redisProxy,
     startNode,
     async close() {
-      await Promise.all(allNodes.map((node) => node.stop().then(node.databaseProxy.close)));
+      await Promise.all(allNodes.map((node) => node.stopProcess().then(node.databaseProxy.close)));
       await Promise.all([redisProxy.close(), environment.close()]);
     },
   };

@@ -38,7 +38,7 @@ describe.each([{ hasRedis: false }, { hasRedis: true }])('two processes, hasRedi
     const commit = node.databaseProxy.withholdResponse(request.saveId);
     const lostResponse = saveTestPlan(author, cachedPlan, request).catch((error) => error);
     await commit;
-    await node.stop('SIGKILL');
+    await node.stopProcess('SIGKILL');
     expect(await lostResponse).toBeInstanceOf(Error);
 
     const { change } = await waitForVersion(3);

@@ -63,7 +63,7 @@ describe.each([{ hasRedis: false }, { hasRedis: true }])('two processes, hasRedi
       (error) => error,
     );
     await commit;
-    await node.stop('SIGKILL');
+    await node.stopProcess('SIGKILL');
 
     expect(await lostResponse).toBeInstanceOf(Error);
     expect(await viewerSocket.waitForEvent('alert:sos')).toMatchObject(request);

@@ -64,7 +64,7 @@ it('refuses to start, naming each missing or invalid setting', async () => {
 
 it('migrates once when three processes start together', async () => {
   const servers = await Promise.all([1, 2, 3].map(() => startServerProcess(environment)));
-  await Promise.all(servers.map((server) => server.stop()));
+  await Promise.all(servers.map((server) => server.stopProcess()));
   const { rows } = await (
     await connectDatabase()
   ).query('select count(*)::int from drizzle.__drizzle_migrations group by hash');

@@ -1,4 +1,4 @@
-import type { Plan } from '@waypact/core';
+import { collectPhotoKeys, type Plan } from '@waypact/core';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,7 +13,6 @@ import { Overlay } from '@/components/overlay';
 import { Column, Row } from '@/components/stack';
 import { EmptyState } from '@/components/states';
 import { useReportActions } from '@/features/reports/use-report-actions';
-import { collectPhotoKeys } from '@/sync/photos/photo-cache';
 import { createThemedStyles } from '@/theme/styles';
 import { SPACE } from '@/theme/tokens';
 

@@ -1,4 +1,4 @@
-import { formatCount, type Plan } from '@waypact/core';
+import { collectPhotoKeys, formatCount, type Plan } from '@waypact/core';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -10,7 +10,6 @@ import { AppText } from '@/components/app-text';
 import { Button } from '@/components/button';
 import { Icon, type IconName } from '@/components/icon';
 import { Row } from '@/components/stack';
-import { collectPhotoKeys } from '@/sync/photos/photo-cache';
 import { planModule } from '@/sync/plans/plan-module';
 import type { PlanSyncStatus } from '@/sync/plans/plan-status';
 import { type ColorName, MAX_BAR_FONT_SCALE, SIZE, SPACE } from '@/theme/tokens';

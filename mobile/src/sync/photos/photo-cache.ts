@@ -1,5 +1,3 @@
-import type { PlanContent } from '@waypact/core';
-
 import { hasErrorCode } from '@/api/client';
 import type { ImageStore } from '@/platform/images/types';
 
@@ -16,10 +14,6 @@ export type PhotoSize = 'thumbnail' | 'full';
 export type PhotoState = { status: 'stored'; uri: string } | { status: 'pending' | 'deleted'; uri?: undefined };
 
 const DOWNLOAD_TIMEOUT_MS_BY_SIZE: Record<PhotoSize, number> = { thumbnail: 20_000, full: 90_000 };
-
-export function collectPhotoKeys(content: PlanContent | undefined): string[] {
-  return content?.checkpoints.flatMap(({ photoKeys }) => photoKeys) ?? [];
-}
 
 /** The device's copies of photos, at `<directory>/<planId>/<photoKey>.<size>.jpg`. */
 export class PhotoCache {

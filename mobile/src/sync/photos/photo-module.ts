@@ -1,4 +1,4 @@
-import type { Plan } from '@waypact/core';
+import { collectPhotoKeys, type Plan } from '@waypact/core';
 import PQueue from 'p-queue';
 
 import { RequestError } from '@/api/client';
@@ -6,7 +6,7 @@ import { RequestError } from '@/api/client';
 import type { Account, CloseReason } from '../account';
 import { checkpointFormModule } from '../checkpoint-forms/checkpoint-form-module';
 import { isCreationQueued, type PlanModule, planModule } from '../plans/plan-module';
-import { collectPhotoKeys, PhotoCache, type PhotoReference, type PhotoSize, type PhotoState } from './photo-cache';
+import { PhotoCache, type PhotoReference, type PhotoSize, type PhotoState } from './photo-cache';
 import { PhotoUploads } from './photo-uploads';
 
 const SIZE_PX: Record<PhotoSize, number> = { thumbnail: 320, full: 2048 };

@@ -1,4 +1,4 @@
-import { isPlanEditable, type Plan } from '@waypact/core';
+import { collectPhotoKeys, isPlanEditable, type Plan } from '@waypact/core';
 import { createStore } from 'zustand/vanilla';
 
 import { hasErrorCode, RequestError } from '@/api/client';
@@ -7,7 +7,7 @@ import type { ImageStore } from '@/platform/images/types';
 import type { Account } from '../account';
 import type { OutboxEntry } from '../outbox';
 import { isCreationQueued, planModule } from '../plans/plan-module';
-import { collectPhotoKeys, type PhotoCache, type PhotoReference } from './photo-cache';
+import { type PhotoCache, type PhotoReference } from './photo-cache';
 
 const ENTRY_KIND = 'photo-upload';
 /** Held while a file has no outbox entry yet, so that no browser tab takes it for an uploaded one. */
