@@ -99,7 +99,7 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surfaceVariant,
     borderRadius: RADIUS.control,
   },
-  selectedSegment: { backgroundColor: colors.surface },
+  selectedSegment: { backgroundColor: colors.surfaceRaised },
   radioCard: {
     flexDirection: 'row',
     alignItems: 'center',

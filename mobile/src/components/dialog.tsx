@@ -9,10 +9,12 @@ import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 
 import { AppText } from './app-text';
 import { Button, type ButtonProps, IconButton } from './button';
+import { Divider } from './divider';
 import { Overlay } from './overlay';
 import { Column, Row } from './stack';
 import { ErrorNotice } from './states';
 import { useAsyncAction } from './use-async-action';
+import { useScrollOverflow } from './use-scroll-overflow';
 
 export interface DialogProps {
   title: string;
@@ -27,26 +29,30 @@ export interface DialogProps {
 export function Dialog({ title, onClose, actions, children }: DialogProps): ReactNode {
   const styles = useStyles();
   const isWide = useBreakpoint('tablet');
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   return (
     <Overlay label={title} onClose={onClose}>
       <View style={styles.scrim} onStartShouldSetResponder={() => true} onResponderRelease={onClose} />
       <SafeAreaView edges={['top', 'left', 'right']} style={[styles.frame, isWide && styles.centeredFrame]}>
         <SafeAreaView edges={isWide ? [] : ['bottom']} style={[styles.panel, isWide ? styles.dialog : styles.sheet]}>
           <Row gap={8} style={styles.header}>
-            <Column isFlexible>
+            <Column isFlexible style={styles.title}>
               <AppText role="heading" aria-level={2} variant="section">
                 {title}
               </AppText>
             </Column>
             <IconButton icon="x" label="Close" color="textSecondary" onPress={onClose} />
           </Row>
+          <Divider isVisible={isOverflowing} />
           <ScrollView
+            {...scrollViewProps}
             keyboardShouldPersistTaps="handled"
             style={styles.scrollArea}
             contentContainerStyle={styles.content}
           >
             {children}
           </ScrollView>
+          {actions && <Divider isVisible={isOverflowing} />}
           {actions && (
             <Row gap={12} canWrap style={styles.actions}>
               {actions.map((action) => (
@@ -119,12 +125,13 @@ const useStyles = createThemedStyles((colors) => ({
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   dialog: { maxWidth: SIZE.formWidth, borderRadius: RADIUS.card },
   header: { paddingLeft: SPACE.gutter, paddingRight: SPACE[8], paddingTop: SPACE[12], paddingBottom: SPACE[4] },
+  title: { paddingVertical: SPACE[8] },
   scrollArea: { flexGrow: 0 },
   content: { gap: SPACE[16], paddingHorizontal: SPACE.gutter, paddingTop: SPACE[4], paddingBottom: SPACE[16] },
   actions: {
     justifyContent: 'flex-end',
     paddingHorizontal: SPACE.gutter,
-    paddingTop: SPACE[8],
+    paddingTop: SPACE[12],
     paddingBottom: SPACE[16],
   },
   sheetAction: { flexGrow: 1 },

@@ -1,18 +1,17 @@
 import { Children, Fragment, isValidElement, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { createThemedStyles } from '@/theme/styles';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import { AppText } from './app-text';
 import { Card } from './card';
+import { Divider } from './divider';
 import { Icon, type IconName } from './icon';
 import { Column } from './stack';
 import { TouchTarget } from './touch-target';
 
 /** Rows in one card, with dividers between them. */
 export function ListGroup({ title, children }: { title?: string; children: ReactNode }): ReactNode {
-  const styles = useStyles();
   return (
     <Column gap={8}>
       {title ? (
@@ -25,7 +24,7 @@ export function ListGroup({ title, children }: { title?: string; children: React
           .filter(isValidElement)
           .map((child, index) => (
             <Fragment key={child.key}>
-              {index > 0 && <View style={styles.divider} />}
+              {index > 0 && <Divider />}
               {child}
             </Fragment>
           ))}
@@ -56,11 +55,10 @@ export function ListRow({
   disabled,
   onPress,
 }: ListRowProps): ReactNode {
-  const styles = useStyles();
   const content = (
     <>
       {icon ? <Icon name={icon} color={isDestructive ? 'error' : 'textSecondary'} /> : leading}
-      <Column isFlexible>
+      <Column isFlexible style={styles.text}>
         <AppText color={isDestructive ? 'error' : undefined}>{label}</AppText>
         {description ? <AppText variant="secondary">{description}</AppText> : null}
       </Column>
@@ -75,10 +73,10 @@ export function ListRow({
   );
 }
 
-const useStyles = createThemedStyles((colors) => ({
+const styles = StyleSheet.create({
   title: { paddingTop: SPACE[8], paddingHorizontal: SPACE[4] },
   group: { gap: 0, paddingVertical: SPACE[4] },
-  divider: { height: 1, backgroundColor: colors.divider },
+  text: { paddingVertical: SPACE[4] },
   row: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -86,4 +84,4 @@ const useStyles = createThemedStyles((colors) => ({
     minHeight: SIZE.control,
     paddingVertical: SPACE[8],
   },
-}));
+});

@@ -46,7 +46,7 @@ export function Notice({ message, title, tone = 'neutral', icon, action }: Notic
           {message}
         </AppText>
       </Column>
-      {action}
+      {action && <Column style={styles.action}>{action}</Column>}
     </Row>
   );
 }
@@ -66,6 +66,8 @@ export function Pill({ label, tone = 'neutral', icon }: { label: string; tone?: 
 
 const styles = StyleSheet.create({
   notice: { minHeight: SIZE.touchTarget, paddingHorizontal: SPACE[12], borderRadius: RADIUS.control },
+  // Offsets the button's own padding, which leaves the text more width.
+  action: { marginHorizontal: -SPACE[8] },
   noticeText: { paddingVertical: SPACE[12] },
   pill: { paddingHorizontal: SPACE[8], paddingVertical: SPACE[4], borderRadius: RADIUS.round },
 });

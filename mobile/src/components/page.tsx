@@ -3,11 +3,13 @@ import type { ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView, useSafeAreaFrame } from 'react-native-safe-area-context';
 
+import { useBreakpoint } from '@/theme/breakpoints';
 import { useColors } from '@/theme/styles';
 import { SIZE, SPACE } from '@/theme/tokens';
 
 import { AppText } from './app-text';
 import { IconButton } from './button';
+import { Divider } from './divider';
 import { Column, Row } from './stack';
 import { Spinner } from './states';
 
@@ -50,7 +52,7 @@ interface PageProps extends Partial<PageHeaderProps> {
   width?: 'form' | 'list' | 'full';
   /** False where `children` scroll on their own, such as a FlashList. They then get no padding. */
   isScrollable?: boolean;
-  /** Stays visible below the content and above the keyboard. */
+  /** On phones, stays visible above the keyboard. On wide screens, follows scrollable content. */
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -67,6 +69,7 @@ export function Page({
   const colors = useColors();
   // Banners above the screen move it down in the window.
   const frame = useSafeAreaFrame();
+  const isFooterInline = useBreakpoint('tablet') && isScrollable;
   const widthStyle = [styles.full, styles[width]];
   return (
     <SafeAreaView style={[styles.fill, { backgroundColor: colors.background }]}>
@@ -79,16 +82,20 @@ export function Page({
         {isScrollable ? (
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={[widthStyle, styles.content]}>
             {children}
+            {isFooterInline && footer}
           </ScrollView>
         ) : (
           <Column isFlexible style={widthStyle}>
             {children}
           </Column>
         )}
-        {footer && (
-          <Column gap={8} style={[widthStyle, styles.footer]}>
-            {footer}
-          </Column>
+        {footer && !isFooterInline && (
+          <>
+            <Divider />
+            <Column gap={12} style={[widthStyle, styles.footer]}>
+              {footer}
+            </Column>
+          </>
         )}
       </KeyboardAvoidingView>
     </SafeAreaView>

@@ -49,7 +49,7 @@ export function EmptyState({ icon, title, message, action }: EmptyStateProps): R
           {message}
         </AppText>
       </Column>
-      {action && <Button {...action} />}
+      {action && <Button style={styles.emptyStateAction} {...action} />}
     </Column>
   );
 }
@@ -111,5 +111,6 @@ const useStyles = createThemedStyles((colors) => ({
     maxWidth: SIZE.mapOverlayWidth,
     paddingVertical: SPACE[32],
   },
-  emptyStateText: { alignSelf: 'stretch' },
+  emptyStateText: { alignSelf: 'stretch', paddingHorizontal: SPACE[16] },
+  emptyStateAction: { minWidth: '50%', marginTop: SPACE[8] },
 }));

@@ -4,6 +4,8 @@ const lightColors = {
   background: '#F6F8F8',
   surface: '#FFFFFF',
   surfaceVariant: '#ECF0F0',
+  /** The selected segment on a `surfaceVariant` track. */
+  surfaceRaised: '#FFFFFF',
   /** Controls that float over the map. */
   surfaceTranslucent: 'rgba(255, 255, 255, 0.92)',
   textPrimary: '#151A1B',
@@ -36,6 +38,7 @@ export const COLORS_BY_SCHEME: Record<SchemeName, Colors> = {
     background: '#111516',
     surface: '#191E1F',
     surfaceVariant: '#232A2B',
+    surfaceRaised: '#374143',
     surfaceTranslucent: 'rgba(25, 30, 31, 0.92)',
     textPrimary: '#E3E8E8',
     textSecondary: '#96A0A2',

@@ -1,6 +1,6 @@
 import type { Href } from 'expo-router';
-import { type ReactNode, useState } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
@@ -8,8 +8,10 @@ import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
 import { AppText } from '../app-text';
 import { IconButton } from '../button';
 import { FloatingCard } from '../card';
+import { Divider } from '../divider';
 import { navigateBack } from '../page';
 import { Column } from '../stack';
+import { useScrollOverflow } from '../use-scroll-overflow';
 import { MapCanvas } from './map-canvas';
 import type { MapCanvasProps } from './types';
 import { useMeasuredSize } from './use-measured-size';
@@ -129,23 +131,19 @@ export function MapHeader({ title, subtitle, backHref, actions }: MapHeaderProps
 
 /** The bottom card. `children` scroll where the screen is too short; `footer` stays visible. */
 export function MapCard({ children, footer }: { children?: ReactNode; footer?: ReactNode }): ReactNode {
-  const [visibleSize, handleLayout] = useMeasuredSize();
-  const [contentHeight, setContentHeight] = useState(0);
-  const isOverflowing = visibleSize !== undefined && contentHeight > visibleSize.height + 1;
+  const { isOverflowing, scrollViewProps } = useScrollOverflow();
   return (
     <FloatingCard style={styles.card}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
         alwaysBounceVertical={false}
-        // Without focus, a keyboard cannot scroll content that holds no control.
-        tabIndex={isOverflowing && Platform.OS === 'web' ? 0 : undefined}
-        onLayout={handleLayout}
-        onContentSizeChange={(_width, height) => setContentHeight(height)}
+        {...scrollViewProps}
         style={styles.cardScrollArea}
         contentContainerStyle={[styles.cardContent, Boolean(footer) && styles.contentAboveFooter]}
       >
         {children}
       </ScrollView>
+      <Divider isVisible={isOverflowing && Boolean(footer)} />
       {footer ? <View style={styles.cardFooter}>{footer}</View> : null}
     </FloatingCard>
   );

@@ -91,9 +91,10 @@ export function AlertControls({ status, layout = 'buttons', onSend }: AlertContr
 }
 
 const MIN_TILE_HEIGHT = 64;
+const MAX_EXPANDED_HEIGHT = 400;
 
 const useStyles = createThemedStyles((colors) => ({
-  expanded: { flexGrow: 1 },
+  expanded: { flexGrow: 1, maxHeight: MAX_EXPANDED_HEIGHT },
   stacked: { flexDirection: 'column', minHeight: 3 * MIN_TILE_HEIGHT },
   buttons: { flexGrow: 1, flexDirection: 'row', gap: SPACE[8] },
   tile: {

@@ -64,7 +64,7 @@ export function PhotoField({ plan, checkpointName, photoKeys, editor }: PhotoFie
         <AppText variant="secondary">
           {joinMetadata(
             `${photoKeys.length} of ${MAX_CHECKPOINT_PHOTO_COUNT}`,
-            queuedCount > 0 && `${formatCount(queuedCount, 'photo')} still to upload. You don't need to wait.`,
+            queuedCount > 0 && `${formatCount(queuedCount, 'photo')} will upload in the background`,
           )}
         </AppText>
       )}

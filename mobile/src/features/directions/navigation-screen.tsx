@@ -41,6 +41,7 @@ function NavigationView({ destination }: { destination: Destination }): ReactNod
     <Button
       label={hasArrived ? 'Done' : 'End'}
       variant={hasArrived ? 'filled' : 'outlined'}
+      size={hasArrived ? 'regular' : 'compact'}
       onPress={() => navigateBack('/')}
     />
   );

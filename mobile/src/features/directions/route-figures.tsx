@@ -38,8 +38,7 @@ export function RouteFigures({ route, progress, action }: RouteFiguresProps): Re
       {action}
       {areStepsOpen && (
         <Dialog title="Steps" onClose={() => setAreStepsOpen(false)}>
-          {/* Without focus, a keyboard cannot scroll a list that holds no control. */}
-          <Column tabIndex={0}>
+          <Column>
             {route.steps.slice(progress?.nextStepIndex).map((step, index) => (
               <ListRow
                 key={index}

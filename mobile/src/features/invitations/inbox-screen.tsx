@@ -23,7 +23,15 @@ export function InboxScreen(): ReactNode {
     <Page
       title="Invites"
       isRefreshing={query.isRefetching}
-      actions={<Button label="Scan QR" icon="maximize" size="compact" onPress={() => router.push('/scan')} />}
+      actions={
+        <Button
+          label="Scan QR"
+          icon="maximize"
+          variant="outlined"
+          size="compact"
+          onPress={() => router.push('/scan')}
+        />
+      }
     >
       {query.data && <OfflineNotice message="You're offline. Answering an invitation needs internet." />}
       <QueryContent query={query}>

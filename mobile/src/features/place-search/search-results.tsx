@@ -1,8 +1,9 @@
 import { computeDistanceM, type Coordinates, formatDistance, joinMetadata, type Place } from '@waypact/core';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/app-text';
+import { Divider } from '@/components/divider';
 import type { IconName } from '@/components/icon';
 import { IconDisc } from '@/components/icon-disc';
 import { ListRow } from '@/components/list';
@@ -54,7 +55,8 @@ export function SearchResults({ search, origin, onSelect }: SearchResultsProps):
           </View>
         )}
         {places.map((place, index) => (
-          <View key={`${place.name}/${place.lat}/${place.lon}/${place.category}`} style={index > 0 && styles.divided}>
+          <Fragment key={`${place.name}/${place.lat}/${place.lon}/${place.category}`}>
+            {index > 0 && <Divider />}
             <ListRow
               label={place.name}
               description={joinMetadata(
@@ -66,7 +68,7 @@ export function SearchResults({ search, origin, onSelect }: SearchResultsProps):
               }
               onPress={() => onSelect(place)}
             />
-          </View>
+          </Fragment>
         ))}
       </ScrollView>
     </View>
@@ -81,5 +83,4 @@ const useStyles = createThemedStyles((colors) => ({
     boxShadow: colors.floatingShadow,
   },
   rows: { paddingHorizontal: SPACE[16], paddingVertical: SPACE[4] },
-  divided: { borderTopWidth: 1, borderTopColor: colors.divider },
 }));

@@ -107,7 +107,13 @@ export function PlanMap({ plan, checkpoints, selectedId, onSelect, onOpen }: Pla
                     </AppText>
                   ) : null}
                 </Column>
-                <IconButton icon="x" label="Show whole route" color="textSecondary" onPress={showWholeRoute} />
+                <IconButton
+                  icon="x"
+                  label="Show whole route"
+                  variant="tonal"
+                  color="textSecondary"
+                  onPress={showWholeRoute}
+                />
               </Row>
             </MapCard>
           )

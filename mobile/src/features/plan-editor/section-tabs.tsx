@@ -53,5 +53,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.surfaceVariant,
     borderRadius: RADIUS.control,
   },
-  segmentedSelectedTab: { backgroundColor: colors.surface },
+  segmentedSelectedTab: { backgroundColor: colors.surfaceRaised },
 }));

@@ -90,7 +90,7 @@ function CheckpointList({ checkpoints }: { checkpoints: Checkpoint[] }): ReactNo
   const { maskCheckpoint } = useHiddenContent();
   if (checkpoints.length === 0) return <AppText color="textSecondary">This version has no checkpoints.</AppText>;
   return (
-    <Column role="list" aria-label="Checkpoints in this version" tabIndex={0} gap={12}>
+    <Column role="list" aria-label="Checkpoints in this version" gap={12}>
       {checkpoints.map(maskCheckpoint).map(({ id, name, notes, photoKeys }, index) => {
         const details = joinMetadata(photoKeys.length > 0 && formatCount(photoKeys.length, 'photo'), notes);
         return (

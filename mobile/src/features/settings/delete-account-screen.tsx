@@ -12,7 +12,6 @@ import { Page } from '@/components/page';
 import { Column } from '@/components/stack';
 import { ErrorNotice, Skeleton } from '@/components/states';
 import { useAsyncAction } from '@/components/use-async-action';
-import { useBreakpoint } from '@/theme/breakpoints';
 
 import { OwnedPlanRow } from './owned-plan-row';
 
@@ -22,7 +21,6 @@ export function DeleteAccountScreen(): ReactNode {
   const account = useAccount();
   const session = useSessionController();
   const isOffline = useIsOffline();
-  const isWide = useBreakpoint('tablet');
   const ownedPlans = usePlans().filter(({ ownerId }) => ownerId === account.userId);
   const loadState = usePlansLoadState();
   const [confirmation, setConfirmation] = useState('');
@@ -51,7 +49,7 @@ export function DeleteAccountScreen(): ReactNode {
   );
 
   return (
-    <Page title="Delete account" backHref="/settings/privacy" width="form" footer={!isWide && confirmationForm}>
+    <Page title="Delete account" backHref="/settings/privacy" width="form" footer={confirmationForm}>
       <OfflineNotice message="You're offline. Deleting your account needs internet." />
       <Notice
         tone="warning"
@@ -76,7 +74,6 @@ export function DeleteAccountScreen(): ReactNode {
         Checkpoints and notes that you added to other people&apos;s plans stay, with “Former member” in place of your
         name.
       </AppText>
-      {isWide && confirmationForm}
     </Page>
   );
 }

@@ -66,7 +66,12 @@ export function PasskeysScreen(): ReactNode {
     ? { label: 'Add a passkey', icon: 'plus', isBusy: addition.isPending, onPress: addition.runAction }
     : undefined;
   return (
-    <Page title="Passkeys" backHref="/settings" isRefreshing={query.isRefetching}>
+    <Page
+      title="Passkeys"
+      backHref="/settings"
+      isRefreshing={query.isRefetching}
+      footer={Boolean(query.data?.length) && addAction && <Button {...addAction} />}
+    >
       {query.data && <OfflineNotice />}
       {!addAction && <Notice message="This device can't create passkeys." />}
       <ErrorNotice error={addition.error} messages={ERROR_MESSAGES} />
@@ -82,7 +87,6 @@ export function PasskeysScreen(): ReactNode {
                   <PasskeyRow key={passkey.id} passkey={passkey} />
                 ))}
               </ListGroup>
-              {addAction && <Button variant="outlined" {...addAction} />}
             </>
           )
         }

@@ -21,8 +21,8 @@ const UNIT_CHOICES: Choice<UnitSystem>[] = [
 ];
 const THEME_CHOICES: Choice<Preferences['theme']>[] = [
   { value: 'system', label: 'System' },
-  { value: 'light', label: 'Light', icon: 'sun' },
-  { value: 'dark', label: 'Dark', icon: 'moon' },
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
 ];
 
 function PreferenceRow<Name extends 'units' | 'theme'>({
