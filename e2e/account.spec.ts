@@ -8,18 +8,10 @@ import { createTestTrip } from '@waypact/dev/testing/test-trips';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, getButton, openTab, test } from './support/fixtures';
+import { getButton, getField, openTab, selectMenuAction, signOut } from './support/controls';
+import { expect, test } from './support/fixtures';
 
 const MARKUP_NAME = '<img src=x onerror=alert(1)> Ana & Ruiz';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return getButton(page, name).last().click();
-}
-
-async function signOut(page: Page) {
-  await pressButton(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-}
 
 /** Lists the keys of `localStorage` and of every IndexedDB store. */
 function listStoredKeys(page: Page) {
@@ -43,33 +35,33 @@ test('acceptance check 12: Account deletion', async ({ openDevice, server }) => 
     await addTestMember(user, (await createTestPlan(user, { title })).id, friend, 'edit');
   }
   const page = await openDevice({ user, path: '/settings' });
-  await pressButton(page, 'Privacy & Data');
+  await getButton(page, 'Privacy & Data').click();
   const download = page.waitForEvent('download');
-  await pressButton(page, /^Export my data/);
+  await getButton(page, /^Export my data/).click();
   expect((await readFile(await (await download).path())).toString('latin1')).toMatch(/^PK.*profile\.json/s);
   await auditScreen(page, 'privacy');
 
-  await pressButton(page, /^Delete account/);
-  await expect(page.getByRole('button', { name: /^Transfer/ })).toHaveCount(2);
+  await getButton(page, /^Delete account/).click();
+  await expect(getButton(page, /^Transfer/)).toHaveCount(2);
   await auditScreen(page, 'delete-account');
-  await pressButton(page, 'Transfer Ridge weekend');
+  await getButton(page, 'Transfer Ridge weekend').click();
   await page.getByRole('radio', { name: 'Ben Okafor' }).click();
-  await pressButton(page, 'Make owner');
-  await expect(page.getByRole('button', { name: /^Transfer/ })).toHaveCount(1);
+  await getButton(page, 'Make owner').click();
+  await expect(getButton(page, /^Transfer/)).toHaveCount(1);
 
-  await page.getByLabel('Type DELETE to confirm').fill('delete');
-  await expect(page.getByRole('button', { name: 'Delete my account' })).toBeDisabled();
-  await page.getByLabel('Type DELETE to confirm').fill('DELETE');
-  await pressButton(page, 'Delete my account');
+  await getField(page, 'Type DELETE to confirm').fill('delete');
+  await expect(getButton(page, 'Delete my account')).toBeDisabled();
+  await getField(page, 'Type DELETE to confirm').fill('DELETE');
+  await getButton(page, 'Delete my account').click();
   await expect(page.getByText('Your account has been deleted.')).toBeVisible();
-  await expect(page.getByRole('button', { name: 'Send code' })).toBeVisible();
+  await expect(getButton(page, 'Send code')).toBeVisible();
   expect(await listStoredKeys(page)).toEqual([]);
 
   const { items: plans } = await friend.requestBody('GET', '/plans');
   expect(plans).toMatchObject([{ title: 'Ridge weekend', role: 'owner' }]);
   const friendPage = await openDevice({ user: friend, path: `/plans/${plans[0].id}?section=people` });
-  await friendPage.getByLabel('User ID').fill(user.publicId);
-  await pressButton(friendPage, 'Invite');
+  await getField(friendPage, 'User ID').fill(user.publicId);
+  await getButton(friendPage, 'Invite').click();
   await expect(friendPage.getByRole('alert')).toContainText(/^No.* ID/);
   await friendPage.goto(`/plans/${plans[0].id}/history`);
   await expect(friendPage.getByText(/Former member/)).toBeVisible();
@@ -88,24 +80,24 @@ test('a passkey is added, signs in, and stops working once removed', async ({ op
       isUserVerified: true,
     },
   });
-  await pressButton(page, 'Add a passkey');
+  await getButton(page, 'Add a passkey').click();
   await expect(page.getByText(/^Added /)).toBeVisible();
-  await pressButton(page, 'Add a passkey');
+  await getButton(page, 'Add a passkey').click();
   await expect(page.getByText('This device already has a passkey')).toBeVisible();
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await signOut(page);
 
-  await pressButton(page, 'Sign in with a passkey');
+  await getButton(page, 'Sign in with a passkey').click();
   await openTab(page, 'Settings');
-  await pressButton(page, 'Passkeys');
+  await getButton(page, 'Passkeys').click();
   await expect(page.getByText('Last used')).toBeVisible();
   await auditScreen(page, 'passkeys');
-  await pressButton(page, /^Remove /);
-  await pressButton(page, 'Remove passkey');
+  await getButton(page, /^Remove /).click();
+  await getButton(page, 'Remove passkey').click();
   await expect(page.getByText('No passkeys yet')).toBeVisible();
-  await pressButton(page, 'Back');
+  await getButton(page, 'Back').click();
   await signOut(page);
-  await pressButton(page, 'Sign in with a passkey');
+  await getButton(page, 'Sign in with a passkey').click();
   await expect(page.getByRole('alert')).toContainText("That passkey didn't work");
 });
 
@@ -118,37 +110,37 @@ test('the profile and preferences take effect and survive a reload', async ({ op
   const page = await openDevice({ user, path: '/settings', permissions: ['clipboard-read', 'clipboard-write'] });
   await page.getByText('Your ID').waitFor();
   await auditScreen(page, 'settings');
-  await pressButton(page, 'Copy');
+  await getButton(page, 'Copy').click();
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toBe(formatPublicId(user.publicId));
 
-  await pressButton(page, 'Edit profile');
+  await getButton(page, 'Edit profile').click();
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Add a photo');
+  await getButton(page, 'Add a photo').click();
   await (await fileChooser).setFiles({ name: 'me.jpg', mimeType: 'image/jpeg', buffer: await createLandscapeJpeg() });
-  await expect(page.getByRole('button', { name: 'Remove photo' })).toBeVisible();
-  await page.getByLabel('Display name').fill(MARKUP_NAME);
+  await expect(getButton(page, 'Remove photo')).toBeVisible();
+  await getField(page, 'Display name').fill(MARKUP_NAME);
   await auditScreen(page, 'edit-profile');
-  await pressButton(page, 'Save');
+  await getButton(page, 'Save').click();
 
   await page.getByRole('radio', { name: 'Imperial' }).click();
   await page.getByRole('radio', { name: 'Dark' }).click();
   await page.getByRole('switch', { name: 'Plan changes' }).click();
   await page.getByText('When a friend invites you').click();
   await openTab(page, 'Trips');
-  await expect(page.getByRole('button', { name: /^Test trip/ })).toContainText(/\d\smi\b/);
+  await expect(getButton(page, /^Test trip/)).toContainText(/\d\smi\b/);
   await page.goto('/settings');
   await expect(page.getByText(MARKUP_NAME)).toBeVisible();
   await expect(page.locator('html')).toHaveCSS('color-scheme', 'dark');
   await expect(page.getByRole('switch', { checked: false })).toHaveCount(2);
   await page.getByRole('radio', { name: 'System' }).click();
 
-  await pressButton(page, 'Blocked users');
+  await getButton(page, 'Blocked users').click();
   await page.getByText('Max Power').waitFor();
   await auditScreen(page, 'blocked-users');
-  await pressButton(page, 'Unblock Max Power');
+  await getButton(page, 'Unblock Max Power').click();
   await expect(page.getByText('No one is blocked')).toBeVisible();
-  await pressButton(page, 'Back');
-  await pressButton(page, 'About and safety');
+  await getButton(page, 'Back').click();
+  await getButton(page, 'About and safety').click();
   await expect(page.getByText('SOS never contacts emergency services')).toBeVisible();
   await auditScreen(page, 'about');
 });
@@ -157,15 +149,14 @@ test('a reported plan stays visible until it is hidden, and can be shown again',
   const [owner, user] = await Promise.all([createTestUser(server), createTestUser(server)]);
   const plan = await addTestMember(owner, (await createTestPlan(owner, { title: 'Cheap watches' })).id, user, 'view');
   const page = await openDevice({ user, path: `/plans/${plan.id}` });
-  await pressButton(page, 'Options for Cheap watches');
-  await pressButton(page, 'Report plan');
+  await selectMenuAction(page, 'Cheap watches', 'Report plan');
   await page.getByRole('radio', { name: 'Spam or a scam' }).click();
   await auditScreen(page, 'report');
-  await page.getByLabel('Details (optional)').fill('An advert');
-  await pressButton(page, 'Send report');
-  await pressButton(page, 'Done');
-  await pressButton(page, 'Back');
-  const planCard = page.getByRole('button', { name: /^Cheap watches/ });
+  await getField(page, 'Details (optional)').fill('An advert');
+  await getButton(page, 'Send report').click();
+  await getButton(page, 'Done').click();
+  await getButton(page, 'Back').click();
+  const planCard = getButton(page, /^Cheap watches/);
   await expect(planCard).toBeVisible();
 
   for (const [action, expectedCardCount] of [
@@ -173,10 +164,10 @@ test('a reported plan stays visible until it is hidden, and can be shown again',
     ['Show', 1],
   ] as const) {
     await openTab(page, 'Settings');
-    await pressButton(page, 'Reported and hidden');
-    await pressButton(page, `${action} Cheap watches`);
+    await getButton(page, 'Reported and hidden').click();
+    await getButton(page, `${action} Cheap watches`).click();
     if (action === 'Hide') await auditScreen(page, 'reports');
-    await pressButton(page, 'Back');
+    await getButton(page, 'Back').click();
     await openTab(page, 'Plans');
     await expect(page.getByRole('heading', { name: 'Plans', exact: true })).toBeVisible();
     await expect(planCard).toHaveCount(expectedCardCount);

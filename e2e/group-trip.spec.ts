@@ -6,7 +6,8 @@ import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, getButton, moveDevice, test } from './support/fixtures';
+import { getButton, selectMenuAction } from './support/controls';
+import { expect, moveDevice, test } from './support/fixtures';
 
 const { townSquare, station, museum, castle } = DEMO_PLACES;
 const EMERGENCY_SERVICES_NOTICE = 'Emergency services are not contacted';
@@ -124,8 +125,7 @@ test('a queued SOS survives a reload, and a rejected plan save does not delay it
   );
   await page.routeWebSocket(/socket\.io/, (socket) => socket.close());
   await page.goto(`/plans/${plan.id}`);
-  await getButton(page, `Options for ${museum.name}`).click();
-  await getButton(page, 'Move down').click();
+  await selectMenuAction(page, museum.name, 'Move down');
   await getButton(page, 'Save').click();
   await page.getByRole('button', { name: 'Trip in progress' }).click();
 
@@ -175,8 +175,7 @@ test('two members prepare, advance independently and stop sharing when the trip 
 
   await test.step('the vehicle display follows a save, sends SOS and Safe, and has no text entry', async () => {
     await anaPage.setViewportSize({ width: 844, height: 390 });
-    await getButton(anaPage, `Options for ${plan.title}`).click();
-    await getButton(anaPage, 'Vehicle display').click();
+    await selectMenuAction(anaPage, plan.title, 'Vehicle display');
     await saveTestPlan(ana, plan, { checkpoints: plan.checkpoints.toReversed() });
     await expect(getButton(benPage, /Ana moved/)).toBeVisible();
     await expect(anaPage.getByRole('heading', { name: castle.name, exact: true })).toBeInViewport();

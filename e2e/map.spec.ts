@@ -4,7 +4,8 @@ import { addTestMember, createTestPlan } from '@waypact/dev/testing/test-plans';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, getButton, moveDevice, test } from './support/fixtures';
+import { getButton } from './support/controls';
+import { expect, moveDevice, test } from './support/fixtures';
 
 const { townSquare, castle, harbour, island } = DEMO_PLACES;
 

@@ -4,6 +4,7 @@ import { createTestUser } from '@waypact/dev/testing/test-users';
 import sharp from 'sharp';
 
 import { auditScreen } from './support/audit';
+import { getButton } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { waitForServiceWorker } from './support/service-worker';
 
@@ -17,7 +18,7 @@ async function hasDownloadedPixels(page: Page) {
 }
 
 async function drawRectangle(page: Page, [left, top], [right, bottom]) {
-  await page.getByRole('button', { name: 'Draw area' }).click();
+  await getButton(page, 'Draw area').click();
   await page.mouse.move(left, top);
   await page.mouse.down();
   await page.mouse.move(right, bottom, { steps: 4 });
@@ -35,22 +36,22 @@ test('downloads an area, and draws it after a reload with no network', async ({ 
   const context = page.context();
   await expect(page.getByText('No offline maps yet')).toBeVisible();
   const overviewTile = page.waitForResponse('**/api/tiles/light/12/**');
-  await page.getByRole('button', { name: 'Download an area' }).click();
+  await getButton(page, 'Download an area').click();
   await overviewTile;
 
   await drawRectangle(page, [160, 345], [230, 415]);
   await expect(page.getByText(/km² · about [\d.]+ MB/)).toBeVisible();
   await auditScreen(page, 'offline-area');
-  await page.getByRole('button', { name: 'Continue' }).click();
+  await getButton(page, 'Continue').click();
   await page.getByRole('textbox', { name: 'Name' }).fill('Old town');
 
   await context.route('**/api/tiles/light/15/**', (route) => route.abort());
-  await page.getByRole('button', { name: 'Download', exact: true }).click();
+  await getButton(page, 'Download').click();
   const areaCard = page.getByRole('group', { name: 'Old town' });
   await expect(areaCard).toContainText('The connection dropped', { timeout: 60_000 });
   await auditScreen(page, 'offline-maps');
   await context.unrouteAll();
-  await areaCard.getByRole('button', { name: 'Retry' }).click();
+  await getButton(areaCard, 'Retry').click();
   await expect(areaCard).toContainText('Ready', { timeout: 60_000 });
 
   await waitForServiceWorker(page);
@@ -67,7 +68,7 @@ test('downloads an area, and draws it after a reload with no network', async ({ 
   await expect.poll(() => hasDownloadedPixels(page)).toBe(true);
 
   await page.goto('/offline-maps');
-  await areaCard.getByRole('button', { name: 'Delete Old town' }).click();
-  await page.getByRole('button', { name: 'Delete', exact: true }).click();
+  await getButton(areaCard, 'Delete Old town').click();
+  await getButton(page, 'Delete').click();
   await expect(page.getByText('0 MB of 2 GB used')).toBeVisible();
 });

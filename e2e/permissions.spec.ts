@@ -11,7 +11,8 @@ import { addTestMember, createCheckpoint, createTestPlan, saveTestPlan } from '@
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, getButton, openTab, signIn, test } from './support/fixtures';
+import { getButton, getField, openPlanSection, openTab, selectMenuAction, signOut } from './support/controls';
+import { expect, signIn, test } from './support/fixtures';
 
 /** Chromium's fake camera shows this file, which it reads when a page opens the camera. One JPEG is valid MJPEG. */
 const CAMERA_FILE_PATH = path.join(tmpdir(), `waypact-camera-${randomUUID()}.mjpeg`);
@@ -49,7 +50,7 @@ function denyNextCameraRequest(page) {
 }
 
 async function inviteById(page, typedId) {
-  await page.getByLabel('User ID').fill(typedId);
+  await getField(page, 'User ID').fill(typedId);
   await getButton(page, 'Invite').click();
 }
 
@@ -82,7 +83,7 @@ test('acceptance check 4: Invite by ID', async ({ openDevice }) => {
 
   await expect(benPage.getByText('Ana owns this plan')).toBeVisible();
   await expect(getButton(benPage, 'Add checkpoint')).toHaveCount(0);
-  await benPage.getByRole('button', { name: /^Stop 1: / }).click();
+  await getButton(benPage, /^Stop 1: /).click();
   for (const label of ['Name', 'Notes']) await expect(benPage.getByLabel(label, { exact: true })).not.toBeEditable();
   expect((await saveTestPlan(ben, plan, { checkpoints: [] })).status).toBe(403);
 });
@@ -120,8 +121,7 @@ test('acceptance check 7: Blocking', async ({ openDevice }) => {
     openDevice({ user: ben, path: getPeoplePath(plan) }),
   ]);
   await expect(benPage.getByText('Pending invitations')).toBeVisible();
-  await getButton(anaPage, `Options for ${plan.title}`).click();
-  await getButton(anaPage, 'Block sender').click();
+  await selectMenuAction(anaPage, plan.title, 'Block sender');
   await getButton(anaPage, 'Block').click();
   await expect(anaPage.getByText('No invitations')).toBeVisible();
   await expect(benPage.getByText('Pending invitations')).toBeHidden();
@@ -140,8 +140,8 @@ test('a demotion and a promotion reach the open editor, which keeps the draft', 
     openDevice({ user: ana, path: getPeoplePath(plan) }),
     openDevice({ user: ben, path: `/plans/${plan.id}` }),
   ]);
-  await benPage.getByRole('button', { name: /^Stop 1: / }).click();
-  await benPage.getByLabel('Name', { exact: true }).fill('Boat house');
+  await getButton(benPage, /^Stop 1: /).click();
+  await getField(benPage, 'Name').fill('Boat house');
   await getButton(benPage, 'Done').click();
   await expect(getButton(benPage, 'Save')).toBeVisible();
 
@@ -185,7 +185,7 @@ test('a removal closes the plan and erases it from online and offline devices', 
   await expect(benMarker).toHaveCount(1);
   await openTab(anaPage, 'Plans');
   await anaPage.getByText('1 checkpoint · 2 people').click();
-  await anaPage.getByRole('tab', { name: 'People' }).click();
+  await openPlanSection(anaPage, 'People');
   await getMemberItem(anaPage, 'Ben').getByRole('button').click();
   await getButton(anaPage, 'Remove from plan').click();
   await getButton(anaPage, 'Remove').click();
@@ -226,8 +226,7 @@ test('an invite link survives signing in, and the next account sees nothing of i
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Invites, 1 pending')).toBeVisible();
   await openTab(page, 'Settings');
-  await getButton(page, 'Sign out').click();
-  await getButton(page.getByRole('dialog'), 'Sign out').click();
+  await signOut(page);
   await signIn(page, server, (await createTestUser(server, 'Cleo')).email);
   await openTab(page, 'Plans');
   await expect(page.getByText('No plans yet')).toBeVisible();

@@ -5,15 +5,15 @@ import { addTestMember, saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, getButton, test } from './support/fixtures';
-import { expectCheckpointOrder, selectMenuAction } from './support/plan-screen';
+import { expectCheckpointOrder, getButton, getField, selectMenuAction } from './support/controls';
+import { expect, test } from './support/fixtures';
 import { waitForServiceWorker } from './support/service-worker';
 
 const DELIVERY_TIMEOUT_MS = 5000;
 
 async function editNotes(page: Page, checkpointName: string, notes: string) {
   await page.getByRole('button', { name: `: ${checkpointName}` }).click();
-  await page.getByLabel('Notes', { exact: true }).fill(notes);
+  await getField(page, 'Notes').fill(notes);
   await getButton(page, 'Done').click();
 }
 
@@ -36,7 +36,7 @@ test('acceptance check 6: Plan sync', async ({ server, openDevice }) => {
 
   await test.step('a member who was away receives the save, and its receipt follows', async () => {
     await getButton(viewerPage, 'Back').click();
-    const planCard = viewerPage.getByRole('button', { name: /Ridge weekend/ }).first();
+    const planCard = getButton(viewerPage, /Ridge weekend/).first();
     await expect(planCard).not.toContainText('Updated');
     await viewerPage.context().setOffline(true);
     await selectMenuAction(editorPage, 'Bridge', 'Delete');
@@ -72,10 +72,10 @@ test('a stale save offers Reload, which merges both sides and asks about each co
   await getButton(page, 'Save').click();
   const dialog = page.getByRole('dialog');
   await expect(dialog.getByText('Ana renamed Trailhead to Car park and changed its notes')).toBeVisible();
-  await expect(dialog.getByRole('button', { name: 'Overwrite' })).toHaveCount(0);
+  await expect(getButton(dialog, 'Overwrite')).toHaveCount(0);
   await getButton(page, 'Reload').click();
   await dialog.getByRole('radio', { name: 'Theirs Meet at 9' }).click();
-  await expect(dialog.getByRole('button', { name: '1 choice left' })).toBeDisabled();
+  await expect(getButton(dialog, '1 choice left')).toBeDisabled();
   await dialog.getByRole('radio', { name: 'Refill water here' }).click();
   await auditScreen(page, 'conflict-choices');
   await getButton(page, 'Apply choices').click();
@@ -104,7 +104,7 @@ test('the owner overwrites a newer version, then restores it from History', asyn
   expect((await fetchPlan()).checkpoints.map(({ name }) => name)).toEqual(['Bridge', 'Trailhead', 'Lake hut']);
 
   await selectMenuAction(page, 'Ridge weekend', 'History');
-  await expect(page.getByRole('button', { name: /Version \d/ })).toHaveText([
+  await expect(getButton(page, /Version \d/)).toHaveText([
     /You.*Current.*Version 3.*Added Bridge as stop 1/,
     /Ben.*Version 2.*Removed Bridge/,
     /You.*Version 1.*Created the plan/,

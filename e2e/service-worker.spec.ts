@@ -5,6 +5,7 @@ import path from 'node:path';
 
 import type { Page } from '@playwright/test';
 
+import { getField } from './support/controls';
 import { expect, test } from './support/fixtures';
 import { waitForServiceWorker } from './support/service-worker';
 
@@ -58,7 +59,7 @@ test('precaches every asset, and activates a new release only when the open tab 
 
   await page.reload({ waitUntil: 'commit' });
   await expect(page.locator('html')).toHaveAttribute('data-release', 'second');
-  await expect(page.getByLabel('E-mail')).toBeVisible();
+  await expect(getField(page, 'E-mail')).toBeVisible();
   await page.close();
   proxy.close();
 });

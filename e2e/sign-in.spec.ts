@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 
 import { auditScreen } from './support/audit';
-import { expect, getButton, openTab, test } from './support/fixtures';
+import { getButton, getField, openTab } from './support/controls';
+import { expect, test } from './support/fixtures';
 
 test('first sign-in survives an unreachable server and a wrong code, and asks for a name', async ({
   openDevice,
@@ -9,7 +10,7 @@ test('first sign-in survives an unreachable server and a wrong code, and asks fo
 }) => {
   const email = `${randomUUID().slice(0, 8)}@waypact.test`;
   const page = await openDevice();
-  await page.getByLabel('E-mail').fill(` ${email.toUpperCase()} `);
+  await getField(page, 'E-mail').fill(` ${email.toUpperCase()} `);
   await auditScreen(page, 'sign-in');
   await page.context().setOffline(true);
   await getButton(page, 'Send code').click();
@@ -17,7 +18,7 @@ test('first sign-in survives an unreachable server and a wrong code, and asks fo
   await page.context().setOffline(false);
   await getButton(page, 'Retry').click();
 
-  const codeField = page.getByLabel('Code', { exact: true });
+  const codeField = getField(page, 'Code');
   await codeField.waitFor();
   const code = server.mailServer.getLastCode(email);
   await codeField.fill(code === '000000' ? '111111' : '000000');
@@ -31,7 +32,7 @@ test('first sign-in survives an unreachable server and a wrong code, and asks fo
   await page.context().setOffline(false);
   await getButton(page, 'Retry').click();
 
-  await page.getByLabel('Display name').fill('Ana Ruiz');
+  await getField(page, 'Display name').fill('Ana Ruiz');
   await auditScreen(page, 'display-name');
   await getButton(page, 'Continue').click();
   await openTab(page, 'Settings');

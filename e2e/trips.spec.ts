@@ -7,7 +7,8 @@ import { createTestSegment, createTestTrip, offsetCoordinates } from '@waypact/d
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
 import { auditScreen } from './support/audit';
-import { expect, getButton, moveDevice, test } from './support/fixtures';
+import { getButton, getField, selectMenuAction } from './support/controls';
+import { expect, moveDevice, test } from './support/fixtures';
 
 const ORIGIN = DEMO_PLACES.townSquare;
 
@@ -49,7 +50,7 @@ test('acceptance check 1: Record and save', async ({ server, openDevice }) => {
   await moveNorth(page, 400, '300 m');
   await expect(page.getByRole('timer')).toHaveText('3:00');
   await getButton(page, 'Stop').click();
-  await page.getByLabel('Trip name').fill('Ridge loop');
+  await getField(page, 'Trip name').fill('Ridge loop');
   await getButton(page, 'Save').click();
 
   await expect(page.getByRole('heading', { name: 'Ridge loop' })).toBeVisible();
@@ -68,10 +69,10 @@ test('acceptance check 2: Empty name', async ({ server, openDevice }) => {
   await expect(page.getByText('GPS good')).toBeVisible();
   await getButton(page, 'Stop').click();
   await expect(getButton(page, 'Save')).toBeDisabled();
-  await page.getByLabel('Trip name').fill('Walk');
+  await getField(page, 'Trip name').fill('Walk');
   await expect(getButton(page, 'Save')).toBeEnabled();
   await auditScreen(page, 'trip-name');
-  await page.getByLabel('Trip name').fill('   ');
+  await getField(page, 'Trip name').fill('   ');
   await expect(getButton(page, 'Save')).toBeDisabled();
   await getButton(page, 'Cancel').click();
   await expect(getButton(page, 'Pause')).toBeVisible();
@@ -128,12 +129,10 @@ test('imports an untimed track with waypoints, then renames and deletes it', asy
   await auditScreen(page, 'trips');
   await getButton(page, /^Old town.*Duration unknown/).click();
   await expect(page.getByRole('group', { name: 'Duration' })).toContainText('Unknown');
-  await getButton(page, 'Options for Old town').click();
-  await getButton(page, 'Rename').click();
-  await page.getByLabel('Trip name').fill('Lanes');
+  await selectMenuAction(page, 'Old town', 'Rename');
+  await getField(page, 'Trip name').fill('Lanes');
   await getButton(page, 'Save').click();
-  await getButton(page, 'Options for Lanes').click();
-  await getButton(page, 'Delete').click();
+  await selectMenuAction(page, 'Lanes', 'Delete');
   await getButton(page, 'Delete trip').click();
   await expect(page).toHaveURL('/trips');
   await expect(getButton(page, /^Lanes/)).toBeHidden();

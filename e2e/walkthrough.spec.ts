@@ -5,7 +5,15 @@ import { saveTestPlan } from '@waypact/dev/testing/test-plans';
 import { offsetCoordinates } from '@waypact/dev/testing/test-trips';
 import { createTestUser } from '@waypact/dev/testing/test-users';
 
-import { expect, getButton, moveDevice, openTab, signIn, test } from './support/fixtures';
+import {
+  expectCheckpointOrder,
+  getButton,
+  getField,
+  openPlanSection,
+  openTab,
+  selectMenuAction,
+} from './support/controls';
+import { expect, moveDevice, signIn, test } from './support/fixtures';
 
 const { harbour, station, museum } = DEMO_PLACES;
 
@@ -14,7 +22,7 @@ test('two friends sign in, share a plan, follow it and record the journey', asyn
     const email = `${randomUUID()}@waypact.test`;
     const page = await openDevice({ location });
     await signIn(page, server, email);
-    await page.getByLabel('Display name').fill(displayName);
+    await getField(page, 'Display name').fill(displayName);
     const [tileResponse] = await Promise.all([page.waitForResponse(/\/tiles\//), getButton(page, 'Continue').click()]);
     expect(tileResponse.headers()['content-type']).toBe('image/png');
     await expect(page.getByRole('img', { name: 'Your position' })).toBeVisible();
@@ -24,18 +32,16 @@ test('two friends sign in, share a plan, follow it and record the journey', asyn
     createAccount('Ana', harbour),
     createAccount('Ben', station),
   ]);
-  const getStops = (page) => page.getByRole('button', { name: /^Stop \d+: / });
 
-  async function moveStopUp(name) {
-    await getButton(anaPage, `Options for ${name}`).click();
-    await anaPage.getByText('Move up').click();
+  async function moveCheckpointUp(name) {
+    await selectMenuAction(anaPage, name, 'Move up');
     await getButton(anaPage, 'Save').click();
   }
 
   await test.step('create a plan from a search result and a pin', async () => {
     await openTab(anaPage, 'Plans');
     await getButton(anaPage, 'Create plan').click();
-    await anaPage.getByLabel('Title').fill('Day out');
+    await getField(anaPage, 'Title').fill('Day out');
     await getButton(anaPage, 'Create').click();
 
     await getButton(anaPage, 'Add checkpoint').last().click();
@@ -49,28 +55,28 @@ test('two friends sign in, share a plan, follow it and record the journey', asyn
     await map.getByRole('img').first().waitFor();
     await map.click({ button: 'right', position: { x: 120, y: 160 } });
     await getButton(anaPage, 'Use this location').click();
-    await anaPage.getByLabel('Name', { exact: true }).fill('Picnic');
+    await getField(anaPage, 'Name').fill('Picnic');
     await getButton(anaPage, 'Add').click();
-    await moveStopUp('Picnic');
+    await moveCheckpointUp('Picnic');
     await expect(anaPage.getByText('Up to date')).toBeVisible();
   });
 
   await test.step('invite a viewer by ID', async () => {
     const [plan] = (await ana.requestBody('GET', '/plans')).items;
     expect((await saveTestPlan(ben, plan)).status).toBe(404);
-    await anaPage.getByRole('tab', { name: 'People' }).click();
-    await anaPage.getByLabel('User ID').fill(ben.publicId);
+    await openPlanSection(anaPage, 'People');
+    await getField(anaPage, 'User ID').fill(ben.publicId);
     await getButton(anaPage, 'Invite').click();
     await openTab(benPage, 'Invites');
     await getButton(benPage, 'Accept').click();
-    await expect(getStops(benPage)).toContainText(['Picnic', museum.name]);
+    await expectCheckpointOrder(benPage, ['Picnic', museum.name]);
     expect((await saveTestPlan(ben, plan)).status).toBe(403);
   });
 
   await test.step('deliver a save to the open screen', async () => {
-    await anaPage.getByRole('tab', { name: 'Route' }).click();
-    await moveStopUp(museum.name);
-    await expect(getStops(benPage)).toContainText([museum.name, 'Picnic']);
+    await openPlanSection(anaPage, 'Route');
+    await moveCheckpointUp(museum.name);
+    await expectCheckpointOrder(benPage, [museum.name, 'Picnic']);
   });
 
   await test.step('follow the plan together', async () => {
@@ -78,7 +84,7 @@ test('two friends sign in, share a plan, follow it and record the journey', asyn
       [anaPage, 'Start trip'],
       [benPage, 'Join trip'],
     ]) {
-      await page.getByRole('tab', { name: 'Prep' }).click();
+      await openPlanSection(page, 'Prep');
       await page.getByRole('checkbox', { name: 'I understand' }).click();
       await getButton(page, buttonName).click();
       await expect(page.getByRole('heading', { name: museum.name })).toBeVisible();
@@ -100,7 +106,7 @@ test('two friends sign in, share a plan, follow it and record the journey', asyn
     await moveDevice(anaPage, offsetCoordinates(harbour, 60));
     await expect(anaPage.getByRole('group', { name: 'Distance' })).toContainText('60 m');
     for (const buttonName of ['Pause', 'Resume', 'Stop']) await getButton(anaPage, buttonName).click();
-    await anaPage.getByLabel('Trip name').fill('To the museum');
+    await getField(anaPage, 'Trip name').fill('To the museum');
     await getButton(anaPage, 'Save').click();
     await expect(anaPage.getByRole('heading', { name: 'To the museum' })).toBeVisible();
     await getButton(anaPage, 'Back').click();

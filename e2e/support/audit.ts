@@ -1,7 +1,7 @@
 import path from 'node:path';
 
 import { AxeBuilder } from '@axe-core/playwright';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Page, type Request } from '@playwright/test';
 
 const { SCREENSHOT_DIRECTORY } = process.env;
 const VIEWPORTS = [
@@ -11,8 +11,8 @@ const VIEWPORTS = [
 ];
 /** Light comes last, so that a test continues in the scheme that it started in. */
 const COLOR_SCHEMES = ['dark', 'light'] as const;
-/** Lets map tiles load before a screenshot. */
-const SCREENSHOT_DELAY_MS = 700;
+/** Lets a change of size or scheme request its tiles, and lets loaded tiles paint. */
+const RENDER_DELAY_MS = 400;
 
 async function expectNoAccessibilityViolations(page: Page, description: string) {
   await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
@@ -28,14 +28,21 @@ async function expectNoAccessibilityViolations(page: Page, description: string) 
 
 async function saveScreenshots(page: Page, pathPrefix: string) {
   const initialViewport = page.viewportSize();
+  const tileRequests: Request[] = [];
+  const recordRequest = (request: Request) => request.url().includes('/tiles/') && tileRequests.push(request);
+  page.on('request', recordRequest);
   for (const viewport of VIEWPORTS) {
     await page.setViewportSize(viewport);
     for (const colorScheme of COLOR_SCHEMES) {
       await page.emulateMedia({ colorScheme });
-      await page.waitForTimeout(SCREENSHOT_DELAY_MS);
+      do {
+        await Promise.all(tileRequests.splice(0).map((request) => request.response()));
+        await page.waitForTimeout(RENDER_DELAY_MS);
+      } while (tileRequests.length > 0);
       await page.screenshot({ path: `${pathPrefix}.${colorScheme}.${viewport.width}.png` });
     }
   }
+  page.off('request', recordRequest);
   await page.setViewportSize(initialViewport);
 }
 

@@ -1,7 +1,8 @@
-import { type BrowserContextOptions, expect, type Locator, type Page, test as baseTest } from '@playwright/test';
+import { type BrowserContextOptions, expect, type Page, test as baseTest } from '@playwright/test';
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
 import { openTestSession } from '@waypact/dev/testing/test-users';
 
+import { getButton, getField } from './controls';
 import { storeSession } from './device-store';
 
 export { expect };
@@ -20,20 +21,12 @@ interface DeviceOptions extends BrowserContextOptions {
 }
 
 export async function signIn(page: Page, server: TestServer, email: string) {
-  await page.getByLabel('E-mail').fill(email);
-  await page.getByRole('button', { name: 'Send code' }).click();
-  const codeField = page.getByLabel('Code', { exact: true });
+  await getField(page, 'E-mail').fill(email);
+  await getButton(page, 'Send code').click();
+  const codeField = getField(page, 'Code');
   await codeField.waitFor();
   await codeField.fill(server.mailServer.getLastCode(email));
   await codeField.waitFor({ state: 'detached' });
-}
-
-export function getButton(container: Page | Locator, name: string | RegExp) {
-  return container.getByRole('button', { name, exact: true });
-}
-
-export function openTab(page: Page, label: 'Map' | 'Plans' | 'Trips' | 'Invites' | 'Settings') {
-  return page.getByRole('navigation').getByRole('button', { name: label }).click();
 }
 
 export function moveDevice(page: Page, { lat, lon }, accuracyM = 5) {
