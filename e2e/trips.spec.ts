@@ -130,6 +130,7 @@ test('imports an untimed track with waypoints, then renames and deletes it', asy
   await getButton(page, /^Old town.*Duration unknown/).click();
   await expect(page.getByRole('group', { name: 'Duration' })).toContainText('Unknown');
   await selectMenuAction(page, 'Old town', 'Rename');
+  await expect(getField(page, 'Trip name')).toBeFocused();
   await getField(page, 'Trip name').fill('Lanes');
   await getButton(page, 'Save').click();
   await selectMenuAction(page, 'Lanes', 'Delete');

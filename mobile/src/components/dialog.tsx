@@ -124,10 +124,10 @@ const useStyles = createThemedStyles((colors) => ({
   panel: { flexShrink: 1, width: '100%', backgroundColor: colors.surface, boxShadow: colors.floatingShadow },
   sheet: { borderTopLeftRadius: RADIUS.sheet, borderTopRightRadius: RADIUS.sheet },
   dialog: { maxWidth: SIZE.formWidth, borderRadius: RADIUS.card },
-  header: { paddingLeft: SPACE.gutter, paddingRight: SPACE[8], paddingTop: SPACE[12], paddingBottom: SPACE[4] },
+  header: { paddingLeft: SPACE.gutter, paddingRight: SPACE[8], paddingTop: SPACE[12] },
   title: { paddingVertical: SPACE[8] },
   scrollArea: { flexGrow: 0 },
-  content: { gap: SPACE[16], paddingHorizontal: SPACE.gutter, paddingTop: SPACE[4], paddingBottom: SPACE[16] },
+  content: { gap: SPACE[16], paddingHorizontal: SPACE.gutter, paddingTop: SPACE[8], paddingBottom: SPACE[12] },
   actions: {
     justifyContent: 'flex-end',
     paddingHorizontal: SPACE.gutter,

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { createNameSchema, MAX_NAME_LENGTH } from '@waypact/core';
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import * as z from 'zod';
 
@@ -41,6 +41,9 @@ export function NameDialog({
   const submitForm = form.handleSubmit((values) => submission.isPending || submission.runAction(values.name));
   const isValid = formSchema.safeParse({ name }).success;
   const noun = fieldProps.label.toLowerCase();
+
+  // On web, a closing menu returns the focus to its button after `autoFocus` has applied.
+  useEffect(() => form.setFocus('name'), [form]);
 
   return (
     <FormDialog

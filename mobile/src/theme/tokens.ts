@@ -89,6 +89,9 @@ export const TYPOGRAPHY = {
 /** Caps the system text size in bars that do not scroll, so that they leave room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;
 
+/** On a narrow screen, a longer title is set in smaller type instead of being truncated. */
+export const MAX_LARGE_TITLE_LENGTH = 24;
+
 export const SPACE = { 4: 4, 8: 8, 12: 12, 16: 16, 24: 24, 32: 32, gutter: 20 } as const;
 export const RADIUS = { input: 10, control: 12, card: 16, hero: 20, sheet: 28, round: 999 } as const;
 

@@ -11,6 +11,8 @@ import { describeRemainingRoute } from '@/features/guidance/route-summary';
 import { usePreference } from '@/platform/preferences';
 import { participationModule } from '@/sync/group-trips/participation-module';
 import type { TripViewState } from '@/sync/group-trips/trip-view-model';
+import { useBreakpoint } from '@/theme/breakpoints';
+import { MAX_LARGE_TITLE_LENGTH } from '@/theme/tokens';
 
 const ARRIVAL_REFRESH_INTERVAL_MS = 20_000;
 
@@ -26,6 +28,7 @@ export const TEXT_BY_PHASE = {
 /** The user's next checkpoint with the way to it, or the reason that there is none. */
 export function TripProgress({ plan, state }: { plan: Plan; state: TripViewState }): ReactNode {
   const participations = useAccountModule(participationModule);
+  const isWide = useBreakpoint('desktop');
   const [units] = usePreference('units');
   const currentTime = useCurrentTime(ARRIVAL_REFRESH_INTERVAL_MS);
   if (state.phase !== 'travelling') {
@@ -62,7 +65,13 @@ export function TripProgress({ plan, state }: { plan: Plan; state: TripViewState
             Next checkpoint · {plan.checkpoints.findIndex((checkpoint) => checkpoint.id === id) + 1} of{' '}
             {plan.checkpoints.length}
           </AppText>
-          <AppText role="heading" aria-level={2} variant="header" numberOfLines={2} maxFontSizeMultiplier={1.4}>
+          <AppText
+            role="heading"
+            aria-level={2}
+            variant={isWide || name.length <= MAX_LARGE_TITLE_LENGTH ? 'header' : 'bodyStrong'}
+            numberOfLines={3}
+            maxFontSizeMultiplier={1.4}
+          >
             {name}
           </AppText>
         </Column>

@@ -8,13 +8,10 @@ import { navigateBack } from '@/components/page';
 import { Column, Row } from '@/components/stack';
 import { useBreakpoint } from '@/theme/breakpoints';
 import { createThemedStyles } from '@/theme/styles';
-import { MAX_BAR_FONT_SCALE, SPACE } from '@/theme/tokens';
+import { MAX_BAR_FONT_SCALE, MAX_LARGE_TITLE_LENGTH, SPACE } from '@/theme/tokens';
 
 import { PlanMenu } from './plan-menu';
 import { type PlanSection, SectionTabs } from './section-tabs';
-
-/** On a narrow screen, a longer title is set in smaller type instead of being truncated. */
-const MAX_LARGE_TITLE_LENGTH = 24;
 
 interface PlanHeaderProps {
   plan: Plan;

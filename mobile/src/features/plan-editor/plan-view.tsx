@@ -102,10 +102,12 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
       )}
       <View style={styles.panes}>
         <Column isFlexible style={isSplit && styles.listPane}>
-          <View style={styles.column}>
-            <SyncStatusLine plan={plan} />
-            {isNoticePinned && isShowingCheckpoints && readOnlyNotice}
-          </View>
+          {isShowingCheckpoints && (
+            <View style={styles.column}>
+              <SyncStatusLine plan={plan} />
+              {isNoticePinned && readOnlyNotice}
+            </View>
+          )}
           {section === 'route' && (
             <RouteSection
               plan={plan}
@@ -125,6 +127,7 @@ export function PlanView({ plan, requestedSection }: { plan: Plan; requestedSect
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={[styles.column, styles.sectionContent]}
             >
+              <SyncStatusLine plan={plan} />
               {section === 'people' ? <PeopleSection plan={plan} /> : <PrepSection plan={plan} />}
             </ScrollView>
           )}
@@ -159,6 +162,6 @@ const useStyles = createThemedStyles((colors) => ({
   panes: { flex: 1, flexDirection: 'row' },
   listPane: { maxWidth: SIZE.formWidth, borderRightWidth: 1, borderColor: colors.divider },
   column: { width: '100%', maxWidth: SIZE.listWidth, alignSelf: 'center', paddingHorizontal: SPACE.gutter },
-  sectionContent: { paddingTop: SPACE[4], paddingBottom: SPACE[32] },
+  sectionContent: { paddingBottom: SPACE[32] },
   footer: { paddingTop: SPACE[8], paddingBottom: SPACE[12] },
 }));
