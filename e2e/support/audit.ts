@@ -14,8 +14,12 @@ const COLOR_SCHEMES = ['dark', 'light'] as const;
 /** Lets a change of size or scheme request its tiles, and lets loaded tiles paint. */
 const RENDER_DELAY_MS = 400;
 
+function waitForPaint(page: Page) {
+  return page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+}
+
 async function expectNoAccessibilityViolations(page: Page, description: string) {
-  await page.evaluate(() => new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve))));
+  await waitForPaint(page);
   const { violations } = await new AxeBuilder({ page })
     .setLegacyMode()
     .options({ resultTypes: ['violations'] })
@@ -37,7 +41,9 @@ async function saveScreenshots(page: Page, pathPrefix: string) {
       await page.emulateMedia({ colorScheme });
       do {
         await Promise.all(tileRequests.splice(0).map((request) => request.response()));
+        await waitForPaint(page);
         await page.waitForTimeout(RENDER_DELAY_MS);
+        await waitForPaint(page);
       } while (tileRequests.length > 0);
       await page.screenshot({ path: `${pathPrefix}.${colorScheme}.${viewport.width}.png` });
     }
