@@ -17,6 +17,8 @@ export default defineConfig({
           include: ['{core,server,dev}/test/**/*.test.ts', 'mobile/test/node/**/*.test.ts'],
           // Importing the server takes longer than most files' tests.
           isolate: false,
+          // Each worker's server holds up to 12 of PostgreSQL's default 100 connections.
+          maxWorkers: 3,
           exclude: ['server/test/faults/**'],
         },
       },
