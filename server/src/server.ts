@@ -9,6 +9,7 @@ import { startJobRunner } from './jobs/runner';
 import { RealtimeHub } from './realtime/hub';
 import { startReconciliation } from './realtime/reconciliation';
 import { registerApi } from './routers/api';
+import { createProxyTrust } from './routers/proxy-trust';
 import { registerSocketHandlers } from './routers/sockets';
 import { registerWebApp } from './routers/web-app';
 import { serializeLoggedError } from './services/error-classification';
@@ -33,7 +34,7 @@ export async function createServer(config: ServerConfig, dependencies: ServerDep
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
-    trustProxy: config.TRUSTED_PROXY_COUNT > 0 && ((_address, hopIndex) => hopIndex < config.TRUSTED_PROXY_COUNT),
+    trustProxy: config.TRUSTED_PROXY_COUNT > 0 && createProxyTrust(config),
   });
   const db = await openDatabase(config.DATABASE_URL, config.DATABASE_POOL_SIZE, config.DATABASE_TIMEOUT_MS);
   const shutdownHandlers: (() => unknown)[] = [() => db.$client.end()];

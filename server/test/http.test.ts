@@ -1,5 +1,5 @@
 import { startTestServer, type TestServer } from '@waypact/dev/testing/test-server';
-import { connectTestSocket } from '@waypact/dev/testing/test-sockets';
+import { connectTestSocket, TestSocket } from '@waypact/dev/testing/test-sockets';
 import { createTestUsers } from '@waypact/dev/testing/test-users';
 import { afterAll, beforeAll, expect, it } from 'vitest';
 
@@ -71,4 +71,15 @@ it('limits requests and socket events per user', async () => {
   expect((await user.sendRequest('GET', '/account')).status).toBe(429);
   expect((await socket.emitWithAck('sync:request', {})).error.code).toBe('rate_limited');
   expect((await otherUser.sendRequest('GET', '/account')).status).toBe(200);
+});
+
+it('limits failed socket handshakes per client address', async () => {
+  async function getHandshakeErrorCode() {
+    const { socket } = new TestSocket({ origin: server.origin, token: 'unknown' });
+    const error = await new Promise((resolve) => socket.once('connect_error', resolve));
+    socket.disconnect();
+    return error.data.code;
+  }
+  for (let index = 0; index < REQUEST_LIMIT; index++) expect(await getHandshakeErrorCode()).toBe('unauthenticated');
+  expect(await getHandshakeErrorCode()).toBe('rate_limited');
 });

@@ -1,3 +1,4 @@
+import getClientAddress from '@fastify/proxy-addr';
 import {
   type ClientEvents,
   type EventAcknowledgement,
@@ -16,6 +17,7 @@ import { defineRateLimit } from '../services/rate-limits';
 import { recordReceipt } from '../services/receipts';
 import { authenticateToken } from '../services/sessions';
 import { sendSyncState } from '../services/sync-state';
+import { createProxyTrust } from './proxy-trust';
 
 /** The result's fields are added to the acknowledgement. */
 type EventHandler = (context: ServerContext, socket: UserSocket, payload: unknown) => Promise<object | void>;
@@ -58,7 +60,10 @@ async function handleEvent(
 }
 
 async function authenticateSocket(context: ServerContext, socket: UserSocket): Promise<void> {
-  const session = await authenticateToken(context, socket.handshake.auth.token);
+  const session = await authenticateToken(context, socket.handshake.auth.token).catch(async (error: unknown) => {
+    await eventLimit.consumeQuota(context, getClientAddress(socket.request, createProxyTrust(context.config)));
+    throw error;
+  });
   await eventLimit.consumeQuota(context, session.userId);
   socket.data = { ...session, cursors: new Map() };
 }
