@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import type { ViewStyle } from 'react-native';
 
 import { createThemedStyles } from '@/theme/styles';
 import { RADIUS, SIZE, SPACE } from '@/theme/tokens';
@@ -24,62 +25,80 @@ interface ChoiceGroupProps<Value> {
   disabled?: boolean;
 }
 
-export function SegmentedControl<Value>({
-  label,
+interface RadioOptionsProps<Value> extends Omit<ChoiceGroupProps<Value>, 'label'> {
+  style: ViewStyle;
+  selectedStyle: ViewStyle;
+  renderContent(choice: Choice<Value>, isSelected: boolean): ReactNode;
+}
+
+function RadioOptions<Value>({
   choices,
   value,
   onChange,
   disabled,
-}: ChoiceGroupProps<Value>): ReactNode {
+  style,
+  selectedStyle,
+  renderContent,
+}: RadioOptionsProps<Value>): ReactNode {
+  return choices.map((choice) => {
+    const isSelected = choice.value === value;
+    return (
+      <TouchTarget
+        key={choice.label}
+        role="radio"
+        aria-checked={isSelected}
+        disabled={disabled}
+        onPress={() => onChange(choice.value)}
+        style={[style, isSelected && selectedStyle]}
+      >
+        {renderContent(choice, isSelected)}
+      </TouchTarget>
+    );
+  });
+}
+
+export function SegmentedControl<Value>({ label, ...optionProps }: ChoiceGroupProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <Row role="radiogroup" aria-label={label} canWrap style={styles.track}>
-      {choices.map((choice) => {
-        const isSelected = choice.value === value;
-        const color = isSelected ? 'primary' : 'textSecondary';
-        return (
-          <TouchTarget
-            key={choice.label}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={disabled}
-            onPress={() => onChange(choice.value)}
-            style={[styles.segment, isSelected && styles.selectedSegment]}
-          >
-            {choice.icon && <Icon name={choice.icon} size={16} color={color} />}
-            <AppText variant="label" color={color}>
-              {choice.label}
-            </AppText>
-          </TouchTarget>
-        );
-      })}
+      <RadioOptions
+        {...optionProps}
+        style={styles.segment}
+        selectedStyle={styles.selectedSegment}
+        renderContent={(choice, isSelected) => {
+          const color = isSelected ? 'primary' : 'textSecondary';
+          return (
+            <>
+              {choice.icon && <Icon name={choice.icon} size={16} color={color} />}
+              <AppText variant="label" color={color}>
+                {choice.label}
+              </AppText>
+            </>
+          );
+        }}
+      />
     </Row>
   );
 }
 
-export function RadioCards<Value>({ label, choices, value, onChange, disabled }: ChoiceGroupProps<Value>): ReactNode {
+export function RadioCards<Value>({ label, ...optionProps }: ChoiceGroupProps<Value>): ReactNode {
   const styles = useStyles();
   return (
     <Column role="radiogroup" aria-label={label} gap={8}>
-      {choices.map((choice) => {
-        const isSelected = choice.value === value;
-        return (
-          <TouchTarget
-            key={choice.label}
-            role="radio"
-            aria-checked={isSelected}
-            disabled={disabled}
-            onPress={() => onChange(choice.value)}
-            style={[styles.radioCard, isSelected && styles.selectedRadioCard]}
-          >
+      <RadioOptions
+        {...optionProps}
+        style={styles.radioCard}
+        selectedStyle={styles.selectedRadioCard}
+        renderContent={(choice, isSelected) => (
+          <>
             <Icon name={isSelected ? 'check-circle' : 'circle'} color={isSelected ? 'primary' : 'outline'} />
             <Column isFlexible>
               <AppText variant="label">{choice.label}</AppText>
               {choice.description ? <AppText variant="secondary">{choice.description}</AppText> : null}
             </Column>
-          </TouchTarget>
-        );
-      })}
+          </>
+        )}
+      />
     </Column>
   );
 }
